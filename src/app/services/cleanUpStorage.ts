@@ -1,0 +1,10 @@
+import type { AppServices } from '@/shared/services'
+
+/** Each step removes what an interrupted operation of an earlier run left behind. */
+const CLEANUP_STEPS: ((services: AppServices) => Promise<void>)[] = [
+  ({ fileStore }) => fileStore.clearCache(),
+]
+
+export async function cleanUpStorage(services: AppServices): Promise<void> {
+  await Promise.all(CLEANUP_STEPS.map(runStep => runStep(services).catch(services.logError)))
+}

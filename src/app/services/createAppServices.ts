@@ -1,0 +1,92 @@
+import { createAppDatabase, hasChangedTopic, openDatabase, type ChangeSet } from '@/shared/database'
+import { createI18n, selectLanguage } from '@/shared/i18n'
+import { createCoalescingTask } from '@/shared/lib/coalescingTask'
+import { getCurrentTime } from '@/shared/lib/zonedTime'
+import type { AppDependencies } from '@/shared/ports'
+import { createQueryClient, refreshDatabaseQueries, type AppServices } from '@/shared/services'
+import { createStoreRegistry, deviceStore } from '@/shared/store'
+import { cleanUpStorage } from './cleanUpStorage'
+import { handleNotificationEvent } from './handleNotificationEvent'
+import { createReconcilers, RECONCILED_TOPICS } from './reconcilers'
+import { TABLE_STORES } from './tableStores'
+
+export interface RootServices extends AppServices {
+  /** Prepares what the screens need. After a rejection, another call tries again. */
+  start(): Promise<void>
+  /** Copies the clock into `deviceStore`. */
+  refreshCurrentTime(): void
+}
+
+/**
+ * Call it once per process, at the top level of the entry point: it registers the notification
+ * listener, which Android runs without mounting any UI.
+ */
+export function createAppServices(dependencies: AppDependencies): RootServices {
+  const { database: connection, clock, locale, logError } = dependencies
+  const stores = createStoreRegistry(connection, TABLE_STORES)
+  let databaseOpening: Promise<void> | null = null
+  let isStarted = false
+
+  const services: RootServices = {
+    ...dependencies,
+    database: createAppDatabase(connection, publishCommit),
+    stores,
+    queryClient: createQueryClient(logError),
+    i18n: createI18n(selectLanguage(locale)),
+    reconcileDevice: createCoalescingTask(async () => {
+      for (const reconcile of reconcilers) await reconcile().catch(logError)
+    }),
+    refreshCurrentTime: () => stores.getStore(deviceStore).setState({ now: getCurrentTime(clock) }),
+    async start() {
+      await ensureDatabaseOpen()
+      await refreshDeviceState()
+      isStarted = true
+      await stores.refreshTableStores()
+      services.reconcileDevice()
+      cleanUpStorage(services)
+    },
+  }
+  const reconcilers = createReconcilers(services)
+
+  function ensureDatabaseOpen(): Promise<void> {
+    databaseOpening ??= openDatabase(connection).catch((error: unknown) => {
+      databaseOpening = null
+      throw error
+    })
+    return databaseOpening
+  }
+
+  async function refreshDeviceState() {
+    services.refreshCurrentTime()
+    const language = selectLanguage(locale)
+    if (language !== services.i18n.language) await services.i18n.changeLanguage(language)
+  }
+
+  async function publishCommit(changes: ChangeSet) {
+    if (isStarted) {
+      await Promise.all([
+        stores.refreshTableStores(changes),
+        refreshDatabaseQueries(services.queryClient, changes),
+      ]).catch(logError)
+    }
+    if (hasChangedTopic(changes, RECONCILED_TOPICS)) services.reconcileDevice()
+  }
+
+  dependencies.connectivity.subscribe(isOnline => {
+    stores.getStore(deviceStore).setState({ isOnline })
+  })
+  dependencies.lifecycle.subscribeToForeground(async () => {
+    if (!isStarted) return
+    await refreshDeviceState()
+    await stores.refreshTableStores().catch(logError)
+    await services.reconcileDevice()
+  })
+  dependencies.notifier.subscribe(event =>
+    ensureDatabaseOpen()
+      .then(refreshDeviceState)
+      .then(() => handleNotificationEvent(services, event))
+      .catch(logError),
+  )
+
+  return services
+}

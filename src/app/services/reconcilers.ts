@@ -1,0 +1,16 @@
+import type { ChangeTopic } from '@/shared/database'
+import type { AppServices } from '@/shared/services'
+
+/** A commit to one of these topics can change a notification or a calendar event. */
+export const RECONCILED_TOPICS: readonly ChangeTopic[] = [
+  'settings',
+  'cabinetItems',
+  'doseReminders',
+  'doseRecords',
+  'doseSnoozes',
+]
+
+/** Returns the reconcilers in the order in which they run. */
+export function createReconcilers(_services: AppServices): (() => Promise<void>)[] {
+  return []
+}

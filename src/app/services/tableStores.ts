@@ -1,0 +1,5 @@
+import { settingsStore } from '@/entities/settings'
+import type { TableStoreDefinition } from '@/shared/store'
+
+/** Loaded before the first screen, so that screens read them synchronously. */
+export const TABLE_STORES: readonly TableStoreDefinition<unknown>[] = [settingsStore]

@@ -1,0 +1,31 @@
+import type { IsoDateTime } from '@/shared/lib/date'
+
+/** Selects the register's URL for a product's leaflet. */
+export type LeafletKind = 'standard' | 'combined' | 'parallelImport' | 'parallelImportCombined'
+
+export interface CatalogPack {
+  /** In the form that `parsePackCode` returns: 13 digits, or 14 when the first is not zero. */
+  gtin: string
+  description: string
+  /** The register's code: OTC, Rp, Rpz, Rpw or Lz. */
+  prescriptionCategory: string | null
+  isDeregistered: boolean
+}
+
+export interface CatalogProduct {
+  /** The id of the register's JSON API. */
+  id: string
+  name: string
+  commonName: string
+  strength: string
+  form: string
+  holder: string
+  /** Display names without amounts, such as `Metformini hydrochloridum`. */
+  activeSubstances: string[]
+  atcCode: string | null
+  procedureType: string
+  packs: CatalogPack[]
+  leafletKind: LeafletKind | null
+  hasCharacteristics: boolean
+  fetchedAt: IsoDateTime
+}

@@ -1,0 +1,3 @@
+export * from './api/settingsRepository'
+export * from './model/settings'
+export * from './model/settingsStore'

@@ -1,0 +1,4 @@
+export * from './appDatabase'
+export * from './changes'
+export * from './openDatabase'
+export * from './table'

@@ -1,0 +1,11 @@
+/** Lower case without diacritics or redundant white space. NFD does not decompose `ł`. */
+export function normalizeText(text: string): string {
+  const lowerCaseText = text.toLowerCase().replace(/\s+/g, ' ').trim()
+  // `normalize` is a call into the platform on Hermes, so ASCII text skips it.
+  return /^[ -~]*$/.test(lowerCaseText)
+    ? lowerCaseText
+    : lowerCaseText
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/ł/g, 'l')
+}

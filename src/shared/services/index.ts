@@ -1,0 +1,3 @@
+export * from './appServices'
+export * from './queries'
+export * from './storeHooks'

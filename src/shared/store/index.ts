@@ -1,0 +1,2 @@
+export * from './deviceStore'
+export * from './storeRegistry'
