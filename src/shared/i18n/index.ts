@@ -1,1 +1,2 @@
 export * from './createI18n'
+export * from './formatter'
