@@ -1,5 +1,6 @@
+import { cabinetStore } from '@/entities/cabinet-item'
 import { settingsStore } from '@/entities/settings'
 import type { TableStoreDefinition } from '@/shared/store'
 
 /** Loaded before the first screen, so that screens read them synchronously. */
-export const TABLE_STORES: readonly TableStoreDefinition<unknown>[] = [settingsStore]
+export const TABLE_STORES: readonly TableStoreDefinition<unknown>[] = [settingsStore, cabinetStore]

@@ -9,3 +9,9 @@ export function normalizeText(text: string): string {
         .replace(/[\u0300-\u036f]/g, '')
         .replace(/ł/g, 'l')
 }
+
+/** Orders by code unit, for ISO dates and normalized text. `localeCompare` is slow on Hermes. */
+export function compareText(first: string, second: string): number {
+  if (first === second) return 0
+  return first < second ? -1 : 1
+}

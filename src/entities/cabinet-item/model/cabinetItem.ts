@@ -19,6 +19,7 @@ export interface CabinetItem {
   packCount: number
   batch: string | null
   dosageNote: string | null
+  /** Items that were split from one item share the file. */
   photoPath: string | null
   unit: Unit | null
   unitsPerPack: Hundredths | null
@@ -26,6 +27,8 @@ export interface CabinetItem {
   usedUnitCount: Hundredths
   /** When the user last stated the amount. Doses from before it do not change the stock. */
   countedAt: IsoDateTime
+  /** Incremented by each recount. Unlike `countedAt`, it does not depend on the clock. */
+  countVersion: number
   openedDate: IsoDate | null
   daysAfterOpening: number | null
   createdAt: IsoDateTime

@@ -19,6 +19,7 @@ export const CABINET_SCHEMA = [
     unitsPerPack INTEGER CHECK (unitsPerPack > 0),
     usedUnitCount INTEGER NOT NULL CHECK (usedUnitCount >= 0),
     countedAt TEXT NOT NULL,
+    countVersion INTEGER NOT NULL,
     openedDate TEXT,
     daysAfterOpening INTEGER,
     createdAt TEXT NOT NULL,
