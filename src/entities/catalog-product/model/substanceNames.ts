@@ -1,0 +1,32 @@
+import { uniq } from 'es-toolkit'
+
+/** Common names that describe a kind of product, such as `Produkt złożony` (compound product). */
+const PLACEHOLDER_PATTERN =
+  /^(produkt|preparat|homeopatyczny|mieszank|species|nie dotyczy|[-.\s]*$)/i
+
+const AMOUNT_PATTERN =
+  /(^|\s)\d[\d.,\s-]{0,20}(%|(mg|g|mcg|µg|ml|mmol|j|iu|i\.u|[mgk]bq|mln|mikrogram\S*)(?![a-z])).*/i
+
+/** A `+` outside parentheses. */
+const SEPARATOR_PATTERN = /\+(?![^()]*\))/
+
+export function isPlaceholderName(name: string): boolean {
+  return PLACEHOLDER_PATTERN.test(name)
+}
+
+export function removeAmount(name: string): string {
+  return name.replace(AMOUNT_PATTERN, '')
+}
+
+/**
+ * The display names of a product's active substances. The register's substance list is wrong for
+ * some products, so it is used only when the common name is a placeholder.
+ */
+export function listSubstanceNames(commonName: string, substanceList: string): string[] {
+  const source = isPlaceholderName(commonName.trim()) ? substanceList : commonName
+  const names = source
+    .replace(/\s+/g, ' ')
+    .split(SEPARATOR_PATTERN)
+    .map(name => removeAmount(name).trim())
+  return uniq(names.filter(name => !isPlaceholderName(name)))
+}
