@@ -1,0 +1,2 @@
+export * from './fakeRegister'
+export * from './fixtureGtins'
