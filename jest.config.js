@@ -1,0 +1,13 @@
+const baseConfig = require('./test/jest/baseConfig')
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...baseConfig,
+      displayName: 'app',
+      testMatch: ['**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(contract|e2e|reference)/'],
+    },
+  ],
+}

@@ -1,0 +1,5 @@
+export { CALENDAR_IDS } from '../../dev/fakes/deviceState'
+export * from './testApp'
+export * from './testDatabase'
+export * from './testDefaults'
+export * from './testDevice'

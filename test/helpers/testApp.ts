@@ -1,0 +1,110 @@
+import { createAppServices, type RootServices } from '@/app/services'
+import type { StoreDefinition } from '@/shared/store'
+import type { TimeInput } from '../../dev/fakes/fakeClock'
+import { FakeDatabase } from '../../dev/fakes/fakeDatabase'
+import { AppProcess, InjectedFaultError } from './appProcess'
+import { createNodeSqliteEngine, type NodeSqliteEngine } from './nodeSqliteEngine'
+import { rejectNestedCalls } from './rejectNestedCalls'
+import { createTestDevice, type TestDevice, type TestDeviceOptions } from './testDevice'
+
+interface LaunchOptions {
+  /** Skips `start` and stays in the background, as when Android runs a notification handler. */
+  isHeadless?: boolean
+}
+
+export interface TestAppOptions extends TestDeviceOptions, LaunchOptions {
+  /** Content of the database file before the first launch. */
+  databaseBytes?: Uint8Array
+}
+
+const loggedErrors: unknown[] = []
+
+// A handled error fails the test, unless it was injected or read through `takeLoggedErrors`.
+afterEach(() => {
+  const [error] = loggedErrors.splice(0).filter(entry => !(entry instanceof InjectedFaultError))
+  if (error) throw error
+})
+
+/** The app's services on a fake device. `services`, `process` and `database` change on restart. */
+export class TestApp {
+  services!: RootServices
+  process!: AppProcess
+  /** The connection itself: calls to it bypass faults and change notifications. */
+  database!: FakeDatabase
+  readonly device: TestDevice
+  private readonly engine: NodeSqliteEngine
+
+  constructor(device: TestDevice, engine: NodeSqliteEngine) {
+    this.device = device
+    this.engine = engine
+  }
+
+  /** Kills the running process, if any, and launches another on the same device state. */
+  async restart({ isHeadless = false }: LaunchOptions = {}): Promise<void> {
+    const { device, engine } = this
+    this.process?.kill()
+    const process = new AppProcess(engine.close)
+    this.process = process
+    this.database = new FakeDatabase({
+      open: () => process.runWhileAlive(engine.open),
+      execute: (sql, parameters) => process.runWhileAlive(() => engine.execute(sql, parameters)),
+    })
+    device.lifecycle.isInForeground = !isHeadless
+    this.services = createAppServices(
+      process.connectPorts({
+        ...device.ports,
+        registerOrigin: device.registerOrigin,
+        backupFiles: device.backupFiles,
+        photoPicker: device.photoPicker,
+        database: rejectNestedCalls(this.database),
+        PdfView: () => null,
+        logError: error => loggedErrors.push(error),
+      }),
+    )
+    if (!isHeadless) await this.services.start()
+    await this.waitUntilIdle()
+  }
+
+  /** Waits for the reconciliation that is in flight. It starts none, so a missed trigger shows. */
+  waitUntilIdle(): Promise<void> {
+    return this.process.runUntilKilled(this.database.waitUntilIdle())
+  }
+
+  /** Delivers the notifications that fall due until `time`. It does not foreground the app. */
+  async advanceTo(time: TimeInput): Promise<void> {
+    await this.waitUntilIdle()
+    await this.device.advanceTo(time)
+    this.services.refreshCurrentTime()
+    await this.waitUntilIdle()
+  }
+
+  advanceBy(durationMs: number): Promise<void> {
+    return this.advanceTo(this.device.clock.getTimestamp() + durationMs)
+  }
+
+  getState<State>(definition: StoreDefinition<State>): State {
+    return this.services.stores.getStore(definition).getState()
+  }
+
+  /** Returns and clears the errors that were passed to `logError` during this test. */
+  takeLoggedErrors(): unknown[] {
+    return loggedErrors.splice(0)
+  }
+
+  exportDatabaseBytes(): Buffer {
+    return this.engine.exportBytes()
+  }
+}
+
+export async function createTestApp({
+  isHeadless,
+  databaseBytes,
+  ...deviceOptions
+}: TestAppOptions = {}): Promise<TestApp> {
+  const app = new TestApp(
+    createTestDevice(deviceOptions),
+    await createNodeSqliteEngine(databaseBytes),
+  )
+  await app.restart({ isHeadless })
+  return app
+}

@@ -1,0 +1,23 @@
+const path = require('node:path')
+
+/** Shared by every Jest project. */
+module.exports = {
+  rootDir: path.resolve(__dirname, '../..'),
+  preset: '@react-native/jest-preset',
+  testEnvironment: '<rootDir>/test/jest/sqliteEnvironment.js',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/jest/mockUiLibraries.js'],
+  transform: {
+    // A slice's index.ts exports its components too. With lazy imports, a test that renders nothing
+    // does not load their libraries.
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { presets: [['module:@react-native/babel-preset', { lazyImportExportTransform: true }]] },
+    ],
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!@?react-native|@react-navigation|@notifee|@shopify/flash-list|@gorhom)',
+    '<rootDir>/test/jest/sqliteEnvironment.js',
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+}

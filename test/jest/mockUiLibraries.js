@@ -1,0 +1,8 @@
+// Each library's own replacement for its native part. The app's ports are injected, never mocked.
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+)
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+)
