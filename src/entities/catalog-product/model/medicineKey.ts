@@ -1,3 +1,4 @@
+import { compact, uniqBy } from 'es-toolkit'
 import { normalizeText } from '@/shared/lib/text'
 import { getFormGroup } from './formGroup'
 import { normalizeStrength } from './strength'
@@ -9,7 +10,8 @@ interface MedicineIdentity {
   packDescription?: string | null
 }
 
-const SINGLE_DOSE_CONTAINER_PATTERN = /amp|strzyk|sasz|jednodawk|wlew|minims/
+const SINGLE_DOSE_PATTERN = /^\d+ (amp|strzyk|sasz|minims)|jednodawk|saszet|nebuliz/
+const CONCENTRATION_PATTERN = /\/[\d., ]*(ml|g)\b|%/
 const CONTENT_PATTERN = /\d[\d ]{0,8}([.,]\d+)? ?(ml|mg|mcg|g|j\.m)\b/
 const DILUTION_PATTERN = /\b\d+ ?(ch|dh|m?k)$/
 
@@ -23,6 +25,12 @@ export function getMedicineKey(medicine: MedicineIdentity): string {
   ].join('|')
 }
 
+/** The normalized parts of `medicineKey`. `strength` and `doseVariant` may be empty. */
+export function parseMedicineKey(medicineKey: string) {
+  const [name = '', strength = '', form = '', doseVariant = ''] = medicineKey.split('|')
+  return { name, strength, form, doseVariant }
+}
+
 /**
  * What sets the dose of a pack when the product's strength does not: the content of a single-dose
  * container of a solution (syringes of 7.5 mg and 30 mg are both `50 mg/ml`), or a homeopathic
@@ -30,16 +38,19 @@ export function getMedicineKey(medicine: MedicineIdentity): string {
  */
 export function getDoseVariant({ strength, form, packDescription }: MedicineIdentity): string {
   const [container = ''] = normalizeText(packDescription ?? '').split('¦')
+  const dilution = DILUTION_PATTERN.exec(container)
+  if (dilution) return dilution[0].toUpperCase()
+
   const strengthText = normalizeText(strength ?? '')
   const isSingleDose =
-    getFormGroup(form) === 'injection' ||
-    SINGLE_DOSE_CONTAINER_PATTERN.test(container) ||
-    /jednodawk|saszet|nebuliz/.test(form)
-  if (!isSingleDose || !/\/[\d., ]*(ml|g)\b|%/.test(strengthText)) {
-    return DILUTION_PATTERN.exec(container)?.[0] ?? ''
-  }
+    getFormGroup(form) === 'injection' || SINGLE_DOSE_PATTERN.test(`${container} ${form}`)
+  if (!isSingleDose || !CONCENTRATION_PATTERN.test(strengthText)) return ''
+  // `40 mg/0,4 ml` states the content too, and some pack descriptions omit or contradict it.
   const [, divisor = ''] = strengthText.split('/')
-  return (CONTENT_PATTERN.exec(container) ?? CONTENT_PATTERN.exec(divisor))?.[0] ?? ''
+  const contents = [container, divisor.replace(/\(.*/, '')].map(
+    text => CONTENT_PATTERN.exec(text)?.[0],
+  )
+  return uniqBy(compact(contents), normalizeStrength).join('; ')
 }
 
 function normalizeWords(text: string): string {

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit'
+import { compact, partition, sumBy } from 'es-toolkit'
 import { HUNDREDTHS_PER_UNIT, type Hundredths, type Unit } from '@/shared/lib/quantity'
 import { normalizeText } from '@/shared/lib/text'
 import { getDefaultUnit, getFormGroup, type FormGroup } from './formGroup'
@@ -31,6 +31,9 @@ const UNIT_PATTERNS: readonly [Unit, RegExp][] = [
   ['g', /^g$/],
 ]
 
+/** Parts of a kit that have an amount but are not the medicine. */
+const ACCESSORY_PATTERN = /^\d+ strzykaw|mocujac|\brozp\b|rozpuszczalnik/
+
 const COUNTABLE_GROUPS: readonly FormGroup[] = ['tablet', 'capsule', 'suppository', 'patch']
 
 /**
@@ -39,45 +42,57 @@ const COUNTABLE_GROUPS: readonly FormGroup[] = ['tablet', 'capsule', 'suppositor
  */
 export function parsePackAmount(description: string, form: string): PackAmount | null {
   if (description.length > MAX_DESCRIPTION_LENGTH) return null
-  const [amount, ...kitAmounts] = normalizeText(description)
-    .replace(/\((?!\d+ dawek\))[^()]*\)/g, '')
-    .split(/[¦+]/)
-    .map(part => parseKitPart(part.trim(), form))
-  if (!amount) return null
-  // Further tablets are more of the medicine; further vials or millilitres are its solvent.
-  const furtherAmounts = COUNTABLE_GROUPS.includes(getFormGroup(form)) ? kitAmounts : []
-  const count =
-    amount.count + sumBy(furtherAmounts, other => (other?.unit === amount.unit ? other.count : 0))
+  const isCountable = COUNTABLE_GROUPS.includes(getFormGroup(form))
+  const parsePart = isCountable ? parseCountedPart : parseMeasuredPart
+  const amounts = compact(splitKit(description).map(part => parsePart(part, form)))
+  const [firstAmount] = amounts
+  if (!firstAmount) return null
+  const { unit } = firstAmount
+  // Further tablets are more of the medicine; further vials are used together with the first.
+  const count = isCountable
+    ? sumBy(amounts, amount => (amount.unit === unit ? amount.count : 0))
+    : firstAmount.count
   const unitsPerPack = Math.round(count * HUNDREDTHS_PER_UNIT)
-  return unitsPerPack > 0 && Number.isSafeInteger(unitsPerPack)
-    ? { unitsPerPack, unit: amount.unit }
-    : null
+  return unitsPerPack > 0 && Number.isSafeInteger(unitsPerPack) ? { unitsPerPack, unit } : null
 }
 
-function parseKitPart(text: string, form: string): Amount | null {
-  const [outerTerm, ...innerTerms] = Array.from(text.matchAll(TERM_PATTERN), match => ({
-    count: Number(match[1]!.replace(',', '.')),
-    unit: UNIT_PATTERNS.find(([, pattern]) => pattern.test(match[2]!))?.[0],
-  }))
-  if (!outerTerm || !/^\d/.test(text)) return null
-  const { count, unit } = outerTerm
+/** Accessories come last. Parentheses restate the amount, unless they give the number of doses. */
+function splitKit(description: string): string[] {
+  const parts = normalizeText(description)
+    .replace(/\((?!\d+ dawek\))[^()]*\)|^1 zestaw (?=\d)/g, '')
+    .split(/[¦+]/)
+    .map(part => part.trim())
+    .filter(part => /^\d/.test(part))
+  return partition(parts, part => !ACCESSORY_PATTERN.test(part)).flat()
+}
+
+/** Each way to state the contents: `2 amp. 5 ml` is 2 pieces, and 10 ml. */
+function listAmounts(part: string): Amount[] {
+  return Array.from(part.matchAll(TERM_PATTERN)).flatMap(([, digits = '', word = ''], index) => {
+    const unit = UNIT_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0]
+    const containerCount = index === 0 ? 1 : parseInt(part, 10)
+    return unit ? { count: containerCount * Number(digits.replace(',', '.')), unit } : []
+  })
+}
+
+function parseCountedPart(part: string, form: string): Amount | undefined {
+  const amount = listAmounts(part).find(({ unit }) => unit !== 'ml' && unit !== 'g')
+  // The form decides the unit: descriptions also say "pieces", or "tablets" for capsules.
+  return amount && { count: amount.count, unit: getDefaultUnit(form) }
+}
+
+function parseMeasuredPart(part: string, form: string): Amount | undefined {
+  const containers: Amount = { count: parseInt(part, 10), unit: 'piece' }
   const group = getFormGroup(form)
+  if (group === 'injection') return containers
 
-  if (COUNTABLE_GROUPS.includes(group)) {
-    const content = unit ? { count: 1, unit } : innerTerms.find(term => term.unit)
-    if (!content?.unit || content.unit === 'ml' || content.unit === 'g') return null
-    const isGenericUnit = content.unit === 'piece' || content.unit === 'sachet'
-    return {
-      count: count * content.count,
-      unit: isGenericUnit ? getDefaultUnit(form) : content.unit,
-    }
-  }
+  const amounts = listAmounts(part)
+  const findAmount = (unit: Unit) => amounts.find(amount => amount.unit === unit)
+  const doses = findAmount('dose')
+  if (doses && (group === 'inhaler' || group === 'spray')) return doses
+  const countedAmount = amounts.find(({ unit }) => unit !== 'ml' && unit !== 'g')
+  if (countedAmount) return countedAmount
 
-  if (unit) return { count, unit }
-  if (group === 'injection' || /jednodawk|nebuliz/.test(text + form)) {
-    return { count, unit: 'piece' }
-  }
-  const content =
-    innerTerms.find(term => term.unit === 'dose') ?? innerTerms.find(term => term.unit)
-  return content?.unit ? { count: count * content.count, unit: content.unit } : null
+  const isSingleDose = /jedno?dawk|nebuliz| 0,\d+ ml/.test(`${part} ${form}`)
+  return isSingleDose && containers.count > 1 ? containers : (findAmount('ml') ?? findAmount('g'))
 }

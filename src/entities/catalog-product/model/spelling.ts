@@ -1,6 +1,7 @@
 import { normalizeText } from '@/shared/lib/text'
 
 const LETTER_REPLACEMENTS: Record<string, string> = {
+  kwas: 'akid',
   ae: 'e',
   oe: 'e',
   ch: 'k',
@@ -17,8 +18,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 }
 const LETTER_PATTERN = new RegExp(Object.keys(LETTER_REPLACEMENTS).join('|'), 'g')
 
-/** An adjective or salt suffix (`-icum`, `-ate`, `-owy`), then a Latin or Polish case ending. */
-const ENDING_PATTERN = /^(.{3,}?)[aeiou]*(?:at|ik|ov(?:eg)?)?(?:um|us|is|as|[aeiou]*)$/
+/** A root, the suffix of an acid or its salt (`-icum`, `-as`, `-ate`, `-owy`), and a case ending. */
+const WORD_PATTERN = /^(.{3,}?)[aeiou]{0,2}?(at|as$|ik|ov(?:eg)?)?(?:i?um|i?us|is|[aeiou]{0,3})$/
 
 /** Shorter stems occur inside too many unrelated names. */
 const MIN_SEARCH_STEM_LENGTH = 5
@@ -37,16 +38,19 @@ export function foldSpelling(text: string): string {
   )
 }
 
-/** Folds `word` and removes its ending. */
+/** Folds `word` and removes its case ending. An acid and its salts get the same stem. */
 export function getWordStem(word: string): string {
-  return foldSpelling(word).replace(ENDING_PATTERN, '$1')
+  const foldedWord = foldSpelling(word)
+  const [, root = foldedWord, acidSuffix] = WORD_PATTERN.exec(foldedWord) ?? []
+  return acidSuffix ? `${root}ik` : root
 }
 
 /** The text to look for in `foldSpelling(substance)` for one word of a search query. */
 export function getSearchStem(word: string): string {
   const foldedWord = foldSpelling(word)
-  const stem = getWordStem(word)
+  const [, root = foldedWord] = WORD_PATTERN.exec(foldedWord) ?? []
+  // These adjective endings show that the word is complete, so a short root is no truncation.
   return /(ov[aei]|ik)$/.test(foldedWord)
-    ? stem
-    : foldedWord.slice(0, Math.max(stem.length, MIN_SEARCH_STEM_LENGTH))
+    ? root
+    : foldedWord.slice(0, Math.max(root.length, MIN_SEARCH_STEM_LENGTH))
 }

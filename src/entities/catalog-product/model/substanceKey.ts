@@ -9,14 +9,19 @@ import {
   COUNTER_ION_PATTERN,
   ELEMENT_STEMS,
   QUALIFIER_PATTERN,
+  SINGLE_DRUG_PLANT_STEMS,
   STABLE_ESTER_STEMS,
   SUPPLEMENT_STEMS,
+  VITAMIN_NAMES,
 } from './substanceVocabulary'
 
 export type SubstanceRelation = 'same' | 'shared' | 'unrelated'
 
 /** Letters, numbers and Roman numerals, which folding would merge: factors VII and VIII. */
 const DESIGNATOR_PATTERN = /^.$|\d|^[ivx]+a?$/
+const ISOTOPE_OR_DILUTION_PATTERN = /^(\d+[a-z]+|[cd]\d+)$/
+/** An extract ratio, such as `(4-8:1)`, or a second name of the substance. */
+const REMARK_PATTERN = /\(([\d,. -]+:|=|[vw]itamin)[^()]*\)/g
 
 const getCanonicalStem = memoize((word: string) => {
   const stem = DESIGNATOR_PATTERN.test(word) ? word : getWordStem(word)
@@ -29,22 +34,42 @@ const getCanonicalStem = memoize((word: string) => {
  */
 export const getSubstanceKey: (name: string) => string = memoize((name: string) => {
   if (isPlaceholderName(name)) return ''
-  const words = normalizeText(removeAmount(name)).match(/[a-z\d\u0370-\u04ff]+/g) ?? []
-  const stems = words.map(getCanonicalStem).filter(stem => !QUALIFIER_PATTERN.test(stem))
+  const stems = listWords(name)
+    .map(getCanonicalStem)
+    .filter(stem => !QUALIFIER_PATTERN.test(stem))
+  if (!stems.some(stem => /[a-z\u0400-\u04ff]{3}/.test(stem))) return ''
   return uniq(selectActiveStems(stems)).sort().join(' ')
 })
 
+function listWords(name: string): string[] {
+  const text = normalizeText(removeAmount(name))
+    .replace(REMARK_PATTERN, '')
+    .replace(
+      /^[vw]itamin[a-z]* (\w+)$/,
+      (match, designator: string) => VITAMIN_NAMES.get(designator) ?? match,
+    )
+  return text.match(/[a-z\d\u0370-\u04ff]+/g) ?? []
+}
+
+function isIon(stem: string): boolean {
+  return ANION_PATTERN.test(stem) || COUNTER_ION_PATTERN.test(stem)
+}
+
+/** Leaves out the words that name a salt, an ester or a plant part, where they are incidental. */
 function selectActiveStems(stems: string[]): string[] {
-  const nonCarrierStems = stems.filter(stem => !CARRIER_PATTERN.test(stem))
-  if (nonCarrierStems.length === 1 && SUPPLEMENT_STEMS.has(nonCarrierStems[0]!)) {
-    return nonCarrierStems
-  }
-  if (stems.some(stem => ELEMENT_STEMS.has(stem) || STABLE_ESTER_STEMS.has(stem))) return stems
-  const baseStems = stems.filter(
-    stem => !ANION_PATTERN.test(stem) && !COUNTER_ION_PATTERN.test(stem),
-  )
+  if (stems.some(stem => ISOTOPE_OR_DILUTION_PATTERN.test(stem))) return stems
+
+  const [firstStem = '', ...otherStems] = stems.filter(stem => !CARRIER_PATTERN.test(stem))
+  if (SUPPLEMENT_STEMS.has(firstStem) && otherStems.length === 0) return [firstStem]
+  if (SINGLE_DRUG_PLANT_STEMS.has(firstStem) && otherStems.length <= 2) return [firstStem]
+
+  const baseStems = stems.filter(stem => !isIon(stem))
   // Without an organic base the salt itself is the substance, as in sodium chloride.
-  return baseStems.some(stem => !DESIGNATOR_PATTERN.test(stem)) ? baseStems : stems
+  const isMineralSalt =
+    stems.slice(0, 2).every(isIon) ||
+    stems.some(stem => ELEMENT_STEMS.has(stem)) ||
+    baseStems.every(stem => DESIGNATOR_PATTERN.test(stem))
+  return isMineralSalt || stems.some(stem => STABLE_ESTER_STEMS.has(stem)) ? stems : baseStems
 }
 
 export function listSubstanceKeys(names: readonly string[]): string[] {

@@ -2,13 +2,16 @@ import { uniq } from 'es-toolkit'
 
 /** Common names that describe a kind of product, such as `Produkt złożony` (compound product). */
 const PLACEHOLDER_PATTERN =
-  /^(produkt|preparat|homeopatyczny|mieszank|species|nie dotyczy|[-.\s]*$)/i
+  /^(produkt|preparat|homeopatyczny|mieszank|species|zestaw|aminokwasy|roztwór|(wyciągi |pojedyncze )?alerg|[-.\s]*$)/i
 
 const AMOUNT_PATTERN =
-  /(^|\s)\d[\d.,\s-]{0,20}(%|(mg|g|mcg|µg|ml|mmol|j|iu|i\.u|[mgk]bq|mln|mikrogram\S*)(?![a-z])).*/i
+  /(^|\s)\d[\d.,\s-]{0,20}(%|(mg|g|mcg|µg|ml|mmol|j|iu|i\.u|[mgk]bq|mln|cz|mikrogram\S*)(?![a-z])).*/i
 
-/** A `+` outside parentheses. */
-const SEPARATOR_PATTERN = /\+(?![^()]*\))/
+/** A `+`, or a comma or semicolon before a capitalized name, outside parentheses. */
+const SEPARATOR_PATTERN = /(?: \+|\+(?= ?[A-Z])|[,;] (?=[A-Z][a-z]))(?![^()]*\))/
+
+/** Introduces the herbs of a compound extract: `Extractum compositum (1:5) ex:`. */
+const EXTRACT_PREFIX_PATTERN = /^.* ex\.?:/
 
 export function isPlaceholderName(name: string): boolean {
   return PLACEHOLDER_PATTERN.test(name)
@@ -27,6 +30,6 @@ export function listSubstanceNames(commonName: string, substanceList: string): s
   const names = source
     .replace(/\s+/g, ' ')
     .split(SEPARATOR_PATTERN)
-    .map(name => removeAmount(name).trim())
+    .map(name => removeAmount(name.replace(EXTRACT_PREFIX_PATTERN, '')).trim())
   return uniq(names.filter(name => !isPlaceholderName(name)))
 }

@@ -9,12 +9,13 @@ function createStemPattern(prefixes: string, words: string): RegExp {
   return new RegExp(`^(${prefixes}){0,2}(${[...createStemSet(words)].join('|')})$`)
 }
 
-/** Hydration, physical state and kind of preparation, none of which identifies a substance. */
+/** Hydration, physical state, kind of preparation and implied prefixes, none of which identifies a substance. */
 export const QUALIFIER_PATTERN = createStemPattern(
-  'an|hemi|seskvi|mono|di|tri|tetra|penta|heksa|hepta|okta|deka|dodeka',
-  `hydricum hydrous acidum kwas et cum ad ex usum iniectabile solutio liquidum fluidum siccum
+  'an|hemi|seskvi|mono|di|tri|tetra|penta|heksa|hepta|okta|deka|dodeka|bes|pol|iedno|dvu|troi',
+  `hydricum hydrous wodny acidum et cum ad ex usum iniectabile solutio liquidum fluidum siccum
    spissum aquosum extractum intractum tinctura succus sirupus pulvis pulveratum raffinatum normatum
-   quantificatum hydroalcoholicum micronisatum compositum recentis`,
+   quantificatum hydroalcoholicum micronisatum compositum recentis maceratio spirituosa unguentum
+   pasta suppositoria leve ponderosum typum int rac tert l`,
 )
 
 /** Acid residues and ester groups, which leave the active part of a molecule as it is. */
@@ -31,15 +32,15 @@ export const ANION_PATTERN = createStemPattern(
 /** Bases that form a salt of an active acid. */
 export const COUNTER_ION_PATTERN = createStemPattern(
   'mono|di|tri|hemi',
-  `natrium kalium calcium magnesium argininum lysinum megluminum trometamolum olaminum epolaminum
-   diethylammonium diethylaminum tert butylaminum erbuminum`,
+  `natrium kalium calcium magnesium argininum lysinum lysinicum megluminum trometamolum olaminum
+   epolaminum diethylammonium diethylaminum butylaminum erbuminum benzathinum`,
 )
 
 /** Elements and radicals, whose compounds are different substances. */
 export const ELEMENT_STEMS = createStemSet(
-  `aluminium ammonium argentum barium bismuthum carboneum cuprum ferrum gallium hydrogenium indium
-   lanthanum lithium lutetium manganum nitrogenium dinitrogenium radium selenium stannum strontium
-   sulfur yttrium zincum benzylis dimethylis ethylis methylis`,
+  `aluminium ammonium argentum barium bismuthum carboneum chromium cuprum ferrum gallium
+   hydrogenium lanthanum lithium manganum nitrogenium dinitrogenium selenium stannum strontium
+   sulfur zincum benzylis dimethylis ethylis menthylis methylis`,
 )
 
 /** Minerals that are taken for the cation, and the organic anions that only carry it. */
@@ -52,31 +53,53 @@ export const CARRIER_PATTERN = createStemPattern(
 /** The esters of these are not cleaved in the body, so each is a substance of its own. */
 export const STABLE_ESTER_STEMS = createStemSet('fluticasonum isosorbidum')
 
-/** Polish and English words, and Latin inflections, that do not share the stem of the Latin word. */
+/** Plants of which one species and one part are used, so that a name may omit either. */
+export const SINGLE_DRUG_PLANT_STEMS = createStemSet(
+  'cimicifuga ginkgo hedera hypericum sabal silybum valeriana',
+)
+
+/** The substances that users know as vitamins, by the designator after the word. */
+export const VITAMIN_NAMES: ReadonlyMap<string, string> = new Map([
+  ['b1', 'thiaminum'],
+  ['b2', 'riboflavinum'],
+  ['b6', 'pyridoxinum'],
+  ['b12', 'cyanocobalaminum'],
+  ['c', 'ascorbicum'],
+  ['d', 'colecalciferolum'],
+  ['d3', 'colecalciferolum'],
+])
+
+/** Other names and inflections that do not share the stem of the Latin word. */
 const SYNONYMS = {
   acetas: 'octan',
   acetylsalicylicum: 'aspirin',
   ascorbicum: 'askorbinowy',
   bromidum: 'bromek bromowodorek',
-  calcium: 'wapń',
+  calcium: 'calcicum wapń wapniowy',
   carbonas: 'węglan',
   chloridum: 'chlorek chlorowodorek dichlorowodorek',
   citras: 'cytrynian',
   coffeinum: 'caffeine',
   cortex: 'corticis',
+  cytisinum: 'cytisiniclinum',
   epinephrinum: 'adrenalinum',
   ferrum: 'ferrosi ferrous iron żelazo',
   flos: 'floris',
   fumaras: 'fumaran',
+  ginkgo: 'ginkgonis miłorząb',
   gluconas: 'glukonian',
+  iodidum: 'jodek',
+  kalium: 'kalicum potassium potasowy',
   lactas: 'mleczan',
+  magnesium: 'magnesicum magnezowy',
   maleas: 'maleinian',
-  natrium: 'sodium disodium',
+  natrium: 'natricum dinatrii dinatricum sodium disodium sodowy',
   norepinephrinum: 'noradrenalinum',
-  kalium: 'potassium',
   oxidum: 'tlenek',
   paracetamolum: 'acetaminophen',
   phosphas: 'fosforan',
+  povidonum: 'polyvidonum',
+  prasteronum: 'dehydroepiandrosteronum',
   radix: 'radicis',
   semen: 'seminis',
   succinas: 'bursztynian',
