@@ -75,8 +75,12 @@ function listAmounts(part: string): Amount[] {
   })
 }
 
+function isCount({ unit }: Amount): boolean {
+  return unit !== 'ml' && unit !== 'g'
+}
+
 function parseCountedPart(part: string, form: string): Amount | undefined {
-  const amount = listAmounts(part).find(({ unit }) => unit !== 'ml' && unit !== 'g')
+  const amount = listAmounts(part).find(isCount)
   // The form decides the unit: descriptions also say "pieces", or "tablets" for capsules.
   return amount && { count: amount.count, unit: getDefaultUnit(form) }
 }
@@ -90,8 +94,7 @@ function parseMeasuredPart(part: string, form: string): Amount | undefined {
   const findAmount = (unit: Unit) => amounts.find(amount => amount.unit === unit)
   const doses = findAmount('dose')
   if (doses && (group === 'inhaler' || group === 'spray')) return doses
-  const countedAmount = amounts.find(({ unit }) => unit !== 'ml' && unit !== 'g')
-  if (countedAmount) return countedAmount
+  if (amounts[0] && isCount(amounts[0])) return amounts[0]
 
   const isSingleDose = /jedno?dawk|nebuliz| 0,\d+ ml/.test(`${part} ${form}`)
   return isSingleDose && containers.count > 1 ? containers : (findAmount('ml') ?? findAmount('g'))

@@ -1,0 +1,28 @@
+import { createI18n } from '@/shared/i18n'
+import { getFormGroup, getFormLabel } from './formGroup'
+
+it.each([
+  ['Tabletki do sporządzania zawiesiny doustnej', 'tablet'],
+  ['Kapsułki dojelitowe, twarde', 'capsule'],
+  ['Syrop', 'liquid'],
+  ['Krople doustne, roztwór', 'drops'],
+  ['Aerozol do nosa, roztwór', 'spray'],
+  ['Proszek do inhalacji w kapsułkach twardych', 'inhaler'],
+  ['Żel', 'topical'],
+  ['Roztwór na skórę', 'topical'],
+  ['Proszek do sporządzania roztworu do wstrzykiwań', 'injection'],
+  ['Zioła do zaparzania', 'powder'],
+  ['Globulki', 'suppository'],
+  ['System transdermalny', 'patch'],
+  ['Gaz do inhalacji', 'other'],
+  ['drops', 'drops'],
+  ['', 'other'],
+])('getFormGroup assigns "%s" to %s', (form, group) => {
+  expect(getFormGroup(form)).toBe(group)
+})
+
+it('getFormLabel translates a group and keeps the text of the register', () => {
+  const { t } = createI18n('pl')
+  expect(getFormLabel('patch', t)).toBe('Plastry')
+  expect(getFormLabel('Maść do oczu', t)).toBe('Maść do oczu')
+})

@@ -1,0 +1,39 @@
+import { getMedicineKey } from './medicineKey'
+
+const TABLETS = { name: 'Żelirex Forte', strength: '500 mg', form: 'Tabletki' }
+const SYRINGES = { name: 'Injex', strength: '50 mg/ml', form: 'Roztwór do wstrzykiwań' }
+const SYRUP = { name: 'Tussex', strength: '100 mg/5 ml', form: 'Syrop' }
+
+const hasSameKey = (medicine, field, first, second) =>
+  getMedicineKey({ ...medicine, [field]: first }) ===
+  getMedicineKey({ ...medicine, [field]: second })
+
+describe('getMedicineKey', () => {
+  it.each([
+    ['name', 'Żelirex Forte', ' zelirex  FORTE', TABLETS],
+    ['strength', '500 mcg', '0,5 mg', TABLETS],
+    ['strength', '75 µg', '75 mikrogramów', TABLETS],
+    ['strength', '1 g', '1000mg', TABLETS],
+    ['strength', '10 000 j.m.', '10000 IU', TABLETS],
+    ['strength', '-', null, TABLETS],
+    ['strength', '100 mg/5 ml', '20 mg/ml (2%)', SYRUP],
+    ['packDescription', '6 tabl.', '24 tabl.', TABLETS],
+    ['packDescription', '1 butelka 100 ml', '1 butelka 150 ml + 1 strzykawka', SYRUP],
+    ['packDescription', '1 amp.-strzyk. 0,6 ml', '12 amp.-strzyk. 0,60 ml', SYRINGES],
+  ])('is equal for the %s values "%s" and "%s"', (field, first, second, medicine) => {
+    expect(hasSameKey(medicine, field, first, second)).toBe(true)
+  })
+
+  it.each([
+    ['name', 'Żelirex', 'Żelirex Forte', TABLETS],
+    ['strength', '0,125 mg', '125 mg', TABLETS],
+    ['strength', '5 mg + 10 mg', '10 mg + 5 mg', TABLETS],
+    ['strength', '20 mg/0,2 ml', '40 mg/0,4 ml', SYRINGES],
+    ['form', 'Tabletki', 'Tabletki o przedłużonym uwalnianiu', TABLETS],
+    ['packDescription', '1 amp.-strzyk. 0,15 ml', '1 amp.-strzyk. 0,6 ml', SYRINGES],
+    ['packDescription', '10 sasz. 5 ml', '10 sasz. 10 ml', SYRUP],
+    ['packDescription', '1 poj. 4 g granulek 5CH', '1 poj. 4 g granulek 30CH', TABLETS],
+  ])('differs for the %s values "%s" and "%s"', (field, first, second, medicine) => {
+    expect(hasSameKey(medicine, field, first, second)).toBe(false)
+  })
+})

@@ -1,0 +1,85 @@
+import fc from 'fast-check'
+import { parsePackCode } from './packCode'
+
+const GTIN = '5901234123457'
+const GS = '\u001d'
+const parsePayload = payload => parsePackCode(payload, '2027-01-07')
+
+describe('parsePackCode', () => {
+  it.each([
+    ['EAN-13', GTIN, GTIN],
+    ['EAN-8', '96385074', '0000096385074'],
+    ['UPC-A', '036000291452', '0036000291452'],
+    ['GTIN-14 with an indicator digit', '15901234123454', '15901234123454'],
+    ['EAN-13 that starts with the digits of AI 01', '0123456789012', '0123456789012'],
+  ])('reads a bare %s', (_format, payload, gtin) => {
+    expect(parsePayload(payload)).toEqual({ gtin, expiryDate: null, batch: null })
+  })
+
+  it.each([
+    ['an element string', `010${GTIN}1727050010AB12`],
+    ['a leading separator and a line break', `${GS}010${GTIN}1727050010AB12\r\n`],
+    ['a symbology identifier', `]d2010${GTIN}1727050010AB12`],
+    ['elements in any order', `21X1710${GS}10AB12${GS}17270531010${GTIN}`],
+    ['character 232 as the separator', `010${GTIN}10AB12\u00e817270531`],
+    ['the bracketed form', `(01)0${GTIN}(10)AB12(17)270500`],
+    ['a Digital Link', `HTTPS://example.com/p/01/0${GTIN}/10/%41B12/21/7?lang=pl&17=270500#top`],
+  ])('reads %s', (_description, payload) => {
+    expect(parsePayload(payload)).toEqual({ gtin: GTIN, expiryDate: '2027-05-31', batch: 'AB12' })
+  })
+
+  it.each([
+    ['17270515', '2027-05-15'],
+    ['17280200', '2028-02-29'],
+    ['17770101', '2077-01-01'],
+    ['17780101', '1978-01-01'],
+    ['17270230', null],
+    ['17271300', null],
+    ['172705', null],
+    ['11270515', null],
+    ['1727051517280515', null],
+    ['21SERIAL17270515', null],
+  ])('reads the expiry of %s as %s', (elements, expiryDate) => {
+    expect(parsePayload(`010${GTIN}${elements}`)).toEqual({ gtin: GTIN, expiryDate, batch: null })
+  })
+
+  it.each([
+    ['an invalid check digit', '5901234123458'],
+    ['an empty payload', ''],
+    ['an ordinary URL', `https://example.com/${GTIN}`],
+    ['two different GTINs', `010${GTIN}0115901234123454`],
+    ['a payload longer than any symbol', `010${GTIN}10${'A'.repeat(1_000_000)}`],
+  ])('returns null for %s', (_description, payload) => {
+    expect(parsePayload(payload)).toBeNull()
+  })
+
+  it('recovers any batch, whatever the serial number before it', () => {
+    const field = fc.stringMatching(/^[\w!"%&'()*+,./:;<=>?-]{1,20}$/)
+    fc.assert(
+      fc.property(field, field, (serial, batch) => {
+        expect(parsePayload(`010${GTIN}21${serial}${GS}10${batch}${GS}17290300`)).toEqual({
+          gtin: GTIN,
+          expiryDate: '2029-03-31',
+          batch,
+        })
+      }),
+    )
+  })
+
+  it('returns null or a well-formed code for any payload', () => {
+    const syntax = ['01', '10', '17', GS, '(', ')', '(10)', '/01/', '%', '?17=', 'https://a']
+    const token = fc.oneof(
+      fc.constantFrom(...syntax, `0${GTIN}`, `010${GTIN}`),
+      fc.stringMatching(/^\d{1,6}$/),
+      fc.string({ unit: 'binary' }),
+    )
+    fc.assert(
+      fc.property(fc.array(token), fc.integer({ min: 1, max: 200 }), (tokens, repeatCount) => {
+        const code = parsePayload(tokens.join('').repeat(repeatCount))
+        expect(code?.gtin ?? GTIN).toMatch(/^\d{13,14}$/)
+        expect(code?.expiryDate ?? '2027-01-01').toMatch(/^\d{4}-\d\d-\d\d$/)
+      }),
+      { numRuns: 1000 },
+    )
+  })
+})

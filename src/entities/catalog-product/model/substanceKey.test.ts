@@ -1,0 +1,111 @@
+import { foldSpelling, getSearchStem } from './spelling'
+import { compareSubstances } from './substanceKey'
+import { listSubstanceNames } from './substanceNames'
+
+const compareNames = (first, second) =>
+  compareSubstances(listSubstanceNames(first, ''), listSubstanceNames(second, ''))
+
+describe('compareSubstances', () => {
+  it.each([
+    ['Sertralinum', 'Sertralini hydrochloridum'],
+    ['Amlodipini besilas', 'Amlodipini maleas'],
+    ['Esomeprazolum magnesicum trihydricum', 'Esomeprazolum'],
+    ['Natrii valproas', 'Acidum valproicum'],
+    ['Magnesii lactas', 'magnez'],
+    ['Hederae helicis folii extractum siccum (4-8:1)', 'Hederae helicis extractum fluidum'],
+    ['Valsartanum + Hydrochlorothiazidum', 'hydrochlorotiazyd + walsartan'],
+    ['Metformini hydrochloridum', 'chlorowodorek metforminy'],
+    ['Metformini hydrochloridum', 'metformin 500mg'],
+    ['Acidum acetylsalicylicum', 'kwas acetylosalicylowy'],
+    ['Acidum acetylsalicylicum', 'acetylsalicylic acid'],
+    ['Acidum folicum', 'kwas foliowy'],
+    ['Acidum ascorbicum', 'Witamina C'],
+    ['Xylometazolini hydrochloridum', 'ksylometazolina'],
+    ['Amoxicillinum', 'amoksycylina'],
+    ['Diclofenacum natricum', 'diklofenak sodowy'],
+    ['Natrii chloridum', 'sodium chloride'],
+    ['Natrii chloridum', 'chlorek sodu'],
+    ['Topiramatum', 'topiramate'],
+    ['Paracetamolum', 'acetaminophen'],
+  ])('finds "%s" and "%s" the same', (first, second) => {
+    expect(compareNames(first, second)).toBe('same')
+  })
+
+  it.each([
+    ['Omeprazolum', 'Esomeprazolum'],
+    ['Prednisonum', 'Prednisolonum'],
+    ['Acidum folicum', 'Acidum folinicum'],
+    ['Acidum salicylicum', 'Methylis salicylas'],
+    ['Acidum cholicum', 'Colae extractum'],
+    ['Morphini sulfas', 'Salbutamoli sulfas'],
+    ['Kalii chloridum', 'Natrii chloridum'],
+    ['Kalii chloridum', 'Kalii iodidum'],
+    ['Magnesii sulfas', 'Ferrosi sulfas'],
+    ['Magnesii lactas', 'Calcii lactas'],
+    ['Zinci oxidum', 'Zinci gluconas'],
+    ['Calcii carbonas', 'Calcii dobesilas'],
+    ['Glyceroli trinitras', 'Glycerolum'],
+    ['Fluticasoni furoas', 'Fluticasoni propionas'],
+    ['Insulinum aspartum', 'Insulinum humanum'],
+    ['Factor VII coagulationis', 'Factor VIII coagulationis'],
+    ['Urticae folium', 'Urticae radix'],
+    ['Fumariae herba', 'Thymi herba'],
+    ['Acidum ascorbicum D6', 'Acidum ascorbicum'],
+    ['Witamina B1', 'Witamina B12'],
+    ['Produkt złożony', 'Produkt złożony'],
+    ['Extractum compositum (1:2)', 'Extractum compositum (1:2)'],
+  ])('finds "%s" and "%s" unrelated', (first, second) => {
+    expect(compareNames(first, second)).toBe('unrelated')
+  })
+
+  it.each([
+    ['Ibuprofenum + Pseudoephedrini hydrochloridum', 'ibuprofen'],
+    ['Ibuprofenum + Coffeinum', 'Paracetamolum + Coffeinum'],
+    ['Bromhexinum + Extractum compositum', 'Bromhexinum'],
+  ])('finds that "%s" and "%s" share a substance', (first, second) => {
+    expect(compareNames(first, second)).toBe('shared')
+  })
+})
+
+describe('listSubstanceNames', () => {
+  it('prefers the common name to the substance list', () => {
+    expect(listSubstanceNames('Sertralinum', 'Ibuprofenum 200 mg')).toEqual(['Sertralinum'])
+  })
+
+  it('reads the substance list without amounts when the common name is a placeholder', () => {
+    const substanceList = 'Rutosidum 25 mg + Cysteinum (+ Cystinum) 0.5 g + Retinolum 1 000 j.m.'
+    expect(listSubstanceNames('Preparat złożony', substanceList)).toEqual([
+      'Rutosidum',
+      'Cysteinum (+ Cystinum)',
+      'Retinolum',
+    ])
+  })
+
+  it('lists the herbs of a compound extract', () => {
+    expect(listSubstanceNames('Extractum (1:5) ex: Thymi herba, Tiliae flos', '')).toEqual([
+      'Thymi herba',
+      'Tiliae flos',
+    ])
+  })
+})
+
+describe('getSearchStem', () => {
+  it.each([
+    ['metformina', 'Metformini hydrochloridum'],
+    ['metformin', 'Metformini hydrochloridum'],
+    ['ksylometazolina', 'Xylometazolini hydrochloridum'],
+    ['amoksycylina', 'Amoxicillinum'],
+    ['kwas', 'Acidum acetylsalicylicum'],
+    ['acetylosalicylowy', 'Acidum acetylsalicylicum'],
+    ['foliowy', 'Acidum folicum'],
+    ['cetirizine', 'Cetirizini dihydrochloridum'],
+    ['lewotyroksyna', 'Levothyroxinum natricum'],
+    ['ibupro', 'Ibuprofenum'],
+  ])('finds "%s" in "%s"', (word, substance) => {
+    expect(foldSpelling(substance)).toContain(getSearchStem(word))
+  })
+
+  it('does not shorten a short query to a root that other substances contain', () => {
+    expect(foldSpelling('Heparinum')).not.toContain(getSearchStem('para'))
+  })
+})
