@@ -1,6 +1,11 @@
 import { cabinetStore } from '@/entities/cabinet-item'
+import { reminderStore } from '@/entities/dose-reminder'
 import { settingsStore } from '@/entities/settings'
 import type { TableStoreDefinition } from '@/shared/store'
 
 /** Loaded before the first screen, so that screens read them synchronously. */
-export const TABLE_STORES: readonly TableStoreDefinition<unknown>[] = [settingsStore, cabinetStore]
+export const TABLE_STORES: readonly TableStoreDefinition<unknown>[] = [
+  settingsStore,
+  cabinetStore,
+  reminderStore,
+]

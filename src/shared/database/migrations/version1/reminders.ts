@@ -1,1 +1,14 @@
-export const REMINDER_SCHEMA: string[] = []
+export const REMINDER_SCHEMA = [
+  // revisions is a JSON array: it is always read and written whole.
+  `CREATE TABLE doseReminders (
+    id TEXT PRIMARY KEY,
+    itemId TEXT NOT NULL REFERENCES cabinetItems (id) ON DELETE CASCADE,
+    previousReminderId TEXT
+      REFERENCES doseReminders (id) ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED,
+    useCalendar INTEGER NOT NULL,
+    revisions TEXT NOT NULL,
+    createdAt TEXT NOT NULL
+  ) STRICT`,
+  'CREATE INDEX doseRemindersByItem ON doseReminders (itemId)',
+  'CREATE INDEX doseRemindersByPreviousReminder ON doseReminders (previousReminderId)',
+]

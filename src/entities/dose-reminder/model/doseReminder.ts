@@ -1,0 +1,93 @@
+/// <reference lib="es2023.array" />
+import type { IsoDate, IsoDateTime, TimeOfDay, Weekday } from '@/shared/lib/date'
+import type { Hundredths, Unit } from '@/shared/lib/quantity'
+import type { ScheduledDose } from './occurrence'
+
+export const SCHEDULE_KINDS = ['daily', 'weekdays', 'interval'] as const
+
+export type ScheduleKind = (typeof SCHEDULE_KINDS)[number]
+
+/** Only `enabled` yields doses. A step is `waiting` while the step before it has no known end. */
+export const REVISION_STATES = ['enabled', 'paused', 'waiting', 'finished'] as const
+
+export type RevisionState = (typeof REVISION_STATES)[number]
+
+export interface Recurrence {
+  scheduleKind: ScheduleKind
+  /** Ascending; empty unless `scheduleKind` is `weekdays`. */
+  weekdays: Weekday[]
+  /** 1 unless `scheduleKind` is `interval`. */
+  intervalDays: number
+}
+
+export const DAILY_RECURRENCE: Recurrence = { scheduleKind: 'daily', weekdays: [], intervalDays: 1 }
+
+export interface DoseTime {
+  /** Survives a change of `time`. */
+  id: string
+  time: TimeOfDay
+  quantity: Hundredths | null
+}
+
+/** The fields that the user edits. */
+export interface ReminderSchedule extends Recurrence {
+  personName: string | null
+  doseText: string
+  /** The unit of every quantity in `doseTimes`. */
+  unit: Unit | null
+  /** Ascending by time. */
+  doseTimes: Omit<DoseTime, 'id'>[]
+  startDate: IsoDate
+  /** Inclusive. */
+  endDate: IsoDate | null
+  /** Limits the occurrences of all revisions together. */
+  doseCount: number | null
+}
+
+export interface Revision extends ReminderSchedule {
+  doseTimes: DoseTime[]
+  state: RevisionState
+  /** The revision applies from this date until the `effectiveDate` of the next one. */
+  effectiveDate: IsoDate
+  /**
+   * All doses of `effectiveDate`; the schedule applies from the day after. That day mixes doses
+   * from before and after the change, so it is resolved once, when the revision is made.
+   */
+  effectiveDateDoses: ScheduledDose[]
+  /** The date from which `intervalDays` is counted. */
+  anchorDate: IsoDate
+}
+
+export interface DoseReminder {
+  id: string
+  itemId: string
+  /** The step of a taper that this reminder follows. */
+  previousReminderId: string | null
+  useCalendar: boolean
+  /** At least one, ascending by `effectiveDate`. Of several with one date, the last applies. */
+  revisions: Revision[]
+  createdAt: IsoDateTime
+}
+
+export function getCurrentRevision({ revisions }: DoseReminder): Revision {
+  return revisions.at(-1)!
+}
+
+/** Returns the revision that applies on `date`, or the first one for an earlier date. */
+export function getRevisionOnDate({ revisions }: DoseReminder, date: IsoDate): Revision {
+  return revisions.findLast(revision => revision.effectiveDate <= date) ?? revisions[0]!
+}
+
+/** The doses of one whole day of a schedule. */
+export function listScheduledDoses(
+  schedule: Pick<Revision, 'doseTimes' | 'doseText' | 'unit' | 'personName'>,
+): ScheduledDose[] {
+  return schedule.doseTimes.map(({ id, time, quantity }) => ({
+    doseTimeId: id,
+    time,
+    personName: schedule.personName,
+    doseText: schedule.doseText,
+    quantity,
+    unit: quantity === null ? null : schedule.unit,
+  }))
+}
