@@ -63,6 +63,15 @@ export function toMinuteOfDay(time: TimeOfDay): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5))
 }
 
+/** Wraps around midnight in both directions. */
+export function fromMinuteOfDay(minuteOfDay: number): TimeOfDay {
+  return toIsoDateTime(minuteOfDay * MINUTE_MS).slice(11, 16)
+}
+
+export function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0')
+}
+
 export function toIsoDateTime(timestamp: number): IsoDateTime {
   return new Date(timestamp).toISOString()
 }

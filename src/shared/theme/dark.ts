@@ -1,0 +1,26 @@
+import type { Colors } from './light'
+
+export const DARK_COLORS: Colors = {
+  background: '#1A1A1A',
+  surface: '#2A2A2A',
+  border: '#3A3A3A',
+  controlBorder: '#7A7A7A',
+  text: '#FFFFFF',
+  secondary: '#B0B0B0',
+  secondaryTint: '#383838',
+  secondaryBorder: '#505050',
+  primary: '#6FCF85',
+  primaryTint: '#1E3524',
+  primaryBorder: '#3C6E48',
+  onPrimary: '#10240F',
+  warning: '#FFB74D',
+  warningTint: '#3D2C12',
+  warningBorder: '#87622A',
+  danger: '#FF8A80',
+  dangerTint: '#42201F',
+  dangerBorder: '#8C4A45',
+  inverseSurface: '#39443E',
+  onInverse: '#FFFFFF',
+  inversePrimary: '#8FE0A2',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+}
