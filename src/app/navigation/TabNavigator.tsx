@@ -1,0 +1,21 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import type { TabParamList } from '@/shared/navigation'
+import { TabBar } from './TabBar'
+
+const Tab = createBottomTabNavigator<TabParamList>()
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Cabinet">{() => null}</Tab.Screen>
+
+      <Tab.Screen name="Catalog">{() => null}</Tab.Screen>
+
+      <Tab.Screen name="Reminders">{() => null}</Tab.Screen>
+
+      <Tab.Screen name="Settings">{() => null}</Tab.Screen>
+    </Tab.Navigator>
+  )
+}
