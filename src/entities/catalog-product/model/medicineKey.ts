@@ -1,6 +1,7 @@
 import { compact, uniqBy } from 'es-toolkit'
 import { normalizeText } from '@/shared/lib/text'
 import { getFormGroup } from './formGroup'
+import { normalizeWords } from './medicineName'
 import { normalizeStrength } from './strength'
 
 interface MedicineIdentity {
@@ -51,8 +52,4 @@ export function getDoseVariant({ strength, form, packDescription }: MedicineIden
     text => CONTENT_PATTERN.exec(text)?.[0],
   )
   return uniqBy(compact(contents), normalizeStrength).join('; ')
-}
-
-function normalizeWords(text: string): string {
-  return normalizeText(text.replace(/[-,.;|®™]/g, ' '))
 }

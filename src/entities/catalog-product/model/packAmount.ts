@@ -1,4 +1,4 @@
-import { compact, partition, sumBy } from 'es-toolkit'
+import { compact, sumBy } from 'es-toolkit'
 import { HUNDREDTHS_PER_UNIT, type Hundredths, type Unit } from '@/shared/lib/quantity'
 import { normalizeText } from '@/shared/lib/text'
 import { getDefaultUnit, getFormGroup, type FormGroup } from './formGroup'
@@ -56,14 +56,15 @@ export function parsePackAmount(description: string, form: string): PackAmount |
   return unitsPerPack > 0 && Number.isSafeInteger(unitsPerPack) ? { unitsPerPack, unit } : null
 }
 
-/** Accessories come last. Parentheses restate the amount, unless they give the number of doses. */
+/** Parentheses restate the amount, unless they give the number of doses. */
 function splitKit(description: string): string[] {
   const parts = normalizeText(description)
     .replace(/\((?!\d+ dawek\))[^()]*\)|^1 zestaw (?=\d)/g, '')
     .split(/[¦+]/)
     .map(part => part.trim())
     .filter(part => /^\d/.test(part))
-  return partition(parts, part => !ACCESSORY_PATTERN.test(part)).flat()
+  const medicineParts = parts.filter(part => !ACCESSORY_PATTERN.test(part))
+  return medicineParts.length > 0 ? medicineParts : parts
 }
 
 /** Each way to state the contents: `2 amp. 5 ml` is 2 pieces, and 10 ml. */

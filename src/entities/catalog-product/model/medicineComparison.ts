@@ -1,0 +1,82 @@
+import { getFormGroup, isFormGroup } from './formGroup'
+import { parseMedicineKey } from './medicineKey'
+import { listSubstanceKeys } from './substanceKey'
+
+interface Medicine {
+  medicineKey: string
+  activeSubstances: readonly string[]
+}
+
+/** Routes and kinds of release that set two forms of one group apart: eye drops from oral drops. */
+const FORM_TRAIT_PATTERNS = [
+  /oczu/,
+  /uszu/,
+  /nosa/,
+  /dopochw|globul/,
+  /doodbyt|czop/,
+  /przedluz|zmodyfik/,
+  /^(aerozol|zel|roztwor|plyn).*(ustnej|dziasl)/,
+]
+
+/**
+ * Extends key equality to a manual item, whose form is only a group and whose strength may be
+ * missing. `possible` means that nothing differs, but the strength of one side is unknown.
+ */
+export function compareMedicineKeys(
+  medicineKey: string,
+  otherMedicineKey: string,
+): 'same' | 'possible' | 'different' {
+  if (medicineKey === otherMedicineKey) return 'same'
+  const first = parseMedicineKey(medicineKey)
+  const second = parseMedicineKey(otherMedicineKey)
+  if (
+    first.name !== second.name ||
+    !(isFormGroup(first.form) || isFormGroup(second.form)) ||
+    getFormGroup(first.form) !== getFormGroup(second.form) ||
+    isKnownToDiffer(first.strength, second.strength) ||
+    isKnownToDiffer(first.doseVariant, second.doseVariant)
+  ) {
+    return 'different'
+  }
+  return first.strength === second.strength && first.doseVariant === second.doseVariant
+    ? 'same'
+    : 'possible'
+}
+
+/** False for forms that differ only in detail, such as plain and film-coated tablets. */
+export function hasDifferentForm(medicine: Medicine, otherMedicine: Medicine): boolean {
+  const { form } = parseMedicineKey(medicine.medicineKey)
+  const { form: otherForm } = parseMedicineKey(otherMedicine.medicineKey)
+  if (getFormGroup(form) !== getFormGroup(otherForm)) return true
+  if (isFormGroup(form) || isFormGroup(otherForm)) return false
+  return FORM_TRAIT_PATTERNS.some(pattern => pattern.test(form) !== pattern.test(otherForm))
+}
+
+/** For two medicines with the same substances. False when either strength is unknown. */
+export function hasDifferentStrength(medicine: Medicine, otherMedicine: Medicine): boolean {
+  const first = parseMedicineKey(medicine.medicineKey)
+  const second = parseMedicineKey(otherMedicine.medicineKey)
+  const strength = reorderAmounts(first.strength, medicine, otherMedicine)
+  return (
+    isKnownToDiffer(strength, second.strength) ||
+    isKnownToDiffer(first.doseVariant, second.doseVariant)
+  )
+}
+
+/** Brands list the substances of a combination, and so their amounts, in different orders. */
+function reorderAmounts(strength: string, source: Medicine, target: Medicine): string {
+  const amounts = strength.split('+')
+  const sourceKeys = listSubstanceKeys(source.activeSubstances)
+  const targetKeys = listSubstanceKeys(target.activeSubstances)
+  const hasAmountPerSubstance = [sourceKeys, targetKeys].every(
+    keys => keys.length === amounts.length,
+  )
+  if (!hasAmountPerSubstance || strength.includes('/')) return strength
+  return targetKeys
+    .map((key, index) => amounts[sourceKeys.indexOf(key)] ?? amounts[index])
+    .join('+')
+}
+
+function isKnownToDiffer(value: string, otherValue: string): boolean {
+  return value !== '' && otherValue !== '' && value !== otherValue
+}
