@@ -1,0 +1,38 @@
+import { pick, uniq } from 'es-toolkit'
+import { createCabinet, listCabinetItemsByIds } from '@/entities/cabinet-item'
+import { getOccurrenceKey, listRemindersByIds, type OccurrenceRef } from '@/entities/dose-reminder'
+import type { ZonedTime } from '@/shared/lib/zonedTime'
+import type { SqlExecutor } from '@/shared/ports'
+import { listDoseEntries, type DoseEntry, type DoseLog } from '../model/doseEntry'
+import type { DoseQuery } from '../model/doseRecord'
+import { listDoseRecords } from './doseRecordRepository'
+import { listDoseSnoozes } from './doseSnoozeRepository'
+import { listHistoryCutoffs } from './historyCutoffRepository'
+
+export async function loadDoseLog(executor: SqlExecutor, query: DoseQuery): Promise<DoseLog> {
+  return {
+    query,
+    // A record can name another medicine or person than its occurrence does now. Filtering by
+    // those here would make that occurrence look unanswered.
+    records: await listDoseRecords(executor, pick(query, ['fromDate', 'toDate', 'reminderId'])),
+    snoozes: await listDoseSnoozes(executor),
+    cutoffs: await listHistoryCutoffs(executor),
+  }
+}
+
+/** Leaves out each of `occurrences` that no longer exists and has no record. */
+export async function loadDoseEntries(
+  executor: SqlExecutor,
+  occurrences: readonly OccurrenceRef[],
+  now: ZonedTime,
+): Promise<DoseEntry[]> {
+  if (occurrences.length === 0) return []
+  const dates = occurrences.map(({ date }) => date).sort()
+  const log = await loadDoseLog(executor, { fromDate: dates[0]!, toDate: dates.at(-1)! })
+  const reminderIds = uniq(occurrences.map(({ reminderId }) => reminderId))
+  const reminders = await listRemindersByIds(executor, reminderIds)
+  const itemIds = reminders.map(({ itemId }) => itemId)
+  const { itemsById } = createCabinet(await listCabinetItemsByIds(executor, itemIds))
+  const keys = new Set(occurrences.map(getOccurrenceKey))
+  return listDoseEntries({ reminders, itemsById }, log, now).filter(({ key }) => keys.has(key))
+}

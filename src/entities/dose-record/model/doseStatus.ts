@@ -1,0 +1,32 @@
+import { isUpcoming } from '@/entities/dose-reminder'
+import { HOUR_MS } from '@/shared/lib/date'
+import { toZonedTime, type ZonedTime } from '@/shared/lib/zonedTime'
+import type { DoseRecordStatus, DoseSnapshot, DoseSnooze } from './doseRecord'
+
+/** How long an unanswered dose is due before it becomes unconfirmed. */
+const DUE_PERIOD_MS = 2 * HOUR_MS
+
+type UnansweredStatus = 'upcoming' | 'due' | 'snoozed' | 'unconfirmed'
+
+export type DoseStatus = DoseRecordStatus | UnansweredStatus
+
+/** An unanswered dose is due when it is after `start` and not after `end`. */
+export interface DuePeriod {
+  start: ZonedTime
+  end: ZonedTime
+}
+
+export function getDuePeriod(now: ZonedTime): DuePeriod {
+  return { start: toZonedTime(now.timestamp - DUE_PERIOD_MS, now.timeZone), end: now }
+}
+
+export function getUnansweredStatus(
+  dose: Pick<DoseSnapshot, 'date' | 'time'>,
+  snooze: DoseSnooze | null,
+  { start, end }: DuePeriod,
+): UnansweredStatus {
+  const snoozeTimestamp = snooze ? Date.parse(snooze.fireAt) : -Infinity
+  if (snoozeTimestamp > end.timestamp) return 'snoozed'
+  if (isUpcoming(dose, end)) return 'upcoming'
+  return snoozeTimestamp > start.timestamp || isUpcoming(dose, start) ? 'due' : 'unconfirmed'
+}

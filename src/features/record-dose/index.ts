@@ -1,0 +1,2 @@
+export { recordDose } from './model/recordDose'
+export { snoozeDoses } from './model/snoozeDoses'
