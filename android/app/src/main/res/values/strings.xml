@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Doseshelf</string>
+    <string name="app_name" translatable="false">Doseshelf</string>
 </resources>
