@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit'
-import { normalizeText } from '@/shared/lib/text'
+import { compareText, normalizeText } from '@/shared/lib/text'
 import type { Language } from './createI18n'
 
 const POLISH_LETTER_PATTERN = /[ąćęłńóśźż]/gi
@@ -23,9 +23,6 @@ export function createNameComparator(language: Language) {
     ),
   )
 
-  return (firstName: string, secondName: string): number => {
-    const firstKey = getSortKey(firstName)
-    const secondKey = getSortKey(secondName)
-    return firstKey < secondKey ? -1 : Number(firstKey > secondKey)
-  }
+  return (firstName: string, secondName: string): number =>
+    compareText(getSortKey(firstName), getSortKey(secondName))
 }
