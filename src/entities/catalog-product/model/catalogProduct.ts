@@ -1,7 +1,9 @@
-import type { IsoDateTime } from '@/shared/lib/date'
+import type { IsoDate, IsoDateTime } from '@/shared/lib/date'
 
 /** Selects the register's URL for a product's leaflet. */
 export type LeafletKind = 'standard' | 'combined' | 'parallelImport' | 'parallelImportCombined'
+
+export type DocumentKind = 'leaflet' | 'characteristics'
 
 export interface CatalogPack {
   /** In the form that `parsePackCode` returns: 13 digits, or 14 when the first is not zero. */
@@ -27,5 +29,17 @@ export interface CatalogProduct {
   packs: CatalogPack[]
   leafletKind: LeafletKind | null
   hasCharacteristics: boolean
+  /** False for a search result: its packs are unknown and its documents are assumed. */
+  hasDetails: boolean
   fetchedAt: IsoDateTime
+}
+
+/** Describes the last report that was imported. */
+export interface OfflineCatalog {
+  reportDate: IsoDate
+  productCount: number
+}
+
+export function findPack(product: CatalogProduct, gtin: string | null): CatalogPack | undefined {
+  return product.packs.find(pack => pack.gtin === gtin)
 }

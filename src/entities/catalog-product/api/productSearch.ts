@@ -1,0 +1,81 @@
+import type { SqlExecutor } from '@/shared/ports'
+import type { CatalogProduct } from '../model/catalogProduct'
+import { listQueryWords, MIN_QUERY_LENGTH } from '../model/searchTerms'
+import { foldSpelling, getSearchStem } from '../model/spelling'
+import { selectProducts } from './productRepository'
+
+/** Numbers and very short words occur inside too many others, so they must start a word. */
+function createWordCondition(word: string) {
+  return word.length < MIN_QUERY_LENGTH || /^\d/.test(word)
+    ? { sql: 'instr(searchText, ?)', parameters: [` ${word}`] }
+    : {
+        sql: '(instr(searchText, ?) OR instr(searchSubstances, ?))',
+        parameters: [word, getSearchStem(word)],
+      }
+}
+
+function createFilter(words: readonly string[]) {
+  const conditions = words.map(createWordCondition)
+  return {
+    sql: conditions.map(condition => condition.sql).join(' AND ') || 'FALSE',
+    parameters: conditions.flatMap(condition => condition.parameters),
+  }
+}
+
+/**
+ * Finds the products whose name, substances, strength or form hold every word of `query`. Matches
+ * at the start of the name come first, and an original product precedes its parallel imports.
+ */
+export function searchProducts(
+  executor: SqlExecutor,
+  query: string,
+  { limit, offset }: { limit: number; offset: number },
+): Promise<CatalogProduct[]> {
+  const words = listQueryWords(query)
+  const filter = createFilter(words)
+  const leadingWord = words.find(word => /^\D/.test(word)) ?? ''
+  return selectProducts(
+    executor,
+    `WHERE ${filter.sql}
+     ORDER BY
+       CASE
+         WHEN instr(searchName, ?) = 1 THEN 0
+         WHEN instr(' ' || searchName, ?) THEN 1
+         WHEN instr(searchSubstances, ?) THEN min(json_array_length(activeSubstances), 2) + 1
+         ELSE 4
+       END,
+       searchName, procedureType = 'IR', form, CAST(replace(strength, ',', '.') AS REAL), id
+     LIMIT ? OFFSET ?`,
+    [
+      ...filter.parameters,
+      words.join(' '),
+      ` ${leadingWord}`,
+      ` ${getSearchStem(leadingWord)}`,
+      limit,
+      offset,
+    ],
+  )
+}
+
+/** Names of the substances that match `query`, those with the most products first. */
+export async function searchSubstanceNames(
+  executor: SqlExecutor,
+  query: string,
+): Promise<string[]> {
+  const words = listQueryWords(query)
+  const filter = createFilter(words)
+  const rows = await executor.execute<{ value: string }>(
+    `SELECT value FROM catalogProducts, json_each(activeSubstances)
+     WHERE ${filter.sql} GROUP BY value ORDER BY count(*) DESC, value LIMIT 200`,
+    filter.parameters,
+  )
+  // The rows also hold the other substances of each matching combination.
+  return rows
+    .map(row => row.value)
+    .filter(name =>
+      words.every(
+        word =>
+          name.toLowerCase().includes(word) || foldSpelling(name).includes(getSearchStem(word)),
+      ),
+    )
+}

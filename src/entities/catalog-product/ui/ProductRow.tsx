@@ -1,0 +1,33 @@
+import { compact } from 'es-toolkit'
+import { Badge, Card, Column, Icon, IconTile, Row, Text } from '@/shared/ui'
+import type { CatalogProduct } from '../model/catalogProduct'
+import { getFormIcon } from '../model/formGroup'
+
+interface ProductRowProps {
+  product: CatalogProduct
+  badgeLabel?: string
+  onPress?: () => void
+}
+
+export function ProductRow({ product, badgeLabel, onPress }: ProductRowProps) {
+  return (
+    <Card onPress={onPress}>
+      <Row gap="card">
+        <IconTile icon={getFormIcon(product.form)} />
+        <Column gap="xs" align="flex-start" isFlexible>
+          <Column gap="none">
+            <Text variant="bodyStrong">{product.name}</Text>
+            <Text variant="detail">{compact([product.strength, product.form]).join(' · ')}</Text>
+            {!!product.holder && (
+              <Text variant="detail" color="secondary">
+                {product.holder}
+              </Text>
+            )}
+          </Column>
+          {!!badgeLabel && <Badge label={badgeLabel} />}
+        </Column>
+        {onPress && <Icon name="chevron-right" color="secondary" />}
+      </Row>
+    </Card>
+  )
+}
