@@ -1,8 +1,11 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { useStoreState } from '@/shared/services'
 import type { TableStoreDefinition } from '@/shared/store'
 import { listCabinetItems, listCabinetItemsByIds } from '../api/cabinetItemRepository'
 import type { CabinetItem } from './cabinetItem'
 import { compareByExpiry } from './expiry'
+import { createSearchEntry, searchItems, type SearchEntry } from './search'
 
 /** Every list is ordered by `compareByExpiry`. An unchanged item keeps its object identity. */
 export interface Cabinet {
@@ -10,12 +13,19 @@ export interface Cabinet {
   itemsById: ReadonlyMap<string, CabinetItem>
   itemsByMedicineKey: ReadonlyMap<string, readonly CabinetItem[]>
   itemsByGtin: ReadonlyMap<string, readonly CabinetItem[]>
+  searchEntries: readonly SearchEntry[]
 }
 
-export function createCabinet(unorderedItems: readonly CabinetItem[]): Cabinet {
-  const items = [...unorderedItems].sort(compareByExpiry)
+export function createCabinet(items: readonly CabinetItem[]): Cabinet {
+  return indexEntries(items.map(createSearchEntry))
+}
+
+function indexEntries(searchEntries: SearchEntry[]): Cabinet {
+  searchEntries.sort((first, second) => compareByExpiry(first.item, second.item))
+  const items = searchEntries.map(entry => entry.item)
   return {
     items,
+    searchEntries,
     itemsById: new Map(items.map(item => [item.id, item])),
     itemsByMedicineKey: indexItems(items, 'medicineKey'),
     itemsByGtin: indexItems(items, 'gtin'),
@@ -38,12 +48,13 @@ export const cabinetStore: TableStoreDefinition<Cabinet> = {
   initialState: createCabinet([]),
   topics: ['cabinetItems'],
   load: async executor => createCabinet(await listCabinetItems(executor)),
-  async update(executor, { items }, changes) {
+  async update(executor, { searchEntries }, changes) {
     const changedIds = changes.get('cabinetItems') ?? 'all'
     if (changedIds === 'all') return cabinetStore.load(executor)
-    return createCabinet([
-      ...items.filter(item => !changedIds.has(item.id)),
-      ...(await listCabinetItemsByIds(executor, [...changedIds])),
+    const changedItems = await listCabinetItemsByIds(executor, [...changedIds])
+    return indexEntries([
+      ...searchEntries.filter(entry => !changedIds.has(entry.item.id)),
+      ...changedItems.map(createSearchEntry),
     ])
   },
 }
@@ -54,4 +65,11 @@ export function useCabinet(): Cabinet {
 
 export function useCabinetItem(id: string | undefined): CabinetItem | undefined {
   return useStoreState(cabinetStore, ({ itemsById }) => (id ? itemsById.get(id) : undefined))
+}
+
+/** An empty query returns every item. */
+export function useCabinetSearch(query: string): readonly CabinetItem[] {
+  const { t } = useTranslation()
+  const { searchEntries } = useCabinet()
+  return useMemo(() => searchItems(searchEntries, query, t), [searchEntries, query, t])
 }

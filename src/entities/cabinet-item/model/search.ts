@@ -1,0 +1,80 @@
+import type { TFunction } from 'i18next'
+import {
+  foldSpelling,
+  FORM_GROUPS,
+  getFormLabel,
+  getSearchStem,
+  isFormGroup,
+} from '@/entities/catalog-product'
+import { parseMonthYear } from '@/shared/lib/monthYear'
+import { normalizeText } from '@/shared/lib/text'
+import type { CabinetItem } from './cabinetItem'
+import { getEffectiveExpiryDate } from './expiry'
+
+/** A shorter word is matched only as typed: its other spellings occur in too many items. */
+const MIN_STEMMED_WORD_LENGTH = 4
+
+/** Built when an item is loaded, so that a keystroke costs only substring tests. */
+export interface SearchEntry {
+  item: CabinetItem
+  text: string
+  foldedText: string
+  expiryText: string
+}
+
+export function createSearchEntry(item: CabinetItem): SearchEntry {
+  const names = normalizeSearchText([item.name, ...item.activeSubstances].join('|'))
+  const formText = isFormGroup(item.form) ? null : item.form
+  const details = normalizeSearchText(
+    [item.strength, formText, item.manufacturer, item.dosageNote].join('|'),
+  )
+  return {
+    item,
+    // Without the space after a number, both `500mg` and `500 mg` find it.
+    text: [names, details].join('|').replace(/(\d) (?=[a-z])/g, '$1'),
+    foldedText: foldSpelling(names),
+    expiryText: [item.expiryDate, getEffectiveExpiryDate(item)].join('|'),
+  }
+}
+
+/** Returns the items that match every word of `query`, in the order of `entries`. */
+export function searchItems(
+  entries: readonly SearchEntry[],
+  query: string,
+  t: TFunction,
+): CabinetItem[] {
+  const words = normalizeSearchText(query)
+    .split(/[ ,;]+/)
+    .filter(Boolean)
+  return words
+    .reduce((matches, word) => matches.filter(createWordMatcher(word, t)), entries)
+    .map(entry => entry.item)
+}
+
+function createWordMatcher(word: string, t: TFunction): (entry: SearchEntry) => boolean {
+  const stem = word.length >= MIN_STEMMED_WORD_LENGTH ? getSearchStem(word) : null
+  const dateFragment = getDateFragment(word, t)
+  // A manual item stores the id of its form group, and shows the label in the current language.
+  const formGroups: string[] = FORM_GROUPS.filter(group =>
+    ` ${normalizeText(getFormLabel(group, t))}`.includes(` ${word}`),
+  )
+  return ({ item, text, foldedText, expiryText }) =>
+    text.includes(word) ||
+    (stem !== null && foldedText.includes(stem)) ||
+    (dateFragment !== null && expiryText.includes(dateFragment)) ||
+    formGroups.includes(item.form)
+}
+
+/** The part of an ISO date that `word` stands for: `2027-05`, `2027` or `-05-`. */
+function getDateFragment(word: string, t: TFunction): string | null {
+  const monthNames = t('common.months.standalone', { returnObjects: true }).map(normalizeText)
+  const monthNumber =
+    Number(/^(\d\d?)\/(2|20\d?)?$/.exec(word)?.[1]) ||
+    monthNames.findIndex(name => word === name || word === name.slice(0, 3)) + 1
+  if (monthNumber) return `-${String(monthNumber).padStart(2, '0')}-`
+  return /^20\d\d(-0?)?$/.test(word) ? word : parseMonthYear(word)
+}
+
+function normalizeSearchText(text: string): string {
+  return normalizeText(text).replace(/(\d),(?=\d)/g, '$1.')
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
+import { useFormatter } from '@/shared/i18n'
+import { Card, Column, Row, Text } from '@/shared/ui'
+import type { CabinetItem } from '../model/cabinetItem'
+import { getEffectiveExpiryDate, getItemStatus } from '../model/expiry'
+import { describeAmountLeft, describeStrengthAndForm } from '../model/itemText'
+import { useExpiryThresholds } from '../model/useExpiryThresholds'
+import { ItemThumbnail } from './ItemThumbnail'
+import { StatusBadge } from './StatusBadge'
+
+/** Window width divided by font scale. Below it, a badge beside the text would break words. */
+const MIN_WIDTH_FOR_TRAILING_BADGE = 340
+
+interface ItemSummaryProps {
+  item: CabinetItem
+  /** A further line that points something out. */
+  note?: string | null
+  /** States the amount in the item's unit instead of in packs, when it is known. */
+  isAmountInUnits?: boolean
+}
+
+export function ItemSummary({ item, note, isAmountInUnits }: ItemSummaryProps) {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+  const { width, fontScale } = useWindowDimensions()
+  const hasTrailingBadge = width / fontScale >= MIN_WIDTH_FOR_TRAILING_BADGE
+  const badge = <StatusBadge status={getItemStatus(item, useExpiryThresholds())} />
+
+  function describeStock() {
+    const amountText = describeAmountLeft(item, formatter)
+    if (amountText && isAmountInUnits) return amountText
+    const packsText = t('cabinet.packCount', { count: item.packCount })
+    return amountText && item.usedUnitCount > 0 ? `${packsText} (${amountText})` : packsText
+  }
+
+  return (
+    <Row gap="card">
+      <ItemThumbnail item={item} />
+      <Column gap="none" align="flex-start" isFlexible>
+        <Text variant="bodyStrong">{item.name}</Text>
+        <Text variant="detail" color="secondary" numberOfLines={2}>
+          {describeStrengthAndForm(item, t)}
+        </Text>
+        <Text variant="detail">
+          {describeStock()} · {formatter.formatDate(getEffectiveExpiryDate(item))}
+        </Text>
+        {!!note && (
+          <Text variant="detailStrong" color="warning">
+            {note}
+          </Text>
+        )}
+        {!hasTrailingBadge && badge}
+      </Column>
+      {hasTrailingBadge && badge}
+    </Row>
+  )
+}
+
+export function ItemRow({ onPress, ...props }: ItemSummaryProps & { onPress: () => void }) {
+  return (
+    <Card onPress={onPress}>
+      <ItemSummary {...props} />
+    </Card>
+  )
+}
