@@ -1,0 +1,33 @@
+import { memoize } from 'es-toolkit'
+import { getCabinetItem, upsertCabinetItems, type CabinetItem } from '@/entities/cabinet-item'
+import { upsertDoseRecords, type DoseRecord } from '@/entities/dose-record'
+import { upsertReminders } from '@/entities/dose-reminder'
+import type { AppServices } from '@/shared/services'
+import { buildCabinetItem } from '../test/helpers/buildCabinetItem'
+import { buildDoseRecord } from '../test/helpers/buildDoseRecord'
+import { buildReminder } from '../test/helpers/buildReminder'
+
+/** Options for the test builders, which run in the page because Node cannot load the app's slices. */
+export interface SeedData {
+  items?: Partial<CabinetItem>[]
+  reminders?: Parameters<typeof buildReminder>[0][]
+  doseRecords?: (Partial<DoseRecord> & Pick<DoseRecord, 'itemId'>)[]
+}
+
+/** Writes through the app's repositories, so stores, notifications and the calendar follow. */
+export function seedDatabase({ database }: AppServices, data: SeedData) {
+  const items = data.items?.map(buildCabinetItem) ?? []
+  const reminders = data.reminders?.map(buildReminder) ?? []
+
+  return database.runTransaction(async transaction => {
+    await upsertCabinetItems(transaction, items)
+    await upsertReminders(transaction, reminders)
+    const getItem = memoize((itemId: string) => getCabinetItem(transaction, itemId))
+    const doseRecords = []
+    for (const options of data.doseRecords ?? []) {
+      doseRecords.push(buildDoseRecord(await getItem(options.itemId), options))
+    }
+    await upsertDoseRecords(transaction, doseRecords)
+    return { items, reminders }
+  })
+}
