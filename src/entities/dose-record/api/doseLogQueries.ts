@@ -1,9 +1,14 @@
 import { pick, uniq } from 'es-toolkit'
 import { createCabinet, listCabinetItemsByIds } from '@/entities/cabinet-item'
-import { getOccurrenceKey, listRemindersByIds, type OccurrenceRef } from '@/entities/dose-reminder'
+import {
+  getOccurrenceKey,
+  listRemindersByIds,
+  type DoseReminder,
+  type OccurrenceRef,
+} from '@/entities/dose-reminder'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import type { SqlExecutor } from '@/shared/ports'
-import { listDoseEntries, type DoseEntry, type DoseLog } from '../model/doseEntry'
+import { listDoseEntries, type DoseEntry, type DoseLog, type DoseSources } from '../model/doseEntry'
 import type { DoseQuery } from '../model/doseRecord'
 import { listDoseRecords } from './doseRecordRepository'
 import { listDoseSnoozes } from './doseSnoozeRepository'
@@ -20,6 +25,15 @@ export async function loadDoseLog(executor: SqlExecutor, query: DoseQuery): Prom
   }
 }
 
+export async function loadDoseSources(
+  executor: SqlExecutor,
+  reminders: readonly DoseReminder[],
+): Promise<DoseSources> {
+  const itemIds = reminders.map(({ itemId }) => itemId)
+  const { itemsById } = createCabinet(await listCabinetItemsByIds(executor, itemIds))
+  return { reminders, itemsById }
+}
+
 /** Leaves out each of `occurrences` that no longer exists and has no record. */
 export async function loadDoseEntries(
   executor: SqlExecutor,
@@ -30,9 +44,7 @@ export async function loadDoseEntries(
   const dates = occurrences.map(({ date }) => date).sort()
   const log = await loadDoseLog(executor, { fromDate: dates[0]!, toDate: dates.at(-1)! })
   const reminderIds = uniq(occurrences.map(({ reminderId }) => reminderId))
-  const reminders = await listRemindersByIds(executor, reminderIds)
-  const itemIds = reminders.map(({ itemId }) => itemId)
-  const { itemsById } = createCabinet(await listCabinetItemsByIds(executor, itemIds))
+  const sources = await loadDoseSources(executor, await listRemindersByIds(executor, reminderIds))
   const keys = new Set(occurrences.map(getOccurrenceKey))
-  return listDoseEntries({ reminders, itemsById }, log, now).filter(({ key }) => keys.has(key))
+  return listDoseEntries(sources, log, now).filter(({ key }) => keys.has(key))
 }

@@ -124,6 +124,18 @@ export async function findLatestRecordDate(
   return row!.date
 }
 
+export async function listRecordedReminderIds(
+  executor: SqlExecutor,
+  query: Partial<DoseQuery>,
+): Promise<string[]> {
+  const { condition, parameters } = buildCondition(query)
+  const rows = await executor.execute<{ reminderId: string }>(
+    `SELECT DISTINCT reminderId FROM doseRecords WHERE reminderId IS NOT NULL AND ${condition}`,
+    parameters,
+  )
+  return rows.map(({ reminderId }) => reminderId)
+}
+
 /** Writes only the records; `recordDose` keeps the stock consistent with them. */
 export async function upsertDoseRecords(
   transaction: Transaction,

@@ -26,6 +26,8 @@ export interface DoseEntry extends DoseSnapshot {
   status: DoseStatus
   record: DoseRecord | null
   snooze: DoseSnooze | null
+  /** Null for an unscheduled dose, and for a record whose occurrence no longer exists. */
+  occurrence: Occurrence | null
 }
 
 /** What is stored about the doses of one query. */
@@ -71,7 +73,7 @@ export function listDoseEntries(sources: DoseSources, log: DoseLog, now: ZonedTi
   const snoozesByKey = new Map(log.snoozes.map(snooze => [getOccurrenceKey(snooze), snooze]))
   const cutoffDates = new Map(log.cutoffs.map(({ reminderId, date }) => [reminderId, date]))
   const entries = log.records.map(toDoseEntry)
-  const answeredKeys = new Set(entries.map(({ key }) => key))
+  const answeredEntries = new Map(entries.map(entry => [entry.key, entry]))
 
   for (const reminder of filterReminders(sources, query)) {
     const medicine = getMedicineSnapshot(sources.itemsById.get(reminder.itemId)!)
@@ -79,18 +81,22 @@ export function listDoseEntries(sources: DoseSources, log: DoseLog, now: ZonedTi
 
     for (const occurrence of listOccurrences(reminder, query.fromDate, query.toDate)) {
       const key = getOccurrenceKey(occurrence)
-      if (answeredKeys.has(key)) continue
+      const answeredEntry = answeredEntries.get(key)
+      if (answeredEntry) {
+        answeredEntry.occurrence = occurrence
+        continue
+      }
       const snooze = snoozesByKey.get(key) ?? null
       const status = getUnansweredStatus(occurrence, snooze, duePeriod)
       if (status === 'unconfirmed' && isDeleted(occurrence)) continue
-      entries.push({ ...occurrence, ...medicine, key, status, record: null, snooze })
+      entries.push({ ...occurrence, ...medicine, key, status, record: null, snooze, occurrence })
     }
   }
   return entries.filter(entry => isMatchingDose(entry, query)).sort(compareEntries)
 }
 
 export function toDoseEntry(record: DoseRecord): DoseEntry {
-  return { ...record, key: getDoseKey(record), record, snooze: null }
+  return { ...record, key: getDoseKey(record), record, snooze: null, occurrence: null }
 }
 
 function isMatchingDose(dose: Pick<DoseSnapshot, keyof DoseFilter>, filter: DoseFilter): boolean {

@@ -5,17 +5,11 @@ import {
   type CabinetItem,
   type StockDeduction,
 } from '@/entities/cabinet-item'
-import {
-  getDuePeriod,
-  getTakenTime,
-  getUnansweredStatus,
-  type DoseEntry,
-  type DoseRecord,
-  type DoseRecordStatus,
-} from '@/entities/dose-record'
+import type { DoseEntry, DoseRecord, DoseRecordStatus } from '@/entities/dose-record'
 import { toIsoDateTime, type IsoDateTime } from '@/shared/lib/date'
 import { createUuid } from '@/shared/lib/uuid'
-import { toTimestamp, toZonedTime, type ZonedTime } from '@/shared/lib/zonedTime'
+import type { ZonedTime } from '@/shared/lib/zonedTime'
+import { getDefaultTakenTime } from './takenTime'
 
 export interface DoseAnswer {
   status: DoseRecordStatus | 'cleared'
@@ -64,18 +58,6 @@ export function applyAnswer(
     })
   }
   return { records, changedItems: currentItems.filter((item, index) => item !== items[index]) }
-}
-
-/**
- * A dose that is marked after its due period counts as taken on schedule. With the current time it
- * would be deducted from a recount that already reflects it.
- */
-export function getDefaultTakenTime(entry: DoseEntry, now: ZonedTime): ZonedTime {
-  const recordedTime = entry.record && getTakenTime(entry.record)
-  if (recordedTime) return recordedTime
-  return getUnansweredStatus(entry, entry.snooze, getDuePeriod(now)) === 'unconfirmed'
-    ? toZonedTime(toTimestamp(entry.date, entry.time, now.timeZone), now.timeZone)
-    : now
 }
 
 /** Reverses what the entry's record deducted, then deducts the dose unless `takenTime` is null. */

@@ -108,6 +108,7 @@ async function loadTargetEntries(
       status: 'due',
       record,
       snooze: null,
+      occurrence: null,
     },
   ]
 }

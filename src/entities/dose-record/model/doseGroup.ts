@@ -1,0 +1,17 @@
+import { groupBy } from 'es-toolkit'
+import type { DoseEntry } from './doseEntry'
+
+/** The doses of one person at one time. */
+export interface DoseGroup extends Pick<DoseEntry, 'date' | 'time' | 'personName'> {
+  key: string
+  entries: DoseEntry[]
+}
+
+/** Keeps the order of `entries`. */
+export function groupDoses(entries: readonly DoseEntry[]): DoseGroup[] {
+  const entriesByKey = groupBy(entries, entry => [entry.date, entry.time, entry.personName].join())
+  return Object.entries(entriesByKey).map(([key, groupEntries]) => {
+    const { date, time, personName } = groupEntries[0]!
+    return { key, date, time, personName, entries: groupEntries }
+  })
+}

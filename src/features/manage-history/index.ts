@@ -1,0 +1,2 @@
+export { DoseHistory } from './ui/DoseHistory'
+export { DoseMonthGrid } from './ui/DoseMonthGrid'

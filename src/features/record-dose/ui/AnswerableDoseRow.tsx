@@ -1,0 +1,87 @@
+import { compact, lowerFirst } from 'es-toolkit'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useCabinet } from '@/entities/cabinet-item'
+import {
+  describeDoseStatus,
+  describeForecast,
+  describeUnusableStock,
+  DoseRow,
+  type DoseEntry,
+  type StockForecast,
+} from '@/entities/dose-record'
+import { getTotalDoseCount, useReminder } from '@/entities/dose-reminder'
+import { useCurrentTime } from '@/shared/services'
+import { SPACING } from '@/shared/theme'
+import { Button, IconButton, Row, useDebouncedValue } from '@/shared/ui'
+import { useAnswerDoses } from './useAnswerDoses'
+import { useDoseEditor } from './useDoseEditor'
+
+const DOUBLE_TAP_INTERVAL_MS = 500
+
+interface AnswerableDoseRowProps {
+  entry: DoseEntry
+  forecast: StockForecast | undefined
+  hasControls: boolean
+}
+
+export function AnswerableDoseRow({ entry, forecast, hasControls }: AnswerableDoseRowProps) {
+  const { t, i18n } = useTranslation()
+  const now = useCurrentTime()
+  const answerDoses = useAnswerDoses()
+  const editDose = useDoseEditor()
+  const { occurrence, record } = entry
+  const reminder = useReminder(occurrence?.reminderId)
+  const items = useCabinet().itemsByMedicineKey.get(entry.medicineKey) ?? []
+  // An answer replaces the controls, and the second half of a double tap must not hit their successor.
+  const isAnswered = record !== null
+  const isSettled = useDebouncedValue(isAnswered, DOUBLE_TAP_INTERVAL_MS) === isAnswered
+
+  const total = reminder && getTotalDoseCount(reminder)
+  const needsStock = !isAnswered && (entry.date >= now.date || entry.status !== 'unconfirmed')
+  const warning = needsStock ? describeUnusableStock(items, now.date, t) : null
+  const notes = compact([
+    occurrence && total && t('doses.doseNumber', { number: occurrence.doseNumber, total }),
+    entry.status === 'snoozed' && lowerFirst(describeDoseStatus(entry, now, i18n)),
+    needsStock &&
+      !warning &&
+      forecast?.kind === 'runsOut' &&
+      describeForecast(forecast, now.date, i18n),
+  ])
+  const doseLabel = compact([entry.medicineName, entry.time, entry.personName]).join(', ')
+
+  const controls = hasControls && (
+    <Row style={styles.controls}>
+      <Button
+        variant="text"
+        label={t('doses.skip')}
+        aria-label={`${t('doses.skip')}: ${doseLabel}`}
+        onPress={() => answerDoses([entry], 'skipped')}
+      />
+      <IconButton
+        variant="outline"
+        icon="check"
+        label={`${t('doses.take')}: ${doseLabel}`}
+        onPress={() => answerDoses([entry], 'taken')}
+      />
+    </Row>
+  )
+
+  return (
+    <View style={!isSettled && styles.inert}>
+      <DoseRow
+        entry={entry}
+        isInGroup
+        notes={notes}
+        warning={warning}
+        controls={controls}
+        onPress={editDose}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingVertical: SPACING.sm },
+  inert: { pointerEvents: 'none' },
+})

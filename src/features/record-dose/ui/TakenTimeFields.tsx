@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import type { ZonedTime } from '@/shared/lib/zonedTime'
+import { useToday } from '@/shared/services'
+import { Column, DateField, FieldError, Row, TimeField } from '@/shared/ui'
+import { changeWallClock } from '../model/takenTime'
+
+interface TakenTimeFieldsProps {
+  value: ZonedTime
+  isInFuture: boolean
+  onChange: (value: ZonedTime) => void
+}
+
+export function TakenTimeFields({ value, isInFuture, onChange }: TakenTimeFieldsProps) {
+  const { t } = useTranslation()
+  return (
+    <Column gap="xs">
+      <Row isWrapping>
+        <View style={styles.date}>
+          <DateField
+            label={t('doses.editor.date')}
+            value={value.date}
+            maxDate={useToday()}
+            onChange={date => onChange(changeWallClock(value, { date }))}
+          />
+        </View>
+        <View style={styles.time}>
+          <TimeField
+            label={t('doses.editor.time')}
+            value={value.time}
+            onChange={time => onChange(changeWallClock(value, { time }))}
+          />
+        </View>
+      </Row>
+      {isInFuture && <FieldError message={t('doses.editor.futureTime')} />}
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  date: { flexGrow: 3, flexBasis: 160 },
+  time: { flexGrow: 2, flexBasis: 120 },
+})

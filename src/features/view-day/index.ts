@@ -1,0 +1,2 @@
+export { useAcknowledgedTimeZone } from './model/timeZoneChange'
+export { TodayDoses } from './ui/TodayDoses'
