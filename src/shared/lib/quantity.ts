@@ -20,7 +20,7 @@ export const UNITS = [
 
 export type Unit = (typeof UNITS)[number]
 
-const FRACTION_CHARACTERS: Record<string, string> = { '¼': ' 1/4', '½': ' 1/2', '¾': ' 3/4' }
+const FRACTION_CHARACTERS: Record<string, string> = { '¼': ' 1/4 ', '½': ' 1/2 ', '¾': ' 3/4 ' }
 const DECIMAL_PATTERN = /^(\d{1,6}|\d{0,6}[.,]\d{1,2})$/
 const FRACTION_PATTERN = /^(?:(\d{1,6})\s+)?(\d)\s*\/\s*([1-9]\d?)$/
 

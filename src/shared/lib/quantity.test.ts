@@ -1,0 +1,46 @@
+import fc from 'fast-check'
+import { parseQuantity } from './quantity'
+
+test.each([
+  ['2', 200],
+  [' 2 ', 200],
+  ['0', 0],
+  ['.5', 50],
+  ['0,5', 50],
+  ['1/2', 50],
+  ['1 / 2', 50],
+  ['½', 50],
+  ['¾', 75],
+  ['1½', 150],
+  ['1 ½', 150],
+  ['1 1/2', 150],
+  ['1.15', 115],
+])('parseQuantity reads "%s" as %i hundredths', (text, expected) => {
+  expect(parseQuantity(text)).toBe(expected)
+})
+
+test.each(['', '.', '-1', '1e3', '1,000', '1 000', '11/2', '1/3', '1/0', '½0', '½5', '½½', 'two'])(
+  'parseQuantity returns null for "%s"',
+  text => {
+    expect(parseQuantity(text)).toBeNull()
+  },
+)
+
+test('parseQuantity reads every amount with two decimals exactly', () => {
+  fc.assert(
+    fc.property(fc.nat(99_999_999), fc.constantFrom('.', ','), (hundredths, separator) => {
+      expect(parseQuantity((hundredths / 100).toFixed(2).replace('.', separator))).toBe(hundredths)
+    }),
+    { seed: 1, numRuns: 1000 },
+  )
+})
+
+test('parseQuantity returns null or a non-negative integer for any text', () => {
+  const numericText = fc.string({ unit: fc.constantFrom(...'0123459 .,/-e¼½¾'), maxLength: 6 })
+  fc.assert(
+    fc.property(fc.oneof(numericText, fc.string({ unit: 'binary' })), text => {
+      expect(String(parseQuantity(text))).toMatch(/^(null|\d+)$/)
+    }),
+    { seed: 1, numRuns: 3000 },
+  )
+})
