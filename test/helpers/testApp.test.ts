@@ -1,15 +1,9 @@
 import { settingsStore, updateSettings } from '@/entities/settings'
 import { createTestApp } from '.'
 
-function saveNotifyTime(app, notifyTime) {
-  return app.services.database.runTransaction(transaction =>
-    updateSettings(transaction, { notifyTime }),
-  )
-}
-
 test('a restart keeps committed data and detaches the previous services', async () => {
   const app = await createTestApp()
-  await saveNotifyTime(app, '10:00')
+  await app.runTransaction(updateSettings, { notifyTime: '10:00' })
   const previousProcess = app.process
   await app.restart()
   const callCount = previousProcess.portCalls.length
@@ -29,7 +23,7 @@ test.each([
     const app = await createTestApp()
     const fault = app.process.injectFault({ effect: 'kill-after', pattern })
 
-    await app.process.runUntilKilled(saveNotifyTime(app, '10:00'))
+    await app.process.runUntilKilled(app.runTransaction(updateSettings, { notifyTime: '10:00' }))
     await app.restart()
 
     expect(fault.isTriggered).toBe(true)
@@ -41,15 +35,17 @@ test('an injected failure rejects only the selected call', async () => {
   const app = await createTestApp()
   app.process.injectFault({ effect: 'fail', pattern: /INSERT/, callNumber: 2 })
 
-  await expect(saveNotifyTime(app, '10:00')).rejects.toThrow('INSERT INTO expiryRules')
-  await saveNotifyTime(app, '11:00')
+  await expect(app.runTransaction(updateSettings, { notifyTime: '10:00' })).rejects.toThrow(
+    'INSERT INTO expiryRules',
+  )
+  await app.runTransaction(updateSettings, { notifyTime: '11:00' })
 
   expect(app.getState(settingsStore).notifyTime).toBe('11:00')
 })
 
 test('an exported database file opens in another app', async () => {
   const app = await createTestApp()
-  await saveNotifyTime(app, '10:00')
+  await app.runTransaction(updateSettings, { notifyTime: '10:00' })
   await app.waitUntilIdle()
 
   const otherApp = await createTestApp({ databaseBytes: app.exportDatabaseBytes() })

@@ -1,4 +1,5 @@
 import { createAppServices, type RootServices } from '@/app/services'
+import type { Transaction } from '@/shared/database'
 import type { StoreDefinition } from '@/shared/store'
 import type { TimeInput } from '../../dev/fakes/fakeClock'
 import { FakeDatabase } from '../../dev/fakes/fakeDatabase'
@@ -80,6 +81,14 @@ export class TestApp {
 
   advanceBy(durationMs: number): Promise<void> {
     return this.advanceTo(this.device.clock.getTimestamp() + durationMs)
+  }
+
+  /** Calls a repository's write function in a transaction of its own. */
+  runTransaction<Args extends unknown[], Result>(
+    write: (transaction: Transaction, ...args: Args) => Promise<Result>,
+    ...args: Args
+  ): Promise<Result> {
+    return this.services.database.runTransaction(transaction => write(transaction, ...args))
   }
 
   getState<State>(definition: StoreDefinition<State>): State {
