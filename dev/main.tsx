@@ -7,6 +7,7 @@ import { followBrowser } from './browser/followBrowser'
 import { holdLock } from './browser/holdLock'
 import { PdfView } from './browser/PdfView'
 import { loadDeviceStore, persistDeviceStore } from './browser/persistedDeviceStore'
+import { rejectStalledTransactions } from './browser/rejectStalledTransactions'
 import { Viewfinder } from './browser/Viewfinder'
 import { createWorkerSqliteEngine } from './browser/workerSqliteEngine'
 import { FakeDatabase } from './fakes/fakeDatabase'
@@ -28,7 +29,7 @@ const device = createFakeDevice({
 const services = createAppServices({
   ...device.ports,
   registerOrigin: location.origin,
-  database,
+  database: rejectStalledTransactions(database),
   backupFiles: browserBackupFiles,
   photoPicker: createBrowserPhotoPicker(files),
   PdfView,

@@ -7,6 +7,8 @@ import { createWorkletsPlugin } from './vite/workletsPlugin'
 /** `.web.js` selects the browser files that the libraries ship. */
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json']
 
+const rolldownOptions = { checks: { bundlerTimings: false } }
+
 const serverOptions = {
   host: '127.0.0.1',
   port: Number(process.env.PORT || 5173),
@@ -29,7 +31,7 @@ export default defineConfig(({ mode }) => {
       exclude: ['@sqlite.org/sqlite-wasm'],
       rolldownOptions: { resolve: { extensions }, plugins: [createWorkletsPlugin(/\.js$/)] },
     },
-    worker: { format: 'es' },
+    worker: { format: 'es', rolldownOptions },
     server: serverOptions,
     preview: serverOptions,
     build: {
@@ -37,7 +39,7 @@ export default defineConfig(({ mode }) => {
       emptyOutDir: true,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { checks: { pluginTimings: false } },
+      rolldownOptions,
     },
   }
 })

@@ -61,7 +61,12 @@ export class FakeNotifier extends FakePermissionGate implements Notifier {
   async display(notification: LocalNotification, { isSilent }: { isSilent: boolean }) {
     this.assertConfigured()
     this.writes.push({ method: 'display', ids: [notification.id] })
-    if (this.permissionStatus === 'granted') this.showNotification(notification, isSilent)
+    if (this.permissionStatus !== 'granted') return
+    // Android can silence only the replacement of a notification that is still on screen.
+    const { displayedNotifications } = this.store.getState()
+    const isReplacement = displayedNotifications.some(({ id }) => id === notification.id)
+    this.showNotification(notification, isSilent && (isReplacement || !this.isAndroid))
+    if (this.isAndroid) this.listeners.emit({ type: 'delivered', notification })
   }
 
   async cancelPending(ids: readonly string[]) {
