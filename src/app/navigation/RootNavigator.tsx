@@ -1,5 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { ProductDescriptionScreen } from '@/screens/product-description'
+import { ProductDetailScreen } from '@/screens/product-detail'
+import { ProductDocumentScreen } from '@/screens/product-document'
 import type { RootStackParamList } from '@/shared/navigation'
 import { useTheme } from '@/shared/theme'
 import { OverlayHost } from '@/shared/ui'
@@ -19,6 +22,10 @@ export function RootNavigator() {
       <OverlayHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+
+          <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+          <Stack.Screen name="ProductDescription" component={ProductDescriptionScreen} />
+          <Stack.Screen name="ProductDocument" component={ProductDocumentScreen} />
         </Stack.Navigator>
       </OverlayHost>
     </NavigationContainer>

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { CatalogScreen } from '@/screens/catalog'
 import type { TabParamList } from '@/shared/navigation'
 import { TabBar } from './TabBar'
 
@@ -11,7 +12,7 @@ export function TabNavigator() {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Cabinet">{() => null}</Tab.Screen>
 
-      <Tab.Screen name="Catalog">{() => null}</Tab.Screen>
+      <Tab.Screen name="Catalog" component={CatalogScreen} />
 
       <Tab.Screen name="Reminders">{() => null}</Tab.Screen>
 

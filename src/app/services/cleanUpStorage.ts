@@ -1,8 +1,12 @@
+import { deleteInterruptedImport } from '@/features/download-catalog'
+import { deletePartialDocuments } from '@/features/open-leaflet'
 import type { AppServices } from '@/shared/services'
 
 /** Each step removes what an interrupted operation of an earlier run left behind. */
 const CLEANUP_STEPS: ((services: AppServices) => Promise<void>)[] = [
   ({ fileStore }) => fileStore.clearCache(),
+  deleteInterruptedImport,
+  deletePartialDocuments,
 ]
 
 export async function cleanUpStorage(services: AppServices): Promise<void> {

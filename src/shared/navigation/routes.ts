@@ -46,8 +46,8 @@ export type RootStackParamList = {
   BuyList: undefined
 
   ProductDetail: { productId: string }
-  ProductDescription: { productId: string }
-  ProductDocument: { productId: string; kind: 'leaflet' | 'characteristics' }
+  ProductDescription: { productId: string; gtin?: string | null }
+  ProductDocument: { productId: string; gtin?: string | null; kind: 'leaflet' | 'characteristics' }
 
   ReminderDetail: { reminderId: string }
   ReminderEditor: ReminderEditorParams

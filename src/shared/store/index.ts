@@ -1,2 +1,3 @@
 export * from './deviceStore'
 export * from './storeRegistry'
+export * from './taskStore'

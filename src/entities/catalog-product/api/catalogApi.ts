@@ -23,6 +23,13 @@ const MAX_PRODUCTS_PER_GTIN = 4
 
 type DownloadOptions = Pick<DownloadRequest, 'path' | 'signal' | 'onProgress'>
 
+/** No endpoint returns a product for its id alone, so it is searched for by code or by name. */
+interface ProductIdentity {
+  id: string
+  name: string
+  gtin: string | null
+}
+
 interface ProductPage {
   products: CatalogProduct[]
   hasNextPage: boolean
@@ -34,8 +41,8 @@ interface CatalogApi {
   searchByName(query: string, pageIndex: number, signal?: AbortSignal): Promise<ProductPage>
   /** What the register returns for `gtin`. The packs of a product may not include it. */
   getByGtin(gtin: string, signal?: AbortSignal): Promise<CatalogProduct[]>
-  /** The current data of `product`; null when it has left the register. No endpoint takes only an id. */
-  getProduct(product: CatalogProduct, signal?: AbortSignal): Promise<CatalogProduct | null>
+  /** The current data of `product`; null when it has left the register. */
+  getProduct(product: ProductIdentity, signal?: AbortSignal): Promise<CatalogProduct | null>
   getDetails(product: CatalogProduct, signal?: AbortSignal): Promise<CatalogProduct>
   /** Null when the register has no such document. The report's own links are sometimes wrong. */
   getDocumentUrl(product: CatalogProduct, kind: DocumentKind): string | null
@@ -89,10 +96,8 @@ export function createCatalogApi({
     return []
   }
 
-  async function findSearchResult({ id, name, packs }: CatalogProduct, signal: AbortSignal) {
-    const pack = packs.find(({ isDeregistered }) => !isDeregistered) ?? packs[0]
-    const gtinMatch =
-      pack && (await searchByGtin(pack.gtin, signal)).find(result => result.id === id)
+  async function findSearchResult({ id, name, gtin }: ProductIdentity, signal: AbortSignal) {
+    const gtinMatch = gtin && (await searchByGtin(gtin, signal)).find(result => result.id === id)
     if (gtinMatch) return gtinMatch
     for (let pageIndex = 0; pageIndex < MAX_NAME_PAGE_COUNT; pageIndex++) {
       const { products, hasNextPage } = await requestPage('name', name, pageIndex, signal)

@@ -1,7 +1,11 @@
 import { uniqBy } from 'es-toolkit'
 import * as v from 'valibot'
 import type { IsoDateTime } from '@/shared/lib/date'
-import type { CatalogProduct, LeafletKind } from '../model/catalogProduct'
+import {
+  PRESCRIPTION_CATEGORIES,
+  type CatalogProduct,
+  type LeafletKind,
+} from '../model/catalogProduct'
 import { normalizeGtin } from '../model/gtin'
 import { cleanRegisterText, createProductFields, LEAFLET_SOURCES } from './registerFields'
 
@@ -87,7 +91,8 @@ export function applyDetails(
     return {
       gtin,
       description: cleanRegisterText(pack.packaging),
-      prescriptionCategory: cleanRegisterText(pack.accessibilityCategory) || null,
+      prescriptionCategory:
+        PRESCRIPTION_CATEGORIES.find(code => code === pack.accessibilityCategory.trim()) ?? null,
       isDeregistered: false,
     }
   })

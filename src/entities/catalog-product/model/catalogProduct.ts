@@ -5,12 +5,13 @@ export type LeafletKind = 'standard' | 'combined' | 'parallelImport' | 'parallel
 
 export type DocumentKind = 'leaflet' | 'characteristics'
 
+export const PRESCRIPTION_CATEGORIES = ['OTC', 'Rp', 'Rpz', 'Rpw', 'Lz'] as const
+
 export interface CatalogPack {
   /** In the form that `parsePackCode` returns: 13 digits, or 14 when the first is not zero. */
   gtin: string
   description: string
-  /** The register's code: OTC, Rp, Rpz, Rpw or Lz. */
-  prescriptionCategory: string | null
+  prescriptionCategory: (typeof PRESCRIPTION_CATEGORIES)[number] | null
   isDeregistered: boolean
 }
 

@@ -20,15 +20,17 @@ export function useProduct(productId: string | null) {
 /** Gives the cached product at once, while what it lacks is fetched from the register. */
 export function useProductWithDetails(reference: ProductReference) {
   const services = useServices()
+  const isOnline = useIsOnline()
   const localQuery = useProduct(reference.productId)
   const registerQuery = useQuery({
-    queryKey: ['productDetails', reference, useIsOnline()],
+    queryKey: ['productDetails', reference, isOnline],
     queryFn: ({ signal }) => loadProduct(services, reference, signal),
   })
   return {
     product: localQuery.data ?? registerQuery.data,
     isLoading: registerQuery.isFetching,
     isError: registerQuery.isError,
+    failureReason: isOnline ? ('noAnswer' as const) : ('offline' as const),
     retryLoading: () => registerQuery.refetch(),
   }
 }

@@ -1,15 +1,16 @@
 import { compact } from 'es-toolkit'
+import type { ComponentProps } from 'react'
 import { Badge, Card, Column, Icon, IconTile, Row, Text } from '@/shared/ui'
 import type { CatalogProduct } from '../model/catalogProduct'
 import { getFormIcon } from '../model/formGroup'
 
 interface ProductRowProps {
   product: CatalogProduct
-  badgeLabel?: string
+  badge?: ComponentProps<typeof Badge>
   onPress?: () => void
 }
 
-export function ProductRow({ product, badgeLabel, onPress }: ProductRowProps) {
+export function ProductRow({ product, badge, onPress }: ProductRowProps) {
   return (
     <Card onPress={onPress}>
       <Row gap="card">
@@ -24,7 +25,7 @@ export function ProductRow({ product, badgeLabel, onPress }: ProductRowProps) {
               </Text>
             )}
           </Column>
-          {!!badgeLabel && <Badge label={badgeLabel} />}
+          {badge && <Badge {...badge} />}
         </Column>
         {onPress && <Icon name="chevron-right" color="secondary" />}
       </Row>

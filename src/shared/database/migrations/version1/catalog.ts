@@ -34,6 +34,12 @@ export const CATALOG_SCHEMA = [
   `CREATE TABLE catalogPacks ${PACK_TABLE_DEFINITION}`,
   `CREATE TABLE stagingProducts ${PRODUCT_TABLE_DEFINITION}`,
   `CREATE TABLE stagingPacks ${PACK_TABLE_DEFINITION}`,
+  `CREATE TABLE productVersions (
+    id TEXT NOT NULL,
+    holder TEXT NOT NULL,
+    activeSubstances TEXT NOT NULL,
+    PRIMARY KEY (id, holder, activeSubstances)
+  ) STRICT`,
   // Has a row once a report has been imported.
   `CREATE TABLE offlineCatalog (
     id INTEGER PRIMARY KEY CHECK (id = 1),

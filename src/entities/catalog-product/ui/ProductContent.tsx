@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { toZonedTime } from '@/shared/lib/zonedTime'
+import { useCurrentTime } from '@/shared/services'
+import { EmptyState, ErrorState, LoadingState, ScrollContent } from '@/shared/ui'
+import type { CatalogProduct } from '../model/catalogProduct'
+import type { useProductWithDetails } from '../model/catalogQueries'
+import { SourceNote } from './SourceNote'
+
+interface ProductContentProps {
+  query: ReturnType<typeof useProductWithDetails>
+  children: (product: CatalogProduct) => ReactNode
+}
+
+export function MissingProductState() {
+  const { t } = useTranslation()
+  return (
+    <EmptyState
+      icon="database-off-outline"
+      tone="secondary"
+      title={t('catalog.product.missing')}
+      message={t('catalog.product.missingMessage')}
+    />
+  )
+}
+
+/** The scrolling part of a screen about one product, or the state that explains its absence. */
+export function ProductContent({ query, children }: ProductContentProps) {
+  const { t } = useTranslation()
+  const { timeZone } = useCurrentTime()
+  if (query.product) {
+    return (
+      <ScrollContent>
+        {children(query.product)}
+        <SourceNote date={toZonedTime(Date.parse(query.product.fetchedAt), timeZone).date} />
+      </ScrollContent>
+    )
+  }
+  if (query.isLoading) return <LoadingState />
+  if (!query.isError) return <MissingProductState />
+  return (
+    <ErrorState
+      title={t('catalog.product.unavailable')}
+      message={t(`catalog.notFound.${query.failureReason}`)}
+      onRetry={query.retryLoading}
+    />
+  )
+}

@@ -1,0 +1,7 @@
+export {
+  cancelCatalogDownload,
+  deleteInterruptedImport,
+  downloadCatalog,
+} from './model/downloadCatalog'
+export * from './ui/CatalogDownloadCard'
+export * from './ui/CatalogDownloadRow'

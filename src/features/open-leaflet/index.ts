@@ -1,0 +1,3 @@
+export { deletePartialDocuments } from './model/openDocument'
+export * from './ui/DocumentViewer'
+export * from './ui/ProductDocumentButtons'

@@ -1,0 +1,115 @@
+import {
+  createCatalogApi,
+  isDeviceOnline,
+  loadProduct,
+  RegisterError,
+  type DocumentKind,
+  type ProductReference,
+} from '@/entities/catalog-product'
+import { toIsoDateTime } from '@/shared/lib/date'
+import { createUuid } from '@/shared/lib/uuid'
+import { DownloadError, type DownloadRequest } from '@/shared/ports'
+import type { AppServices } from '@/shared/services'
+import { findLeafletFile, upsertLeafletFile } from '../api/leafletFileRepository'
+
+const TEMPORARY_DIRECTORY = 'downloads/leaflets'
+
+/** Some documents have an XMP block before the PDF header, which viewers refuse. */
+const HEADER_SEARCH_BYTES = 8192
+const PDF_HEADER_PATTERN = /%PDF-\d/
+/** DOC, DOCX and RTF. */
+const WORD_SIGNATURES = ['\xD0\xCF\x11\xE0', 'PK\x03\x04', '{\\rtf']
+
+export interface DocumentReference extends ProductReference {
+  kind: DocumentKind
+}
+
+export type DocumentResult =
+  | { status: 'ready'; path: string }
+  | { status: 'missing'; isCentrallyAuthorised: boolean }
+  | { status: 'unsupported' | 'unknownProduct' }
+  | { status: 'failed'; reason: 'offline' | 'noAnswer' | 'notDocument' | 'tooLarge' | 'storage' }
+
+type DownloadOptions = Pick<DownloadRequest, 'signal' | 'onProgress'>
+
+async function downloadDocument(
+  services: AppServices,
+  { productId, kind }: DocumentReference,
+  url: string,
+  options: DownloadOptions,
+): Promise<DocumentResult> {
+  const { fileStore, database, clock } = services
+  const downloadPath = `${TEMPORARY_DIRECTORY}/${createUuid()}`
+  const pdfPath = `${downloadPath}.pdf`
+  try {
+    const download = await createCatalogApi(services).downloadLeaflet(url, {
+      ...options,
+      path: downloadPath,
+    })
+    const firstBytes = await fileStore.readBytes(
+      downloadPath,
+      0,
+      Math.min(download.sizeBytes, HEADER_SEARCH_BYTES),
+    )
+    const prefix = String.fromCharCode(...firstBytes)
+    if (WORD_SIGNATURES.some(signature => prefix.startsWith(signature)))
+      return { status: 'unsupported' }
+    const headerOffset = prefix.search(PDF_HEADER_PATTERN)
+    if (headerOffset === -1) return { status: 'failed', reason: 'notDocument' }
+
+    await fileStore.sliceFile(downloadPath, pdfPath, headerOffset)
+    const file = {
+      productId,
+      kind,
+      localPath: `leaflets/${productId}-${kind}.pdf`,
+      sizeBytes: download.sizeBytes - headerOffset,
+      downloadedAt: toIsoDateTime(clock.getTimestamp()),
+    }
+    // The row comes first: one without a file is downloaded again, while a file would be orphaned.
+    await database.runTransaction(transaction => upsertLeafletFile(transaction, file))
+    await fileStore.moveFile(pdfPath, file.localPath)
+    return { status: 'ready', path: file.localPath }
+  } finally {
+    for (const path of [downloadPath, pdfPath])
+      await fileStore.deletePath(path).catch(services.logError)
+  }
+}
+
+async function loadDocument(
+  services: AppServices,
+  reference: DocumentReference,
+  options: DownloadOptions,
+): Promise<DocumentResult> {
+  const file = await findLeafletFile(services.database, reference.productId, reference.kind)
+  if (file && (await services.fileStore.getFileSize(file.localPath)) === file.sizeBytes) {
+    return { status: 'ready', path: file.localPath }
+  }
+  const product = await loadProduct(services, reference, options.signal)
+  if (!product) return { status: 'unknownProduct' }
+  const url = createCatalogApi(services).getDocumentUrl(product, reference.kind)
+  if (!url) return { status: 'missing', isCentrallyAuthorised: product.procedureType === 'CEN' }
+  return downloadDocument(services, reference, url, options)
+}
+
+/** Returns the cached PDF, or downloads it. Never rejects. */
+export async function openDocument(
+  services: AppServices,
+  reference: DocumentReference,
+  options: DownloadOptions = {},
+): Promise<DocumentResult> {
+  try {
+    return await loadDocument(services, reference, options)
+  } catch (error) {
+    if (error instanceof DownloadError && error.reason === 'too-large')
+      return { status: 'failed', reason: 'tooLarge' }
+    if (error instanceof DownloadError || error instanceof RegisterError) {
+      return { status: 'failed', reason: isDeviceOnline(services) ? 'noAnswer' : 'offline' }
+    }
+    services.logError(error)
+    return { status: 'failed', reason: 'storage' }
+  }
+}
+
+export function deletePartialDocuments({ fileStore }: AppServices): Promise<void> {
+  return fileStore.deletePath(TEMPORARY_DIRECTORY)
+}

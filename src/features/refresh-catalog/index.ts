@@ -1,0 +1,2 @@
+export { cancelCatalogRefresh } from './model/refreshCatalog'
+export * from './ui/CatalogRefreshRow'
