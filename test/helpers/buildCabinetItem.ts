@@ -1,4 +1,5 @@
 import type { CabinetItem } from '@/entities/cabinet-item'
+import { getMedicineKey } from '@/entities/catalog-product/model/medicineKey'
 import { createUuid } from '@/shared/lib/uuid'
 
 const CREATED_AT = '2026-01-01T00:00:00.000Z'
@@ -15,7 +16,7 @@ export function buildCabinetItem(overrides: Partial<CabinetItem> = {}): CabinetI
     form,
     manufacturer: null,
     activeSubstances: [],
-    medicineKey: [name, strength, form].join('|'),
+    medicineKey: getMedicineKey({ name, strength, form }),
     expiryDate: '2030-12-31',
     packCount: 1,
     batch: null,

@@ -1,5 +1,6 @@
 import { cabinetStore } from '@/entities/cabinet-item'
 import { reminderStore } from '@/entities/dose-reminder'
+import { purchaseEntryStore } from '@/entities/purchase-entry'
 import { settingsStore } from '@/entities/settings'
 import type { TableStoreDefinition } from '@/shared/store'
 
@@ -8,4 +9,5 @@ export const TABLE_STORES: readonly TableStoreDefinition<unknown>[] = [
   settingsStore,
   cabinetStore,
   reminderStore,
+  purchaseEntryStore,
 ]
