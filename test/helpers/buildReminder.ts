@@ -1,9 +1,10 @@
+// Browser tests use this file too, and Playwright cannot load the components in a slice's index.
 import {
-  createDoseReminder,
   DAILY_RECURRENCE,
   type DoseReminder,
   type ReminderSchedule,
-} from '@/entities/dose-reminder'
+} from '@/entities/dose-reminder/model/doseReminder'
+import { createDoseReminder } from '@/entities/dose-reminder/model/revision'
 import type { TimeOfDay } from '@/shared/lib/date'
 import type { Hundredths } from '@/shared/lib/quantity'
 import { toZonedTime, type ZonedTime } from '@/shared/lib/zonedTime'

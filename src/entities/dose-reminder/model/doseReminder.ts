@@ -78,6 +78,12 @@ export function getRevisionOnDate({ revisions }: DoseReminder, date: IsoDate): R
   return revisions.findLast(revision => revision.effectiveDate <= date) ?? revisions[0]!
 }
 
+export function getSchedule(reminder: DoseReminder): ReminderSchedule {
+  const { state, effectiveDate, effectiveDateDoses, anchorDate, doseTimes, ...fields } =
+    getCurrentRevision(reminder)
+  return { ...fields, doseTimes: doseTimes.map(({ time, quantity }) => ({ time, quantity })) }
+}
+
 /** The doses of one whole day of a schedule. */
 export function listScheduledDoses(
   schedule: Pick<Revision, 'doseTimes' | 'doseText' | 'unit' | 'personName'>,
@@ -90,4 +96,11 @@ export function listScheduledDoses(
     quantity,
     unit: quantity === null ? null : schedule.unit,
   }))
+}
+
+/** Throws when no reminder has `id`. */
+export function getReminderById(reminders: readonly DoseReminder[], id: string): DoseReminder {
+  const reminder = reminders.find(candidate => candidate.id === id)
+  if (!reminder) throw new Error(`No dose reminder has id ${id}`)
+  return reminder
 }

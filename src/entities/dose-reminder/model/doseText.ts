@@ -8,6 +8,16 @@ import type { Dose } from './occurrence'
 // cannot contradict each other: the quantity replaces the one amount in the text or precedes a
 // text without any, and `isDoseTextConsistent` refuses every other difference.
 
+/** Units of which a dose is a small count. A `piece` can be a pen that holds many doses. */
+export const COUNTED_UNITS: readonly Unit[] = [
+  'tablet',
+  'capsule',
+  'sachet',
+  'suppository',
+  'patch',
+  'dose',
+]
+
 /** `ownAmounts` can count `unit`; `otherAmounts` state the dose in another measure. */
 function classifyAmounts(doseText: string, unit: Unit) {
   const amounts = listTextAmounts(doseText)
@@ -57,7 +67,8 @@ export function parseDoseAmount(
   packUnit: Unit,
 ): { quantity: Hundredths; unit: Unit } | 'none' | 'unclear' {
   const bareQuantity = parseQuantity(doseText)
-  if (bareQuantity) return { quantity: bareQuantity, unit: packUnit }
+  if (bareQuantity && COUNTED_UNITS.includes(packUnit))
+    return { quantity: bareQuantity, unit: packUnit }
 
   const amounts = listTextAmounts(doseText)
   if (amounts.length === 0) return 'none'

@@ -29,6 +29,12 @@ export interface Occurrence extends OccurrenceRef, ScheduledDose {
   doseNumber: number
 }
 
+export interface DayContext {
+  now: ZonedTime
+  /** The dose times that have a dose record on the date of `now`. */
+  answeredDoseTimeIds: ReadonlySet<string>
+}
+
 export function getOccurrenceKey({ reminderId, doseTimeId, date }: OccurrenceRef): string {
   return `${reminderId}/${doseTimeId}/${date}`
 }

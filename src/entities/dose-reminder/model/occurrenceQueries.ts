@@ -7,7 +7,7 @@ import {
   listScheduledDoses,
   type DoseReminder,
 } from './doseReminder'
-import { isUpcoming, type Occurrence, type OccurrenceRef } from './occurrence'
+import { isUpcoming, type DayContext, type Occurrence, type OccurrenceRef } from './occurrence'
 import { countOccurrences, countOccurrencesBefore, findOccurrenceAt } from './timeline'
 
 const INSTRUCTION_FIELDS = ['doseTimeId', 'personName', 'doseText', 'quantity', 'unit'] as const
@@ -52,6 +52,19 @@ export function countDueOccurrences(reminder: DoseReminder, now: ZonedTime): num
 
 export function findNextOccurrence(reminder: DoseReminder, now: ZonedTime): Occurrence | null {
   return iterateUpcomingOccurrences(reminder, now).next().value ?? null
+}
+
+/** As `findNextOccurrence`, but passes over today's doses that were answered early. */
+export function findNextUnansweredOccurrence(
+  reminder: DoseReminder,
+  { now, answeredDoseTimeIds }: DayContext,
+): Occurrence | null {
+  for (const occurrence of iterateUpcomingOccurrences(reminder, now)) {
+    const isAnswered =
+      occurrence.date === now.date && answeredDoseTimeIds.has(occurrence.doseTimeId)
+    if (!isAnswered) return occurrence
+  }
+  return null
 }
 
 export function findOccurrence(

@@ -14,7 +14,9 @@ const summarizeSeries = reminder =>
 describe('listUpcomingSeries', () => {
   it('returns one series per dose time for a course that starts today', () => {
     const times = ['06:00', '14:00', '22:00']
-    expect(summarizeSeries(buildReminder({ times, doseCount: 21, startDate: now.date, now }))).toEqual([
+    expect(
+      summarizeSeries(buildReminder({ times, doseCount: 21, startDate: now.date, now })),
+    ).toEqual([
       ['2027-01-11 14:00', 7, '2027-01-17'],
       ['2027-01-11 22:00', 7, '2027-01-17'],
       ['2027-01-12 06:00', 7, '2027-01-18'],

@@ -39,7 +39,9 @@ const recurrenceArbitrary = fc
     fc
       .subarray([...WEEKDAYS], { minLength: 1 })
       .map(weekdays => ({ scheduleKind: 'weekdays', weekdays })),
-    fc.integer({ min: 2, max: 5 }).map(intervalDays => ({ scheduleKind: 'interval', intervalDays })),
+    fc
+      .integer({ min: 2, max: 5 })
+      .map(intervalDays => ({ scheduleKind: 'interval', intervalDays })),
   )
   .map(recurrence => ({ ...DAILY_RECURRENCE, ...recurrence }))
 
@@ -146,7 +148,9 @@ describe('any sequence of edits', () => {
       const expected = listOccurrences(after, now.date, lastDate)
         .filter(occurrence => isUpcoming(occurrence, now))
         .map(formatOccurrence)
-      const actual = listUpcomingSeries(after, now).flatMap(series => expandSeries(series, lastDate))
+      const actual = listUpcomingSeries(after, now).flatMap(series =>
+        expandSeries(series, lastDate),
+      )
       expect(actual.sort()).toEqual(expected)
     })
   })

@@ -102,7 +102,8 @@ describe('changing the times', () => {
     },
   ])('at 15:00 $name', ({ times, edits, answeredTimes, expected }) => {
     const reminder = edits.reduce(
-      (current, newTimes) => reviseAt(current, `${TODAY} 15:00`, { times: newTimes, answeredTimes }),
+      (current, newTimes) =>
+        reviseAt(current, `${TODAY} 15:00`, { times: newTimes, answeredTimes }),
       buildReminder({ times }),
     )
     expect(listTimesOnDate(reminder, '2027-01-10')).toEqual(times)

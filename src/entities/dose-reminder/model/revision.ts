@@ -12,7 +12,7 @@ import {
   type Revision,
 } from './doseReminder'
 import { pairDoseTimes } from './doseTimePairing'
-import { isUpcoming, type ScheduledDose } from './occurrence'
+import { isUpcoming, type DayContext, type ScheduledDose } from './occurrence'
 import { listOccurrences } from './occurrenceQueries'
 import { countOccurrencesBefore, findOccurrenceAt } from './timeline'
 
@@ -21,12 +21,6 @@ export type ReminderDraft = Pick<DoseReminder, 'itemId' | 'previousReminderId' |
 }
 
 export type RevisionChanges = Partial<ReminderSchedule & Pick<Revision, 'state'>>
-
-export interface RevisionContext {
-  now: ZonedTime
-  /** The dose times that have a dose record on the date of `now`. */
-  answeredDoseTimeIds: ReadonlySet<string>
-}
 
 /**
  * A reminder that starts today begins with the first dose after `now`. An earlier start date
@@ -60,7 +54,7 @@ export function createDoseReminder(
 export function reviseReminder(
   reminder: DoseReminder,
   changes: RevisionChanges,
-  context: RevisionContext,
+  context: DayContext,
 ): DoseReminder {
   const today = context.now.date
   const currentRevision = getCurrentRevision(reminder)
@@ -117,7 +111,7 @@ function getDayHistory(reminder: DoseReminder, date: IsoDate): DayHistory {
 }
 
 /** Combines today's due and answered doses with those that `revision` still asks for. */
-function mergeDoses(revision: Revision, day: DayHistory, context: RevisionContext) {
+function mergeDoses(revision: Revision, day: DayHistory, context: DayContext) {
   const { now, answeredDoseTimeIds } = context
   const isLater = ({ time }: ScheduledDose) => isUpcoming({ date: now.date, time }, now)
   const fixedDoses = day.currentDoses.filter(

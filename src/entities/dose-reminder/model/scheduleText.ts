@@ -1,7 +1,8 @@
-import { upperFirst } from 'es-toolkit'
+import { compact, uniq, upperFirst } from 'es-toolkit'
 import type { i18n } from 'i18next'
-import { getFormatter } from '@/shared/i18n'
+import { getFormatter, type Formatter } from '@/shared/i18n'
 import type { ReminderSchedule } from './doseReminder'
+import { describeDose } from './doseText'
 
 /** `Every day at 08:00 and 20:00`. */
 export function describeSchedule(
@@ -16,4 +17,20 @@ export function describeSchedule(
     times: formatList(doseTimes.map(({ time }) => time)),
   })
   return upperFirst(sentence)
+}
+
+/** `1 tablet, with food · Mum`, or `1 tablet (08:00); ½ tablet (20:00) · Mum`. */
+export function describeDosage(
+  { doseText, unit, doseTimes, personName }: ReminderSchedule,
+  formatter: Formatter,
+): string {
+  const texts = doseTimes.map(({ quantity }) =>
+    describeDose({ doseText, quantity, unit }, formatter),
+  )
+  const distinctTexts = uniq(texts)
+  const dosage = distinctTexts.map(text => {
+    const times = doseTimes.flatMap(({ time }, index) => (texts[index] === text ? time : []))
+    return distinctTexts.length === 1 ? text : `${text} (${times.join(', ')})`
+  })
+  return compact([dosage.join('; '), personName]).join(' · ')
 }

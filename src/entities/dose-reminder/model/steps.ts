@@ -1,9 +1,9 @@
 import { addDays, countDaysBetween, type IsoDate, type TimeOfDay } from '@/shared/lib/date'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { getCurrentRevision, type DoseReminder, type ReminderSchedule } from './doseReminder'
-import { isUpcoming } from './occurrence'
+import { isUpcoming, type DayContext } from './occurrence'
 import { countDueOccurrences, findLastOccurrence } from './occurrenceQueries'
-import { reviseReminder, type RevisionContext } from './revision'
+import { reviseReminder } from './revision'
 
 const getLaterDate = (first: IsoDate, second: IsoDate) => (first > second ? first : second)
 
@@ -50,18 +50,22 @@ export function getNextStepStartDate(
   return startDate
 }
 
+export function hasBegun(reminder: DoseReminder, now: ZonedTime): boolean {
+  return countDueOccurrences(reminder, now) > 0
+}
+
 /** Moves each step that has not begun so that it directly follows the steps before it. */
-export function alignSteps(steps: readonly DoseReminder[], context: RevisionContext) {
+export function alignSteps(steps: readonly DoseReminder[], context: DayContext) {
   const alignedSteps: DoseReminder[] = []
   for (const step of steps) alignedSteps.push(alignStep(step, alignedSteps, context))
   return alignedSteps
 }
 
-function alignStep(step: DoseReminder, earlierSteps: DoseReminder[], context: RevisionContext) {
+function alignStep(step: DoseReminder, earlierSteps: DoseReminder[], context: DayContext) {
   const { now } = context
   const revision = getCurrentRevision(step)
   const { state } = revision
-  if (state === 'finished' || countDueOccurrences(step, now) > 0) return step
+  if (state === 'finished' || hasBegun(step, now)) return step
 
   if (state !== 'waiting') {
     if (earlierSteps.length === 0) return step
@@ -86,7 +90,8 @@ export function getEarliestDoseDate(
   return hasTimeLeft ? now.date : addDays(now.date, 1)
 }
 
-function moveDateRange(schedule: ReminderSchedule, startDate: IsoDate) {
+/** Returns the dates of `schedule`, moved to begin on `startDate`. */
+export function moveDateRange(schedule: ReminderSchedule, startDate: IsoDate) {
   const dayCount = countDaysBetween(schedule.startDate, startDate)
   return { startDate, endDate: schedule.endDate && addDays(schedule.endDate, dayCount) }
 }

@@ -1,0 +1,1 @@
+export { ReminderPlanError, saveReminder } from './model/saveReminder'

@@ -1,0 +1,43 @@
+import { difference } from 'es-toolkit'
+import * as v from 'valibot'
+import { loadDayContext } from '@/entities/dose-record'
+import { listReminders, upsertReminders, type DoseReminder } from '@/entities/dose-reminder'
+import { getCurrentTime } from '@/shared/lib/zonedTime'
+import type { ReminderEditorParams } from '@/shared/navigation'
+import type { AppServices } from '@/shared/services'
+import {
+  planReminder,
+  ReminderInputSchema,
+  type PlanIssue,
+  type ReminderInput,
+} from './reminderPlan'
+
+export class ReminderPlanError extends Error {
+  override readonly name = 'ReminderPlanError'
+  readonly issue: PlanIssue
+
+  constructor(issue: PlanIssue) {
+    super(`The reminder plan has the issue ${issue}`)
+    this.issue = issue
+  }
+}
+
+/**
+ * Creates or edits a reminder, and moves the steps that follow it. An edit keeps the reminder's
+ * item and state. Rejects with a `ValiError` or a `ReminderPlanError` without writing.
+ */
+export function saveReminder(
+  { database, clock }: AppServices,
+  target: ReminderEditorParams,
+  input: ReminderInput,
+): Promise<DoseReminder> {
+  return database.runTransaction(async transaction => {
+    const validInput = v.parse(ReminderInputSchema, input)
+    const reminders = await listReminders(transaction)
+    const context = await loadDayContext(transaction, getCurrentTime(clock))
+    const { reminder, steps, issue } = planReminder(reminders, target, validInput, context)
+    if (issue) throw new ReminderPlanError(issue)
+    await upsertReminders(transaction, difference(steps, reminders))
+    return reminder
+  })
+}
