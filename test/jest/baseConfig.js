@@ -16,7 +16,7 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@notifee|@shopify/flash-list|@gorhom)',
+    'node_modules/(?!@?react-native|@react-navigation|@notifee|@shopify/flash-list|@gorhom|@exodus|nitro-core)',
     '<rootDir>/test/jest/sqliteEnvironment.js',
   ],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
