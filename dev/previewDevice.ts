@@ -3,6 +3,7 @@ import type { DoseActionId } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
 import type { FakeDatabase } from './fakes/fakeDatabase'
 import type { FakeDevice } from './fakes/fakeDevice'
+import { loadSampleHousehold } from './sample/loadSampleHousehold'
 import { seedDatabase, type SeedData } from './seedDatabase'
 
 export type PreviewDevice = ReturnType<typeof createPreviewDevice>
@@ -87,6 +88,7 @@ export function createPreviewDevice(
       return lifecycle.enterForeground()
     }),
 
+    loadSampleHousehold: wrapWithIdleWait(() => loadSampleHousehold(services)),
     seedDatabase: wrapWithIdleWait((data: SeedData) => seedDatabase(services, data)),
 
     listFiles: wrapWithIdleWait(device.files.listPaths),

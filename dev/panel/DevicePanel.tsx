@@ -5,7 +5,7 @@ import { CameraSection } from './CameraSection'
 import { ClockSection } from './ClockSection'
 import { NotificationsSection } from './NotificationsSection'
 import { PhoneSection } from './PhoneSection'
-import type { DeviceProps } from './Section'
+import { Section, type DeviceProps } from './Section'
 import { SystemRequests } from './SystemRequests'
 import './panel.css'
 
@@ -31,6 +31,14 @@ export function DevicePanel({ device }: DeviceProps) {
       {(isExpanded || !isCollapsible) && (
         <div className="panel-content">
           <div className="panel-column">
+            <Section title="Doseshelf preview">
+              <div className="field">
+                <small>The real app on a simulated phone.</small>
+                <button onClick={() => window.previewDevice.loadSampleHousehold()}>
+                  Load sample household
+                </button>
+              </div>
+            </Section>
             <CameraSection device={device} />
             <PhoneSection device={device} />
           </div>
