@@ -9,7 +9,7 @@ import type { DoseEntry, DoseRecord, DoseRecordStatus } from '@/entities/dose-re
 import { toIsoDateTime, type IsoDateTime } from '@/shared/lib/date'
 import { createUuid } from '@/shared/lib/uuid'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
-import { getDefaultTakenTime } from './takenTime'
+import { getDefaultTakenTime } from './doseTiming'
 
 export interface DoseAnswer {
   status: DoseRecordStatus | 'cleared'

@@ -8,7 +8,7 @@ import { getCurrentTime } from '@/shared/lib/zonedTime'
 import { useCurrentTime, useServices } from '@/shared/services'
 import { ListRow, useDialog } from '@/shared/ui'
 import type { DoseAnswer } from '../model/applyAnswer'
-import { getScheduledTime, isWithinOneDay } from '../model/takenTime'
+import { getScheduledTime, isWithinOneDay } from '../model/doseTiming'
 
 interface DoseAnswerListProps {
   entry: DoseEntry

@@ -8,7 +8,7 @@ import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { useCurrentTime } from '@/shared/services'
 import { Button, ButtonRow, Column, Divider, Row, Text } from '@/shared/ui'
 import type { DoseAnswer } from '../model/applyAnswer'
-import { getDefaultTakenTime } from '../model/takenTime'
+import { getDefaultTakenTime } from '../model/doseTiming'
 import { DoseAnswerList } from './DoseAnswerList'
 import { TakenTimeFields } from './TakenTimeFields'
 import { useSubmitDose } from './useSubmitDose'
@@ -43,11 +43,7 @@ export function DoseEditor({ entry, onDone }: DoseEditorProps) {
       <Divider />
       {takenTime ? (
         <>
-          <TakenTimeFields
-            value={takenTime}
-            isInFuture={takenTime === refusedTime}
-            onChange={setTakenTime}
-          />
+          <TakenTimeFields value={takenTime} refusedValue={refusedTime} onChange={setTakenTime} />
           <ButtonRow>
             <Button
               variant="outline"

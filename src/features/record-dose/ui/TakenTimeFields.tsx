@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { useToday } from '@/shared/services'
 import { Column, DateField, FieldError, Row, TimeField } from '@/shared/ui'
-import { changeWallClock } from '../model/takenTime'
+import { changeWallClock } from '../model/doseTiming'
 
 interface TakenTimeFieldsProps {
   value: ZonedTime
-  isInFuture: boolean
+  /** Shown as an error for as long as it is the `value`. */
+  refusedValue: ZonedTime | undefined
   onChange: (value: ZonedTime) => void
 }
 
-export function TakenTimeFields({ value, isInFuture, onChange }: TakenTimeFieldsProps) {
+export function TakenTimeFields({ value, refusedValue, onChange }: TakenTimeFieldsProps) {
   const { t } = useTranslation()
   return (
     <Column gap="xs">
@@ -32,7 +33,7 @@ export function TakenTimeFields({ value, isInFuture, onChange }: TakenTimeFields
           />
         </View>
       </Row>
-      {isInFuture && <FieldError message={t('doses.editor.futureTime')} />}
+      {value === refusedValue && <FieldError message={t('doses.editor.futureTime')} />}
     </Column>
   )
 }

@@ -4,50 +4,34 @@ import type { DoseEntry, DoseRecordStatus } from '@/entities/dose-record'
 import { useFormatter } from '@/shared/i18n'
 import { getCurrentTime } from '@/shared/lib/zonedTime'
 import { useServices } from '@/shared/services'
-import { useAction, useDialog, useToast } from '@/shared/ui'
+import { useAction, useDialog } from '@/shared/ui'
 import { recordDose } from '../model/recordDose'
-import { isEarlyDose } from '../model/takenTime'
+import { isEarlyDose } from '../model/doseTiming'
+import { useAnswerToast } from './useAnswerToast'
 
-/** Returns `answerDoses`, which answers open doses of one time and offers to undo that. */
+/** Returns `answerDoses`, which takes or skips open doses that share a time. */
 export function useAnswerDoses() {
   const { t } = useTranslation()
   const { formatList } = useFormatter()
   const services = useServices()
-  const showToast = useToast()
+  const showAnswerToast = useAnswerToast()
   const { confirmAction } = useDialog()
-  const listNames = (doses: readonly { medicineName: string }[]) =>
-    formatList(doses.map(({ medicineName }) => medicineName))
 
-  const [clearRecords] = useAction((recordIds: string[]) =>
-    recordDose(services, { recordIds, status: 'cleared' }),
-  )
+  function confirmEarlyDoses(entries: readonly DoseEntry[]) {
+    const medicines = formatList(entries.map(({ medicineName }) => medicineName))
+    return confirmAction({
+      title: t('doses.early.title', { time: entries[0]!.time }),
+      message: t('doses.early.message', { medicines }),
+      confirmLabel: t('doses.early.confirm'),
+    })
+  }
 
   const [answerDoses] = useAction(
     async (entries: readonly DoseEntry[], status: DoseRecordStatus) => {
-      const firstEntry = entries[0]!
-      if (status === 'taken' && isEarlyDose(firstEntry, getCurrentTime(services.clock))) {
-        const isConfirmed = await confirmAction({
-          title: t('doses.early.title', { time: firstEntry.time }),
-          message: t('doses.early.message', { medicines: listNames(entries) }),
-          confirmLabel: t('doses.early.confirm'),
-        })
-        if (!isConfirmed) return
-      }
-
+      const isEarly = status === 'taken' && isEarlyDose(entries[0]!, getCurrentTime(services.clock))
+      if (isEarly && !(await confirmEarlyDoses(entries))) return
       const occurrences = compact(entries.map(({ occurrence }) => occurrence))
-      const records = await recordDose(services, { occurrences, status })
-      if (records.length === 0) return
-      showToast({
-        title: t(`doses.answered.${status}`),
-        message:
-          records.length === 1
-            ? listNames(records)
-            : t('doses.doseCount', { count: records.length }),
-        action: {
-          label: t('common.actions.undo'),
-          onPress: () => clearRecords(records.map(({ id }) => id)),
-        },
-      })
+      showAnswerToast(await recordDose(services, { occurrences, status }))
     },
   )
   return answerDoses

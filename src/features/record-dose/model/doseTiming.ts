@@ -43,3 +43,13 @@ export function isEarlyDose(entry: DoseEntry, now: ZonedTime): boolean {
 export function isWithinOneDay(entry: DoseEntry, now: ZonedTime): boolean {
   return Math.abs(getScheduledTime(entry, now).timestamp - now.timestamp) < DAY_MS
 }
+
+/** The open dose that someone who takes the medicine now most likely means. */
+export function findCurrentDose(entries: readonly DoseEntry[], now: ZonedTime) {
+  return entries.findLast(
+    entry =>
+      entry.record === null &&
+      !isEarlyDose(entry, now) &&
+      (entry.date === now.date || entry.status !== 'unconfirmed'),
+  )
+}
