@@ -1,5 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { AddMedicineScreen } from '@/screens/add-medicine'
+import { ItemDetailScreen } from '@/screens/item-detail'
+import { ItemEditorScreen } from '@/screens/item-editor'
 import { ProductDescriptionScreen } from '@/screens/product-description'
 import { ProductDetailScreen } from '@/screens/product-detail'
 import { ProductDocumentScreen } from '@/screens/product-document'
@@ -22,6 +25,9 @@ export function RootNavigator() {
       <OverlayHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="AddMedicine" component={AddMedicineScreen} />
+          <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+          <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
 
           <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
           <Stack.Screen name="ProductDescription" component={ProductDescriptionScreen} />

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { CabinetScreen } from '@/screens/cabinet'
 import { CatalogScreen } from '@/screens/catalog'
 import type { TabParamList } from '@/shared/navigation'
 import { TabBar } from './TabBar'
@@ -10,7 +11,7 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />
 export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Cabinet">{() => null}</Tab.Screen>
+      <Tab.Screen name="Cabinet" component={CabinetScreen} />
 
       <Tab.Screen name="Catalog" component={CatalogScreen} />
 

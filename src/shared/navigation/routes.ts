@@ -25,6 +25,8 @@ export type AddMedicineParams =
       step: 'details'
       /** A product in the local catalog. */
       productId?: string
+      /** An item whose medicine the new packs are more stock of. */
+      itemId?: string
       gtin?: string
       expiryDate?: IsoDate
       batch?: string

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit'
 import type { IsoDateTime } from '@/shared/lib/date'
 import type { Hundredths } from '@/shared/lib/quantity'
 import type { CabinetItem } from './cabinetItem'
@@ -27,14 +28,11 @@ export function markRecounted(item: CabinetItem, now: IsoDateTime): CabinetItem 
 }
 
 /**
- * Adds or removes sealed packs. That says nothing about the started pack, so it is a recount only
- * when no pack remains.
+ * Adds sealed packs, or removes them when `addedCount` is negative. That says nothing about the
+ * started pack, so it is a recount only when no pack remains.
  */
-export function applyPackCount(
-  item: CabinetItem,
-  packCount: number,
-  now: IsoDateTime,
-): CabinetItem {
+export function addPacks(item: CabinetItem, addedCount: number, now: IsoDateTime): CabinetItem {
+  const packCount = clamp(item.packCount + addedCount, 0, MAX_PACK_COUNT)
   if (packCount === item.packCount) return item
   if (packCount === 0) return markRecounted({ ...item, packCount, usedUnitCount: 0 }, now)
   // A dose from the time when the item was empty cannot have come from the new packs.

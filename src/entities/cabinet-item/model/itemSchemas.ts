@@ -1,5 +1,6 @@
 import * as v from 'valibot'
 import { HUNDREDTHS_PER_UNIT } from '@/shared/lib/quantity'
+import { createIntegerSchema } from '@/shared/lib/schemas'
 
 export const MAX_NAME_LENGTH = 120
 export const MAX_PACK_COUNT = 99
@@ -61,12 +62,3 @@ export const DaysAfterOpeningSchema = createIntegerSchema(
   MAX_DAYS_AFTER_OPENING,
   'cabinet.validation.daysAfterOpening',
 )
-
-function createIntegerSchema(minimum: number, maximum: number, message: string) {
-  return v.pipe(
-    v.number(message),
-    v.integer(message),
-    v.minValue(minimum, message),
-    v.maxValue(maximum, message),
-  )
-}

@@ -1,4 +1,4 @@
-import { getMedicineKey, type CatalogProduct } from '@/entities/catalog-product'
+import { findPack, getMedicineKey, type CatalogProduct } from '@/entities/catalog-product'
 import type { CabinetItem } from './cabinetItem'
 import { MAX_NAME_LENGTH } from './itemSchemas'
 
@@ -16,7 +16,7 @@ export type ProductFields = Pick<
 
 /** `gtin` selects the pack, whose description can be part of the medicine key. */
 export function getProductFields(product: CatalogProduct, gtin: string | null): ProductFields {
-  const packDescription = product.packs.find(pack => pack.gtin === gtin)?.description
+  const packDescription = findPack(product, gtin)?.description
   return {
     catalogProductId: product.id,
     name: product.name.slice(0, MAX_NAME_LENGTH).trim(),

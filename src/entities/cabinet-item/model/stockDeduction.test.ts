@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { buildCabinetItem } from '../../../../test/helpers/buildCabinetItem'
-import { applyPackCount, getAmountLeft, markRecounted } from './amount'
+import { addPacks, getAmountLeft, markRecounted } from './amount'
 import { deductStock, returnStock } from './stockDeduction'
 
 const MORNING = '2027-01-11T07:00:00.000Z'
@@ -45,7 +45,7 @@ describe('deductStock', () => {
   })
 
   test('a dose from before a recount is taken from no item', () => {
-    const emptiedItem = applyPackCount(earlyItem, 0, NOON)
+    const emptiedItem = addPacks(earlyItem, -1, NOON)
     expect(takeDose([emptiedItem, lateItem], { takenAt: MORNING }).deductions).toEqual([])
   })
 
@@ -58,7 +58,7 @@ describe('deductStock', () => {
 
   test('adding a pack does not exempt earlier doses, unless the item was empty', () => {
     const countDeductions = item =>
-      takeDose([applyPackCount(item, 2, NOON)], { takenAt: MORNING }).deductions.length
+      takeDose([addPacks(item, 2, NOON)], { takenAt: MORNING }).deductions.length
     expect(countDeductions(lateItem)).toBe(1)
     expect(countDeductions({ ...lateItem, packCount: 0 })).toBe(0)
   })
@@ -81,7 +81,7 @@ describe('returnStock', () => {
 
   test('keeps the limit of 99 packs', () => {
     const { changedItems, deductions } = takeDose([earlyItem])
-    const fullItem = applyPackCount(changedItems[0], 99, NOW)
+    const fullItem = addPacks(changedItems[0], 99, NOW)
     expect(returnStock([fullItem], deductions, NOW)).toMatchObject([
       { packCount: 99, usedUnitCount: 0 },
     ])

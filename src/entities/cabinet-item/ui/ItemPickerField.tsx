@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { compact, uniqBy } from 'es-toolkit'
+import { uniqBy } from 'es-toolkit'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -11,6 +11,7 @@ import type { CabinetItem } from '../model/cabinetItem'
 import { useCabinet, useCabinetSearch } from '../model/cabinetStore'
 import { isUsableItem } from '../model/expiry'
 import { describeStrengthAndForm } from '../model/itemText'
+import { getItemTitle } from '../model/itemTitle'
 
 /** With more medicines than this, the picker has a search field and a virtualized list. */
 const MAX_SHEET_OPTION_COUNT = 8
@@ -48,7 +49,7 @@ export function ItemPickerField({ value, onChange, ...fieldProps }: ItemPickerFi
   return (
     <PickerField
       {...fieldProps}
-      valueText={selectedItem && compact([selectedItem.name, selectedItem.strength]).join(' · ')}
+      valueText={selectedItem && getItemTitle(selectedItem)}
       onPress={openPicker}
     />
   )
@@ -86,7 +87,7 @@ function SearchableMedicineList(props: MedicineListProps) {
   const [query, setQuery] = useState('')
   return (
     <>
-      <SearchField label={t('cabinet.picker.search')} value={query} onChangeText={setQuery} />
+      <SearchField label={t('cabinet.search.label')} value={query} onChangeText={setQuery} />
       <View role="radiogroup" style={styles.list}>
         <FlashList
           key={query}

@@ -1,0 +1,131 @@
+import { compact, uniq } from 'es-toolkit'
+import * as v from 'valibot'
+import { getDefaultUnit } from '@/entities/catalog-product'
+import type { Formatter } from '@/shared/i18n'
+import { getLastDayOfMonth, getMonth, type IsoDate } from '@/shared/lib/date'
+import { parseMonthYear } from '@/shared/lib/monthYear'
+import { parseQuantity, UNITS } from '@/shared/lib/quantity'
+import type { CabinetItem } from './cabinetItem'
+import {
+  BatchSchema,
+  DosageNoteSchema,
+  ItemFormSchema,
+  ItemNameSchema,
+  PackCountSchema,
+  ProductTextSchema,
+  UnitsPerPackSchema,
+} from './itemSchemas'
+
+const MAX_YEARS_IN_PAST = 5
+const MAX_YEARS_IN_FUTURE = 10
+
+/** A comma before a digit belongs to a chemical name: `Alcohol 2,4-dichlorobenzylicus`. */
+const SUBSTANCE_SEPARATOR_PATTERN = /[+;]|,(?!\d)| (?:and|i|oraz) /
+
+/** What the item form produces. */
+export type ItemDetails = Pick<
+  CabinetItem,
+  | 'name'
+  | 'strength'
+  | 'form'
+  | 'manufacturer'
+  | 'activeSubstances'
+  | 'expiryDate'
+  | 'packCount'
+  | 'unit'
+  | 'unitsPerPack'
+  | 'batch'
+  | 'dosageNote'
+>
+
+export type ItemFormValues = v.InferInput<ReturnType<typeof createItemDetailsSchema>>
+
+/** Gives NaN unless the text is a whole number, so that the next schema reports its own message. */
+export const IntegerTextSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.transform(text => (/^\d+$/.test(text) ? Number(text) : NaN)),
+)
+
+export function getExpiryYearRange(today: IsoDate) {
+  const year = Number(today.slice(0, 4))
+  return { minYear: year - MAX_YEARS_IN_PAST, maxYear: year + MAX_YEARS_IN_FUTURE }
+}
+
+/**
+ * A month means its last day, except the month of `exactDate`: rounding that day up would show
+ * expired medicine as usable.
+ */
+export function parseExpiryDate(text: string, exactDate: IsoDate | undefined): IsoDate | null {
+  const month = parseMonthYear(text)
+  if (!month) return null
+  return exactDate && getMonth(exactDate) === month ? exactDate : getLastDayOfMonth(month)
+}
+
+/** The last name is empty when `text` ends with a separator. */
+export function splitSubstanceText(text: string): string[] {
+  return text.split(SUBSTANCE_SEPARATOR_PATTERN).map(name => name.trim())
+}
+
+/** `initialFields` are those that the form opened with; they have an `id` when it edits an item. */
+export function createItemDetailsSchema(initialFields: Partial<CabinetItem>, today: IsoDate) {
+  const { minYear, maxYear } = getExpiryYearRange(today)
+  const emptyToNull = v.transform((text: string) => text || null)
+
+  function isExpiryAllowed(expiryDate: IsoDate) {
+    const isStoredDate = initialFields.id !== undefined && expiryDate === initialFields.expiryDate
+    return isStoredDate || (expiryDate >= `${minYear}-01-01` && expiryDate <= `${maxYear}-12-31`)
+  }
+
+  return v.pipe(
+    v.object({
+      name: ItemNameSchema,
+      strength: v.pipe(ProductTextSchema, emptyToNull),
+      form: ItemFormSchema,
+      manufacturer: v.pipe(ProductTextSchema, emptyToNull),
+      activeSubstances: v.pipe(
+        ProductTextSchema,
+        v.transform(text => uniq(compact(splitSubstanceText(text)))),
+      ),
+      expiryDate: v.pipe(
+        v.string(),
+        v.transform(text => parseExpiryDate(text, initialFields.expiryDate)),
+        v.string('cabinet.validation.expiryFormat'),
+        v.check(isExpiryAllowed, 'cabinet.validation.expiryYear'),
+      ),
+      packCount: v.pipe(IntegerTextSchema, PackCountSchema),
+      unitsPerPack: v.pipe(
+        v.string(),
+        v.transform(text => (text.trim() ? (parseQuantity(text) ?? NaN) : null)),
+        v.nullable(UnitsPerPackSchema),
+      ),
+      /** Null stands for the default unit of `form`. */
+      unit: v.nullable(v.picklist(UNITS)),
+      batch: v.pipe(BatchSchema, emptyToNull),
+      dosageNote: v.pipe(DosageNoteSchema, emptyToNull),
+    }),
+    v.transform((details): ItemDetails => ({
+      ...details,
+      unit: details.unitsPerPack === null ? null : (details.unit ?? getDefaultUnit(details.form)),
+    })),
+  )
+}
+
+export function toItemFormValues(
+  fields: Partial<CabinetItem>,
+  formatter: Formatter,
+): ItemFormValues {
+  return {
+    name: fields.name ?? '',
+    strength: fields.strength ?? '',
+    form: fields.form ?? '',
+    manufacturer: fields.manufacturer ?? '',
+    activeSubstances: fields.activeSubstances?.join(', ') ?? '',
+    expiryDate: fields.expiryDate ? formatter.formatMonthYear(getMonth(fields.expiryDate)) : '',
+    packCount: String(fields.packCount ?? 1),
+    unitsPerPack: formatter.formatQuantityInput(fields.unitsPerPack ?? null),
+    unit: fields.unit ?? null,
+    batch: fields.batch ?? '',
+    dosageNote: fields.dosageNote ?? '',
+  }
+}

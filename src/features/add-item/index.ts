@@ -1,0 +1,1 @@
+export { AddItemFlow } from './ui/AddItemFlow'

@@ -1,0 +1,75 @@
+import { countBy } from 'es-toolkit'
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import {
+  getItemStatus,
+  STATUS_TONES,
+  useCabinet,
+  useExpiryThresholds,
+} from '@/entities/cabinet-item'
+import { SPACING, type Tone } from '@/shared/theme'
+import { Card, Row, Text, type LabelledAction } from '@/shared/ui'
+import type { CabinetView } from '../model/useCabinetView'
+
+const ALERT_STATUSES = ['expired', 'soon'] as const
+
+interface AlertCardsProps {
+  view: CabinetView
+  buyListLength: number
+  onOpenBuyList: () => void
+}
+
+export function AlertCards({ view, buyListLength, onOpenBuyList }: AlertCardsProps) {
+  const { t } = useTranslation()
+  const { items } = useCabinet()
+  const thresholds = useExpiryThresholds()
+  const counts = useMemo(
+    () => countBy(items, item => getItemStatus(item, thresholds)),
+    [items, thresholds],
+  )
+  return (
+    <Row isWrapping align="stretch">
+      {ALERT_STATUSES.map(status => (
+        <AlertCard
+          key={status}
+          label={t(`cabinet.filters.statuses.${status}`)}
+          count={counts[status] ?? 0}
+          tone={STATUS_TONES[status]}
+          onPress={() =>
+            view.resetFilters({ status: view.options.status === status ? null : status })
+          }
+        />
+      ))}
+      <AlertCard
+        label={t('cabinet.toBuy')}
+        count={buyListLength}
+        tone="primary"
+        onPress={onOpenBuyList}
+      />
+    </Row>
+  )
+}
+
+function AlertCard({
+  label,
+  count,
+  tone,
+  onPress,
+}: LabelledAction & { count: number; tone: Tone }) {
+  const activeTone = count > 0 ? tone : undefined
+  return (
+    <Card aria-label={`${count} ${label}`} tone={activeTone} onPress={onPress} style={styles.card}>
+      <Text variant="heading" color={activeTone ?? 'secondary'}>
+        {count}
+      </Text>
+      <Text variant="detail" color={activeTone ?? 'secondary'}>
+        {label}
+      </Text>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minWidth: '27%', paddingVertical: SPACING.sm },
+})

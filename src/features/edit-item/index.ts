@@ -1,0 +1,3 @@
+export { AmountLeftRow, OpeningRow } from './ui/amountRows'
+export { ItemEditor } from './ui/ItemEditor'
+export { PackCountStepper } from './ui/PackCountStepper'

@@ -1,0 +1,124 @@
+import { isEqual, pickBy } from 'es-toolkit'
+import {
+  addPacks,
+  deleteUnusedPhotos,
+  divideIntoPacks,
+  getCabinetItem,
+  markRecounted,
+  upsertCabinetItems,
+  type CabinetItem,
+  type ItemDetails,
+} from '@/entities/cabinet-item'
+import { getMedicineKey } from '@/entities/catalog-product'
+import { clearFulfilledEntries } from '@/entities/purchase-entry'
+import { toIsoDateTime, type IsoDateTime } from '@/shared/lib/date'
+import type { Hundredths } from '@/shared/lib/quantity'
+import { createUuid } from '@/shared/lib/uuid'
+import { getCurrentTime } from '@/shared/lib/zonedTime'
+import type { AppServices } from '@/shared/services'
+
+type EditedFields = ItemDetails & Pick<CabinetItem, 'photoPath'>
+
+export type Opening = Pick<CabinetItem, 'openedDate' | 'daysAfterOpening'>
+
+/**
+ * Applies the difference between `editedFields` and `initialItem`, which is the item as the form
+ * opened it. A dose that was deducted since then therefore stays deducted.
+ */
+export async function editItem(
+  services: AppServices,
+  initialItem: CabinetItem,
+  editedFields: EditedFields,
+): Promise<void> {
+  const { packCount, unit, unitsPerPack, ...otherFields } = editedFields
+  const changes = pickBy(otherFields, (value, field) => !isEqual(value, initialItem[field]))
+  await updateItem(services, initialItem.id, (item, now) => {
+    const resizedItem = applyPackSize(item, { unit, unitsPerPack }, now)
+    const editedItem = {
+      ...addPacks(resizedItem, packCount - initialItem.packCount, now),
+      ...changes,
+    }
+    return [
+      item.catalogProductId
+        ? { ...editedItem, activeSubstances: item.activeSubstances }
+        : { ...editedItem, medicineKey: getMedicineKey(editedItem) },
+    ]
+  })
+  await deleteUnusedPhotos(services, [initialItem.photoPath])
+}
+
+export function changePackCount(
+  services: AppServices,
+  itemId: string,
+  addedCount: number,
+): Promise<void> {
+  return updateItem(services, itemId, (item, now) => [addPacks(item, addedCount, now)])
+}
+
+/** `amount` is what is left over all packs. */
+export function recountItem(
+  services: AppServices,
+  itemId: string,
+  amount: Hundredths,
+): Promise<void> {
+  return updateItem(services, itemId, (item, now) => {
+    if (item.unitsPerPack === null)
+      throw new Error(`Item ${itemId} needs unitsPerPack for a recount`)
+    return [markRecounted({ ...item, ...divideIntoPacks(amount, item.unitsPerPack) }, now)]
+  })
+}
+
+/**
+ * The opened pack keeps the item's id, because the deductions from it refer to that id. Any other
+ * packs are still sealed and become a new item.
+ */
+export function setOpening(services: AppServices, itemId: string, opening: Opening): Promise<void> {
+  return updateItem(services, itemId, item =>
+    opening.openedDate === null || item.packCount <= 1
+      ? [{ ...item, ...opening }]
+      : [
+          { ...item, ...opening, packCount: 1 },
+          {
+            ...item,
+            ...opening,
+            id: createUuid(),
+            packCount: item.packCount - 1,
+            usedUnitCount: 0,
+            openedDate: null,
+          },
+        ],
+  )
+}
+
+/** Keeps the used amount if it fits the new size, and otherwise counts the packs as full. */
+function applyPackSize(
+  item: CabinetItem,
+  size: Pick<CabinetItem, 'unit' | 'unitsPerPack'>,
+  now: IsoDateTime,
+): CabinetItem {
+  const isUsedAmountValid =
+    size.unit === item.unit && item.usedUnitCount < (size.unitsPerPack ?? Infinity)
+  return isUsedAmountValid
+    ? { ...item, ...size }
+    : markRecounted({ ...item, ...size, usedUnitCount: 0 }, now)
+}
+
+/** `update` receives the stored item, and returns it changed, followed by any items split from it. */
+function updateItem(
+  { database, clock }: AppServices,
+  itemId: string,
+  update: (item: CabinetItem, now: IsoDateTime) => [CabinetItem, ...CabinetItem[]],
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const { timestamp, date } = getCurrentTime(clock)
+    const updatedAt = toIsoDateTime(timestamp)
+    const storedItem = await getCabinetItem(transaction, itemId)
+    const items = update(storedItem, updatedAt)
+    await upsertCabinetItems(
+      transaction,
+      items.map(item => ({ ...item, updatedAt })),
+    )
+    if (items[0].packCount > storedItem.packCount)
+      await clearFulfilledEntries(transaction, items[0], date)
+  })
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next'
+import { describeAmountLeft, type CabinetItem } from '@/entities/cabinet-item'
+import { useFormatter } from '@/shared/i18n'
+import { Button, ListRow, useOverlay } from '@/shared/ui'
+import { OpeningForm } from './OpeningForm'
+import { RecountForm } from './RecountForm'
+
+interface AmountLeftRowProps {
+  item: CabinetItem
+  onSetPackSize: () => void
+}
+
+export function AmountLeftRow({ item, onSetPackSize }: AmountLeftRowProps) {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+  const showOverlay = useOverlay()
+
+  if (item.unit === null || item.unitsPerPack === null) {
+    return (
+      <ListRow
+        icon="counter"
+        title={t('cabinet.recount.setPackSize')}
+        detail={t('cabinet.form.unitsHint')}
+        onPress={onSetPackSize}
+      />
+    )
+  }
+  const title = t('cabinet.recount.title')
+  return (
+    <ListRow
+      icon="counter"
+      title={t('cabinet.recount.amountLeft', { amount: describeAmountLeft(item, formatter) })}
+      detail={t('cabinet.recount.packSize', {
+        amount: formatter.formatQuantity(item.unitsPerPack, item.unit),
+      })}
+      trailing={
+        <Button
+          label={title}
+          variant="text"
+          onPress={() =>
+            showOverlay({
+              kind: 'dialog',
+              title,
+              render: close => <RecountForm item={item} onClose={close} />,
+            })
+          }
+        />
+      }
+    />
+  )
+}
+
+export function OpeningRow({ item }: { item: CabinetItem }) {
+  const { t } = useTranslation()
+  const { formatDate } = useFormatter()
+  const showOverlay = useOverlay()
+  const { openedDate, daysAfterOpening } = item
+  return (
+    <ListRow
+      icon="package-variant"
+      title={t('cabinet.opening.date')}
+      detail={
+        openedDate && daysAfterOpening
+          ? t('cabinet.opening.summary', { date: formatDate(openedDate), count: daysAfterOpening })
+          : t('cabinet.opening.notSet')
+      }
+      onPress={() =>
+        showOverlay({
+          kind: 'dialog',
+          title: t('cabinet.opening.title'),
+          render: close => <OpeningForm item={item} onClose={close} />,
+        })
+      }
+    />
+  )
+}

@@ -1,0 +1,1 @@
+export { useItemRemoval } from './ui/useItemRemoval'

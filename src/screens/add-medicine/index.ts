@@ -1,0 +1,1 @@
+export { AddMedicineScreen } from './AddMedicineScreen'

@@ -1,0 +1,1 @@
+export { ItemEditorScreen } from './ItemEditorScreen'
