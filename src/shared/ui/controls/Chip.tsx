@@ -33,7 +33,15 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       style={styles.touchTarget}
     >
-      <Row gap="xs" justify="center" style={[styles.chip, isSelected && styles.selected]}>
+      <Row
+        gap="xs"
+        justify="center"
+        style={[
+          styles.chip,
+          trailingIcon && styles.withTrailingIcon,
+          isSelected && styles.selected,
+        ]}
+      >
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="detail" color={color}>
           {label}
@@ -53,12 +61,13 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
   },
   chip: {
     minHeight: 38,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.card,
     paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.sheet,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  withTrailingIcon: { paddingRight: spacing.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }))

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useTopOverlay } from '../overlays/overlayStore'
+import { useCurrentToast } from '../overlays/toastStore'
 import { ToastView } from '../overlays/ToastView'
 
-/** Each layout positions the toast itself, clear of its own buttons. Only the front one shows it. */
+/** Each layout positions the toast clear of its own buttons. Only the focused one shows it. */
 export function ScreenToast() {
   const isFocused = useIsFocused()
-  const topOverlay = useTopOverlay()
-  return isFocused && !topOverlay ? <ToastView /> : null
+  const { isAboveOverlay } = useCurrentToast()
+  return isFocused && !isAboveOverlay ? <ToastView /> : null
 }

@@ -35,7 +35,7 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon name={icon} color={tone} />}
-      <Column gap="none" isFlexible>
+      <Column gap="none" style={styles.texts}>
         <Text color={tone === 'danger' ? 'danger' : 'text'}>{title}</Text>
         {!!detail && (
           <Text variant="detail" color="secondary">
@@ -47,11 +47,13 @@ export function ListRow({
     </>
   )
   if (!onPress) return <View style={styles.row}>{content}</View>
+  // The detail of an option can decide the choice, and users can turn hints off.
+  const isDetailInName = role === 'radio' && !!detail
   return (
     <Touchable
       role={role}
-      aria-label={title}
-      accessibilityHint={detail ?? undefined}
+      aria-label={isDetailInName ? `${title}, ${detail}` : title}
+      accessibilityHint={isDetailInName ? undefined : (detail ?? undefined)}
       aria-checked={isChecked}
       isDisabled={isDisabled}
       onPress={onPress}
@@ -103,9 +105,14 @@ export function RadioRow({ label, isSelected, ...props }: RadioRowProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACING.card,
     minHeight: 52,
     paddingVertical: SPACING.sm,
   },
+  // A trailing control that leaves less than this moves to its own line.
+  texts: { flexGrow: 1, flexBasis: '50%' },
 })

@@ -5,6 +5,7 @@ import { useStoreState } from '@/shared/services'
 import { SPACING } from '@/shared/theme'
 import { OverlayLayer } from './OverlayLayer'
 import { overlayStore, useTopOverlay } from './overlayStore'
+import { useCurrentToast, useToastTimeout } from './toastStore'
 import { ToastView } from './ToastView'
 
 /** Draws sheets and dialogs over `children`, which screen readers then cannot reach. */
@@ -12,6 +13,8 @@ export function OverlayHost({ children }: PropsWithChildren) {
   const { overlays } = useStoreState(overlayStore)
   const topOverlay = useTopOverlay()
   const { top } = useSafeAreaInsets()
+  const { isAboveOverlay } = useCurrentToast()
+  useToastTimeout()
 
   useEffect(() => {
     if (!topOverlay || Platform.OS !== 'android') return
@@ -31,7 +34,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
       {overlays.map(overlay => (
         <OverlayLayer key={overlay.id} overlay={overlay} isTop={overlay === topOverlay} />
       ))}
-      {topOverlay && (
+      {isAboveOverlay && (
         <View style={[styles.toast, { top }]}>
           <ToastView />
         </View>

@@ -53,6 +53,7 @@ export function SheetFrame({ title, content, isOpen, dismiss }: Overlay) {
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         enablePanDownToClose
+        overDragResistanceFactor={0}
         topInset={insets.top + SPACING.lg}
         onChange={() => setHasOpened(true)}
         onClose={dismiss}

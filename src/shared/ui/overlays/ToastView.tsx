@@ -1,27 +1,18 @@
-import { useCallback, useEffect } from 'react'
 import { Pressable, View } from 'react-native'
-import { useServices, useStoreState } from '@/shared/services'
 import { createStyles, FLOATING_SHADOW, MIN_TOUCH_SIZE } from '@/shared/theme'
 import { FLOATING_BUTTON_SIZE } from '../controls/IconButton'
+import { useDebouncedValue } from '../hooks/useDebouncedValue'
 import { Text } from '../primitives/Text'
 import { Touchable } from '../primitives/Touchable'
-import { toastStore } from './toastStore'
+import { useCurrentToast } from './toastStore'
 
-const SHORT_DURATION_MS = 4000
-const LONG_DURATION_MS = 8000
+/** The action can appear under the finger, where the second half of a double tap would run it. */
+const ACTION_DELAY_MS = 500
 
 export function ToastView() {
   const styles = useStyles()
-  const store = useServices().stores.getStore(toastStore)
-  const { toast } = useStoreState(toastStore)
-  const hideToast = useCallback(() => store.setState({ toast: null }), [store])
-
-  useEffect(() => {
-    if (!toast) return
-    const isLong = toast.action || toast.message || toast.isError
-    const timer = setTimeout(hideToast, isLong ? LONG_DURATION_MS : SHORT_DURATION_MS)
-    return () => clearTimeout(timer)
-  }, [toast, hideToast])
+  const { toast, hideToast } = useCurrentToast()
+  const isActionEnabled = useDebouncedValue(toast, ACTION_DELAY_MS) === toast
 
   if (!toast) return null
   const { title, message, action, isError } = toast
@@ -44,7 +35,7 @@ export function ToastView() {
             hideToast()
             action.onPress()
           }}
-          style={styles.action}
+          style={[styles.action, !isActionEnabled && styles.inert]}
         >
           <Text variant="detailStrong" color={isError ? color : 'inversePrimary'}>
             {action.label}
@@ -73,6 +64,7 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     justifyContent: 'center',
     padding: spacing.sm,
   },
+  inert: { pointerEvents: 'none' },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

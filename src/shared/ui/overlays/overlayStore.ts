@@ -21,14 +21,18 @@ export interface Overlay extends Pick<OverlayRequest<unknown>, 'kind' | 'title'>
   dismiss: () => void
 }
 
-export const overlayStore: StoreDefinition<{ overlays: readonly Overlay[] }> = {
-  initialState: { overlays: [] },
+interface OverlayState {
+  overlays: readonly Overlay[]
+}
+
+export const overlayStore: StoreDefinition<OverlayState> = { initialState: { overlays: [] } }
+
+export function selectTopOverlay({ overlays }: OverlayState): Overlay | undefined {
+  return overlays.filter(overlay => overlay.isOpen).at(-1)
 }
 
 export function useTopOverlay(): Overlay | undefined {
-  return useStoreState(overlayStore, state =>
-    state.overlays.filter(overlay => overlay.isOpen).at(-1),
-  )
+  return useStoreState(overlayStore, selectTopOverlay)
 }
 
 /** Returns `showOverlay`, which resolves with the argument of `close`, or null on dismissal. */

@@ -44,7 +44,7 @@ export function GridCell({
       ]}
     >
       <Text
-        variant={icon ? 'detail' : 'body'}
+        variant={role === 'radio' ? 'body' : 'detail'}
         color={color}
         isCentered
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}

@@ -1,7 +1,6 @@
 import { clamp, range } from 'es-toolkit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 import { useFormatter } from '@/shared/i18n'
 import { padTwoDigits, type IsoMonth } from '@/shared/lib/date'
 import { useToday } from '@/shared/services'
@@ -23,7 +22,6 @@ export interface MonthPickerProps extends YearRange {
 export function MonthPicker({ value, minYear, maxYear, onSelect }: MonthPickerProps) {
   const { t } = useTranslation()
   const { formatMonthName, formatMonthTitle } = useFormatter()
-  const { fontScale } = useWindowDimensions()
   const today = useToday()
   const [year, setYear] = useState(clamp(Number((value ?? today).slice(0, 4)), minYear, maxYear))
   return (
@@ -44,7 +42,7 @@ export function MonthPicker({ value, minYear, maxYear, onSelect }: MonthPickerPr
       <Grid
         role="radiogroup"
         aria-label={t('common.picker.month')}
-        columnCount={fontScale > 1 ? 2 : 3}
+        columnCount={4}
         cells={range(1, 13)
           .map(padTwoDigits)
           .map(monthNumber => {
@@ -52,7 +50,7 @@ export function MonthPicker({ value, minYear, maxYear, onSelect }: MonthPickerPr
             return (
               <GridCell
                 role="radio"
-                text={`${monthNumber}\n${formatMonthName(month)}`}
+                text={`${monthNumber}\n${formatMonthName(month).slice(0, 3)}`}
                 label={formatMonthTitle(month)}
                 isOutlined
                 isSelected={month === value}

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native'
+import { ActivityIndicator, View } from 'react-native'
 import { useTheme, type ForegroundColor } from '@/shared/theme'
 
 interface SpinnerProps {
@@ -8,5 +8,9 @@ interface SpinnerProps {
 
 /** Hidden from screen readers: the text or control around it says what is pending. */
 export function Spinner({ color = 'primary', size }: SpinnerProps) {
-  return <ActivityIndicator aria-hidden size={size} color={useTheme().colors[color]} />
+  return (
+    <View aria-hidden>
+      <ActivityIndicator size={size} color={useTheme().colors[color]} />
+    </View>
+  )
 }

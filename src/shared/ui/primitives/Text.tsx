@@ -12,6 +12,8 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   return (
     <NativeText
       {...props}
+      // React Native translates `aria-live` for views only.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[styles.base, styles[variant], styles[color], isCentered && styles.centered, style]}
     />
   )
