@@ -53,3 +53,11 @@ export function getDoseVariant({ strength, form, packDescription }: MedicineIden
   )
   return uniqBy(compact(contents), normalizeStrength).join('; ')
 }
+
+/** The dose variant of `medicineKey` in the register's notation, such as `0,15 ml`. May be empty. */
+export function describeDoseVariant(medicineKey: string): string {
+  return parseMedicineKey(medicineKey)
+    .doseVariant.replace(/\./g, ',')
+    .replace(/ch|dh|m?k|iu/g, unit => unit.toUpperCase())
+    .replace(/ml|mg|IU/g, ' $&')
+}

@@ -1,0 +1,4 @@
+export { formatBuyList } from './model/buyListText'
+export * from './ui/AddLineForm'
+export * from './ui/AddToBuyListButton'
+export * from './ui/BuyLineRow'
