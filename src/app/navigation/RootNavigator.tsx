@@ -1,11 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { AddMedicineScreen } from '@/screens/add-medicine'
+import { BuyListScreen } from '@/screens/buy-list'
 import { ItemDetailScreen } from '@/screens/item-detail'
 import { ItemEditorScreen } from '@/screens/item-editor'
 import { ProductDescriptionScreen } from '@/screens/product-description'
 import { ProductDetailScreen } from '@/screens/product-detail'
 import { ProductDocumentScreen } from '@/screens/product-document'
+import { StockCheckScreen } from '@/screens/stock-check'
 import type { RootStackParamList } from '@/shared/navigation'
 import { useTheme } from '@/shared/theme'
 import { OverlayHost } from '@/shared/ui'
@@ -28,6 +30,9 @@ export function RootNavigator() {
           <Stack.Screen name="AddMedicine" component={AddMedicineScreen} />
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
           <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+
+          <Stack.Screen name="StockCheck" component={StockCheckScreen} />
+          <Stack.Screen name="BuyList" component={BuyListScreen} />
 
           <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
           <Stack.Screen name="ProductDescription" component={ProductDescriptionScreen} />

@@ -30,9 +30,16 @@ export function StockCheckScreen({ navigation }: StackScreenProps<'StockCheck'>)
         canAdd && (
           <>
             {subject && (
-              <AddToBuyListButton medicine={subject} onOpenList={() => navigation.navigate('BuyList')} />
+              <AddToBuyListButton
+                medicine={subject}
+                onOpenList={() => navigation.navigate('BuyList')}
+              />
             )}
-            <Button variant="outline" label={t('stock.check.addToCabinet')} onPress={addToCabinet} />
+            <Button
+              variant="outline"
+              label={t('stock.check.addToCabinet')}
+              onPress={addToCabinet}
+            />
           </>
         )
       }

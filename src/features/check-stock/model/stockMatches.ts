@@ -20,7 +20,12 @@ import { getNamePrefix, getStockIndex, hasSubstance } from './stockIndex'
 import type { StockSubject } from './stockSubject'
 
 /** Closest first. */
-export const MATCH_KINDS = ['same-medicine', 'same-substances', 'similar-name', 'shared-substance'] as const
+export const MATCH_KINDS = [
+  'same-medicine',
+  'same-substances',
+  'similar-name',
+  'shared-substance',
+] as const
 
 type MatchKind = (typeof MATCH_KINDS)[number]
 
@@ -32,7 +37,7 @@ export interface StockMatch {
   hasOtherStrength: boolean
 }
 
-type MatchSubject = Pick<
+export type MatchSubject = Pick<
   StockSubject,
   'name' | 'medicineKey' | 'activeSubstances' | 'gtin' | 'catalogProductId'
 >

@@ -1,16 +1,12 @@
 import { isUsableItem, type Cabinet } from '@/entities/cabinet-item'
+import { isSameBaseName } from '@/entities/catalog-product'
 import type { IsoDate } from '@/shared/lib/date'
 import { getStockIndex } from './stockIndex'
 import { listStockMatches, type StockMatch } from './stockMatches'
 import type { StockSubject } from './stockSubject'
 
 export type VerdictKind =
-  | 'in-stock'
-  | 'unusable'
-  | 'same-substances'
-  | 'similar-name'
-  | 'shared-substance'
-  | 'not-owned'
+  'in-stock' | 'unusable' | 'same-substances' | 'similar-name' | 'shared-substance' | 'not-owned'
 
 export interface StockVerdict {
   kind: VerdictKind
@@ -31,6 +27,7 @@ export function getStockVerdict(
   const matches = listStockMatches(cabinet, subject, today)
   const selectMatches = (kind: StockMatch['kind'], isUsable: boolean) =>
     matches.filter(match => match.kind === kind && match.isUsable === isUsable)
+  const hasSubjectName = ({ item }: StockMatch) => isSameBaseName(item.name, subject.name)
 
   const candidates: [VerdictKind, StockMatch[]][] = [
     ['in-stock', selectMatches('same-medicine', true)],
@@ -38,8 +35,12 @@ export function getStockVerdict(
     ['same-substances', selectMatches('same-substances', true)],
     ['similar-name', selectMatches('similar-name', true)],
     ['shared-substance', selectMatches('shared-substance', true)],
+    ['unusable', selectMatches('similar-name', false).filter(hasSubjectName)],
   ]
-  const [kind, decisiveMatches] = candidates.find(([, list]) => list.length > 0) ?? ['not-owned', []]
+  const [kind, decisiveMatches] = candidates.find(([, list]) => list.length > 0) ?? [
+    'not-owned',
+    [],
+  ]
   const uncomparedItems = kind === 'not-owned' ? getStockIndex(cabinet).itemsWithoutSubstance : []
   const uncomparedItemCount = uncomparedItems.filter(item => isUsableItem(item, today)).length
   return { kind, subject, matches, decisiveMatches, uncomparedItemCount }

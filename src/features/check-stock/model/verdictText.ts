@@ -30,7 +30,13 @@ export function listVerdictDetails(
 ): string[] {
   switch (kind) {
     case 'in-stock':
-      return [describeStock(decisiveMatches.map(match => match.item), t, formatter)]
+      return [
+        describeStock(
+          decisiveMatches.map(match => match.item),
+          t,
+          formatter,
+        ),
+      ]
     case 'similar-name':
       return [t('stock.verdict.compareBoxes')]
     case 'shared-substance': {

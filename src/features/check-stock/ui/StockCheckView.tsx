@@ -70,14 +70,16 @@ export function StockCheckView({ check, footer, onOpenItem }: StockCheckViewProp
             onPress={() => chooseSubject(createItemSubject(row.item))}
           />
         )
-      case 'product':
+      case 'product': {
+        const doseVariant = describeDoseVariant(row.subject.medicineKey)
         return (
           <ProductRow
             product={row.product}
-            badgeLabel={describeDoseVariant(row.subject.medicineKey)}
+            badge={doseVariant ? { label: doseVariant, tone: 'secondary' } : undefined}
             onPress={() => chooseSubject(row.subject)}
           />
         )
+      }
     }
   }
 

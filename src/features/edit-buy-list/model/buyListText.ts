@@ -21,5 +21,7 @@ export function getLineName(line: BuyLine, t: TFunction): string {
 
 /** Holds the names only: the recipient learns nothing about people or doses. */
 export function formatBuyList(lines: readonly BuyLine[], t: TFunction): string {
-  return [`${t('stock.buyList.title')}:`, ...lines.map(line => `- ${getLineName(line, t)}`)].join('\n')
+  return [`${t('stock.buyList.title')}:`, ...lines.map(line => `- ${getLineName(line, t)}`)].join(
+    '\n',
+  )
 }

@@ -19,7 +19,9 @@ export function BuyLineRow({ line, notice, onAddToCabinet }: BuyLineRowProps) {
   const showToast = useToast()
   const [name = '', ...details] = getLineName(line, t).split(', ')
   // The list recycles this row after a dismissal, so the line is passed as an argument.
-  const [restoreLine] = useAction((dismissedLine: BuyLine) => restoreBuyLine(services, dismissedLine))
+  const [restoreLine] = useAction((dismissedLine: BuyLine) =>
+    restoreBuyLine(services, dismissedLine),
+  )
   const [dismissLine] = useAction(async () => {
     await dismissBuyLine(services, line)
     showToast({
@@ -69,7 +71,9 @@ function ShortageReason({ reason }: Pick<Shortage, 'reason'>) {
       return t('stock.shortage.expired', { date: formatDate(reason.expiryDate, today) })
     }
     return reason.lastsThroughDate && reason.lastsThroughDate >= today
-      ? t('stock.shortage.lastsThrough', { date: formatRelativeDate(reason.lastsThroughDate, today) })
+      ? t('stock.shortage.lastsThrough', {
+          date: formatRelativeDate(reason.lastsThroughDate, today),
+        })
       : t('stock.shortage.insufficient')
   }
 
