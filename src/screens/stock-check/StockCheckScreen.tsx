@@ -17,7 +17,7 @@ export function StockCheckScreen({ navigation }: StackScreenProps<'StockCheck'>)
       step: 'details',
       productId: subject?.catalogProductId ?? undefined,
       itemId: subject?.itemId ?? undefined,
-      gtin: code?.gtin,
+      gtin: subject?.gtin ?? code?.gtin,
       expiryDate: code?.expiryDate ?? undefined,
       batch: code?.batch ?? undefined,
     })

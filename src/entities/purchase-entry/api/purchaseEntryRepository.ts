@@ -32,3 +32,12 @@ export async function deletePurchaseEntries(
   ])
   transaction.markChanged('purchaseEntries')
 }
+
+/** Call it after deleting items: a dismissal holds the name of its medicine. */
+export async function deleteOrphanDismissals(transaction: Transaction): Promise<void> {
+  await transaction.execute(
+    `DELETE FROM purchaseEntries WHERE dismissedShortageId IS NOT NULL
+     AND medicineKey NOT IN (SELECT medicineKey FROM cabinetItems)`,
+  )
+  transaction.markChanged('purchaseEntries')
+}

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit'
 import { getProductFields, type CabinetItem, type ProductFields } from '@/entities/cabinet-item'
-import { getDoseVariant, type CatalogProduct } from '@/entities/catalog-product'
+import { getDoseVariant, type CatalogPack, type CatalogProduct } from '@/entities/catalog-product'
 
 /** The medicine that the user asks about. */
 export interface StockSubject extends ProductFields {
@@ -24,12 +24,15 @@ export function createItemSubject(item: CabinetItem): StockSubject {
  */
 export function listProductChoices(products: readonly CatalogProduct[]) {
   const choices = products.flatMap(product => {
-    const packs = uniqBy(product.packs, pack =>
-      getDoseVariant({ ...product, packDescription: pack.description }),
+    const getVariant = (pack: CatalogPack) =>
+      getDoseVariant({ ...product, packDescription: pack.description })
+    // A choice names a pack only when the pack sets the dose.
+    const gtins = uniqBy(product.packs, getVariant).map(pack =>
+      getVariant(pack) ? pack.gtin : null,
     )
-    return (packs.length > 0 ? packs : [{ gtin: null }]).map(({ gtin }) => ({
+    return (gtins.length > 0 ? gtins : [null]).map(gtin => ({
       product,
-      subject: { ...createProductSubject(product, gtin), gtin: null },
+      subject: createProductSubject(product, gtin),
     }))
   })
   return uniqBy(choices, choice => choice.subject.medicineKey)

@@ -92,7 +92,7 @@ export function StockCheckView({ check, footer, onOpenItem }: StockCheckViewProp
       getItemType={row => row.type}
       ListHeaderComponent={
         <Column>
-          <CameraPanel mode="scan" isCompact={isTyping} onCodeScanned={handleCodeScanned} />
+          <CameraPanel mode="scan" onCodeScanned={handleCodeScanned} />
           <SearchField label={t('stock.check.searchLabel')} value={query} onChangeText={setQuery} />
           {!isTyping && <StockAnswer check={check} />}
         </Column>
