@@ -53,6 +53,11 @@ body {
   visibility: hidden;
 }
 
+/* It leaves an inactive tab behind the active one, where the Tab key would still reach it. */
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
+
 /* Fields draw their own focus border. */
 #root :is(input, textarea, [tabindex='-1']) {
   outline: none;
