@@ -4,20 +4,24 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { CameraViewProps } from '@/shared/ports'
 import { useServices } from '@/shared/services'
-import { createStyles } from '@/shared/theme'
+import { createStyles, MIN_TOUCH_SIZE, SPACING } from '@/shared/theme'
 import { IconButton } from '../controls/IconButton'
 import { useTopOverlay } from '../overlays/overlayStore'
 import { Text } from '../primitives/Text'
 import { useDistinctScans } from './useDistinctScans'
 
 const SCAN_HINT_TIMEOUT_MS = 8000
+const TORCH_AREA_SIZE = MIN_TOUCH_SIZE + 2 * SPACING.sm
 
 export interface ViewfinderProps extends Omit<CameraViewProps, 'isActive' | 'isTorchOn'> {
   hasPermission: boolean
+  /** A strip without the frame, which keeps scanning while the keyboard takes the space. */
+  isCompact?: boolean
 }
 
 export function Viewfinder({
   hasPermission,
+  isCompact,
   onCodeScanned,
   style,
   ...cameraProps
@@ -42,7 +46,7 @@ export function Viewfinder({
   }, [isActive, scanState])
 
   return (
-    <View style={[styles.viewfinder, styles[cameraProps.mode], style]}>
+    <View style={[styles.viewfinder, !isCompact && styles[cameraProps.mode], style]}>
       {hasPermission && (
         <CameraView
           {...cameraProps}
@@ -53,8 +57,8 @@ export function Viewfinder({
         />
       )}
       {cameraProps.mode === 'scan' && (
-        <View style={styles.guide}>
-          <View style={styles.frame} />
+        <View style={[styles.guide, isCompact && styles.compactGuide]}>
+          {!isCompact && <View style={styles.frame} />}
           <Text
             variant="detail"
             color="onInverse"
@@ -63,7 +67,9 @@ export function Viewfinder({
             style={styles.hint}
           >
             {t(
-              scanState === 'timedOut' ? 'common.camera.scanTimeoutHint' : 'common.camera.scanHint',
+              scanState === 'timedOut' && !isCompact
+                ? 'common.camera.scanTimeoutHint'
+                : 'common.camera.scanHint',
             )}
           </Text>
         </View>
@@ -97,6 +103,11 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     gap: spacing.sm,
     padding: spacing.card,
     pointerEvents: 'none',
+  },
+  compactGuide: {
+    minHeight: TORCH_AREA_SIZE,
+    alignItems: 'flex-start',
+    paddingRight: TORCH_AREA_SIZE,
   },
   frame: {
     width: '50%',
