@@ -7,6 +7,8 @@ import { ItemEditorScreen } from '@/screens/item-editor'
 import { ProductDescriptionScreen } from '@/screens/product-description'
 import { ProductDetailScreen } from '@/screens/product-detail'
 import { ProductDocumentScreen } from '@/screens/product-document'
+import { ReminderDetailScreen } from '@/screens/reminder-detail'
+import { ReminderEditorScreen } from '@/screens/reminder-editor'
 import { StockCheckScreen } from '@/screens/stock-check'
 import type { RootStackParamList } from '@/shared/navigation'
 import { useTheme } from '@/shared/theme'
@@ -37,6 +39,9 @@ export function RootNavigator() {
           <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
           <Stack.Screen name="ProductDescription" component={ProductDescriptionScreen} />
           <Stack.Screen name="ProductDocument" component={ProductDocumentScreen} />
+
+          <Stack.Screen name="ReminderDetail" component={ReminderDetailScreen} />
+          <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
         </Stack.Navigator>
       </OverlayHost>
     </NavigationContainer>

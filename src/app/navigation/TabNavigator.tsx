@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { CabinetScreen } from '@/screens/cabinet'
 import { CatalogScreen } from '@/screens/catalog'
+import { RemindersScreen } from '@/screens/reminders'
 import type { TabParamList } from '@/shared/navigation'
 import { TabBar } from './TabBar'
 
@@ -15,7 +16,7 @@ export function TabNavigator() {
 
       <Tab.Screen name="Catalog" component={CatalogScreen} />
 
-      <Tab.Screen name="Reminders">{() => null}</Tab.Screen>
+      <Tab.Screen name="Reminders" component={RemindersScreen} />
 
       <Tab.Screen name="Settings">{() => null}</Tab.Screen>
     </Tab.Navigator>

@@ -1,1 +1,2 @@
 export { ReminderPlanError, saveReminder } from './model/saveReminder'
+export { ReminderEditor } from './ui/ReminderEditor'

@@ -1,1 +1,7 @@
 export * from './model/reminderActions'
+export { CourseCard } from './ui/CourseCard'
+export { ItemReminders } from './ui/ItemReminders'
+export { ReminderLayout } from './ui/ReminderLayout'
+export { ReminderList } from './ui/ReminderList'
+export { ReminderStatusRow } from './ui/ReminderStatusRow'
+export { StepList } from './ui/StepList'

@@ -1,5 +1,6 @@
 import * as v from 'valibot'
 import { isIsoDate } from './date'
+import { parseQuantity } from './quantity'
 
 export const IdSchema = v.pipe(v.string(), v.nonEmpty())
 
@@ -8,6 +9,19 @@ export const IsoDateSchema = v.pipe(v.string(), v.check(isIsoDate))
 export const IsoDateTimeSchema = v.pipe(v.string(), v.isoTimestamp())
 
 export const TimeOfDaySchema = v.pipe(v.string(), v.isoTime())
+
+/** Gives NaN unless the text is a whole number, so that the next schema reports its own message. */
+export const IntegerTextSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.transform(text => (/^\d+$/.test(text) ? Number(text) : NaN)),
+)
+
+/** Gives hundredths, null for blank text and NaN for invalid text. */
+export const QuantityTextSchema = v.pipe(
+  v.string(),
+  v.transform(text => (text.trim() ? (parseQuantity(text) ?? NaN) : null)),
+)
 
 export function createIntegerSchema(minimum: number, maximum: number, message: string) {
   return v.pipe(

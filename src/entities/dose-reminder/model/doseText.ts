@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit'
+import { isEqual, partition } from 'es-toolkit'
 import type { Formatter } from '@/shared/i18n'
 import { parseQuantity, type Hundredths, type Unit } from '@/shared/lib/quantity'
 import { listTextAmounts } from './doseTextAmounts'
@@ -75,4 +75,10 @@ export function parseDoseAmount(
   const { quantity, unit } = amounts.find(amount => amount.unit === packUnit) ?? amounts[0]!
   if (!quantity || unit === null || unit === 'other') return 'unclear'
   return isDoseTextConsistent(doseText, [quantity], unit) ? { quantity, unit } : 'unclear'
+}
+
+export function hasSameAmounts(doseText: string, otherDoseText: string): boolean {
+  const listAmounts = (text: string) =>
+    listTextAmounts(text).map(({ startIndex, endIndex }) => text.slice(startIndex, endIndex))
+  return isEqual(listAmounts(doseText), listAmounts(otherDoseText))
 }

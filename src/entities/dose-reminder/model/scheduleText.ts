@@ -1,8 +1,10 @@
 import { compact, uniq, upperFirst } from 'es-toolkit'
 import type { i18n } from 'i18next'
 import { getFormatter, type Formatter } from '@/shared/i18n'
+import type { IsoDate } from '@/shared/lib/date'
 import type { ReminderSchedule } from './doseReminder'
 import { describeDose } from './doseText'
+import type { Occurrence } from './occurrence'
 
 /** `Every day at 08:00 and 20:00`. */
 export function describeSchedule(
@@ -33,4 +35,14 @@ export function describeDosage(
     return distinctTexts.length === 1 ? text : `${text} (${times.join(', ')})`
   })
   return compact([dosage.join('; '), personName]).join(' · ')
+}
+
+/** `today at 20:00`, `18 Jan at 06:00`. */
+export function describeOccurrenceTime(
+  { date, time }: Occurrence,
+  today: IsoDate,
+  instance: i18n,
+): string {
+  const dateText = getFormatter(instance).formatRelativeDate(date, today)
+  return instance.t('reminders.dateTime', { date: dateText, time })
 }

@@ -1,0 +1,87 @@
+import type { i18n } from 'i18next'
+import type { CabinetItem } from '@/entities/cabinet-item'
+import {
+  getDefaultDose,
+  getDoseUnit,
+  getSchedule,
+  type DoseReminder,
+} from '@/entities/dose-reminder'
+import { getFormatter } from '@/shared/i18n'
+import { countDaysBetween } from '@/shared/lib/date'
+import type { ReminderEditorParams } from '@/shared/navigation'
+import { setQuantities, TIME_PRESETS, type DoseValues } from './doseTimeValues'
+import type { ReminderFormValues } from './reminderForm'
+
+const EMPTY_VALUES: ReminderFormValues = {
+  itemId: null,
+  doseText: '',
+  unit: 'tablet',
+  personName: '',
+  doseTimes: TIME_PRESETS[0].map(time => ({ time, quantity: '' })),
+  scheduleKind: 'daily',
+  weekdays: [],
+  intervalDays: '2',
+  startDate: null,
+  endKind: 'never',
+  endDate: null,
+  courseLength: '',
+  useCalendar: false,
+}
+
+export interface FormSource {
+  mode: ReminderEditorParams['mode']
+  item: CabinetItem | undefined
+  /** The reminder that is edited, started again or followed. */
+  reminder: DoseReminder | undefined
+}
+
+export function getInitialFormValues(
+  { mode, item, reminder }: FormSource,
+  instance: i18n,
+): ReminderFormValues {
+  if (!item) return EMPTY_VALUES
+  const values = { ...EMPTY_VALUES, itemId: item.id }
+  if (!reminder) return { ...values, ...applyDefaultDose(values, item, instance) }
+
+  const schedule = getSchedule(reminder)
+  const { formatQuantityInput } = getFormatter(instance)
+  const isInterval = schedule.scheduleKind === 'interval'
+  return {
+    ...values,
+    ...getEndValues(reminder, mode),
+    doseText: schedule.doseText,
+    unit: schedule.unit ?? getDoseUnit(item),
+    personName: schedule.personName ?? '',
+    doseTimes: schedule.doseTimes.map(({ time, quantity }) => ({
+      time,
+      quantity: formatQuantityInput(quantity),
+    })),
+    scheduleKind: schedule.scheduleKind,
+    weekdays: schedule.weekdays,
+    intervalDays: isInterval ? String(schedule.intervalDays) : values.intervalDays,
+    startDate: mode === 'edit' ? schedule.startDate : null,
+    useCalendar: reminder.useCalendar,
+  }
+}
+
+/** Gives a length instead of an end date wherever the start can move. */
+function getEndValues(
+  reminder: DoseReminder,
+  mode: FormSource['mode'],
+): Partial<ReminderFormValues> {
+  const { startDate, endDate, doseCount } = getSchedule(reminder)
+  if (doseCount !== null) return { endKind: 'doseCount', courseLength: String(doseCount) }
+  if (endDate === null) return {}
+  if (mode === 'edit' && !reminder.previousReminderId) return { endKind: 'endDate', endDate }
+  return { endKind: 'dayCount', courseLength: String(countDaysBetween(startDate, endDate) + 1) }
+}
+
+export function applyDefaultDose(
+  values: DoseValues,
+  item: CabinetItem,
+  instance: i18n,
+): DoseValues {
+  const { doseText, quantity, unit } = getDefaultDose(item, instance)
+  const quantityText = getFormatter(instance).formatQuantityInput(quantity)
+  return { doseText, unit, doseTimes: setQuantities(values.doseTimes, quantityText) }
+}

@@ -1,0 +1,69 @@
+import { valibotResolver } from '@hookform/resolvers/valibot'
+import { useNavigation } from '@react-navigation/native'
+import { useMemo, useRef, useState } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import * as v from 'valibot'
+import { useCabinetItem } from '@/entities/cabinet-item'
+import { useDayContext } from '@/entities/dose-record'
+import { useReminder, useReminders } from '@/entities/dose-reminder'
+import type { ReminderEditorParams } from '@/shared/navigation'
+import { useServices } from '@/shared/services'
+import { useAction, useDiscardGuard, useToast } from '@/shared/ui'
+import { getInitialFormValues } from '../model/initialFormValues'
+import { createReminderFormSchema } from '../model/reminderForm'
+import { planReminder, type ReminderInput } from '../model/reminderPlan'
+import { saveReminder } from '../model/saveReminder'
+import { useDuplicateConfirmation } from './useDuplicateConfirmation'
+
+export function useReminderEditor(target: ReminderEditorParams) {
+  const services = useServices()
+  const { t, i18n } = useTranslation()
+  const navigation = useNavigation()
+  const showToast = useToast()
+  const confirmDuplicates = useDuplicateConfirmation()
+  const context = useDayContext()
+  const reminders = useReminders()
+  const reminder = useReminder(target.mode === 'create' ? undefined : target.reminderId)
+  const item = useCabinetItem(target.mode === 'create' ? target.itemId : reminder?.itemId)
+
+  const schema = useMemo(() => createReminderFormSchema(context.now), [context.now])
+  const [defaultValues] = useState(() =>
+    getInitialFormValues({ mode: target.mode, item, reminder }, i18n),
+  )
+  const form = useForm({ defaultValues, resolver: valibotResolver(schema) })
+  const allowLeaving = useDiscardGuard(form.formState.isDirty)
+  // The screen still takes taps while it slides out.
+  const isSavedRef = useRef(false)
+
+  const createPlan = (input: ReminderInput) => planReminder(reminders, target, input, context)
+
+  async function submit(input: ReminderInput) {
+    if (isSavedRef.current) return
+    const plan = createPlan(input)
+    if (plan.issue) return showToast({ title: t(`reminders.issues.${plan.issue}`), isError: true })
+    if (!(await confirmDuplicates(plan))) return
+
+    await saveReminder(services, target, input)
+    isSavedRef.current = true
+    allowLeaving()
+    navigation.goBack()
+    showToast({ title: t('reminders.toast.saved') })
+    await services.notifier.requestPermission()
+    await services.reconcileDevice()
+  }
+
+  const showInvalidToast = () => showToast({ title: t('reminders.toast.invalid'), isError: true })
+  const [save, isSaving] = useAction(() => form.handleSubmit(submit, showInvalidToast)())
+  const parseResult = v.safeParse(schema, useWatch({ control: form.control }))
+
+  return {
+    form,
+    /** Null while a field is invalid. */
+    plan: parseResult.success ? createPlan(parseResult.output) : null,
+    isStep:
+      target.mode === 'nextStep' || (target.mode === 'edit' && !!reminder?.previousReminderId),
+    save,
+    isSaving,
+  }
+}

@@ -1,0 +1,54 @@
+import type { i18n } from 'i18next'
+import {
+  describeOccurrenceTime,
+  describeSchedule,
+  findFirstOccurrence,
+  findLastOccurrence,
+  findNextUnansweredOccurrence,
+  getReminderStatus,
+  getSchedule,
+  type DayContext,
+  type DoseReminder,
+} from '@/entities/dose-reminder'
+import { getFormatter } from '@/shared/i18n'
+import type { ZonedTime } from '@/shared/lib/zonedTime'
+
+/** `Next dose today at 20:00`, `Paused`, `Finished 17 Jan`. */
+export function describeStatus(
+  reminder: DoseReminder,
+  context: DayContext,
+  instance: i18n,
+): string {
+  const today = context.now.date
+  const status = getReminderStatus(reminder, context.now)
+  if (status === 'paused') return instance.t('reminders.status.paused')
+
+  if (status === 'finished') {
+    const lastOccurrence = findLastOccurrence(reminder)
+    if (!lastOccurrence) return instance.t('reminders.status.finished')
+    const date = getFormatter(instance).formatRelativeDate(lastOccurrence.date, today)
+    return instance.t('reminders.status.finishedOn', { date })
+  }
+
+  const isActive = status === 'active'
+  const nextOccurrence = findNextUnansweredOccurrence(reminder, context)
+  if (!nextOccurrence) return instance.t(`reminders.status.${isActive ? 'allAnswered' : 'waiting'}`)
+  return instance.t(`reminders.status.${isActive ? 'next' : 'starts'}`, {
+    dateTime: describeOccurrenceTime(nextOccurrence, today, instance),
+  })
+}
+
+/** `Every day at 08:00 and 20:00, since 1 Jan`. */
+export function describeCourse(reminder: DoseReminder, now: ZonedTime, instance: i18n): string {
+  const { formatDate } = getFormatter(instance)
+  const schedule = describeSchedule(getSchedule(reminder), instance)
+  const firstDate = findFirstOccurrence(reminder)?.date
+  if (!firstDate) return schedule
+
+  const values = { schedule, date: formatDate(firstDate, now.date) }
+  const isPaused = getReminderStatus(reminder, now) === 'paused'
+  const lastDate = isPaused ? getSchedule(reminder).endDate : findLastOccurrence(reminder)?.date
+  return lastDate
+    ? instance.t('reminders.detail.range', { ...values, endDate: formatDate(lastDate, now.date) })
+    : instance.t(`reminders.detail.${firstDate < now.date ? 'since' : 'from'}`, values)
+}

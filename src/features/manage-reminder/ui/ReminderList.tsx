@@ -1,0 +1,91 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { getItemTitle, ItemThumbnail, useCabinet } from '@/entities/cabinet-item'
+import { useDayContext } from '@/entities/dose-record'
+import { useReminders, type DayContext } from '@/entities/dose-reminder'
+import { useFormatter } from '@/shared/i18n'
+import { SPACING } from '@/shared/theme'
+import {
+  EmptyState,
+  ListCard,
+  ListContent,
+  Row,
+  ScrollContent,
+  SectionHeader,
+  Text,
+} from '@/shared/ui'
+import { groupReminders, type ReminderGroup } from '../model/reminderGroups'
+import { ReminderRow } from './ReminderRow'
+
+const FINISHED_HEADER = 'finishedHeader'
+
+/** All reminders grouped by medicine, followed by the finished courses. */
+export function ReminderList() {
+  const { t } = useTranslation()
+  const formatter = useFormatter()
+  const reminders = useReminders()
+  const { itemsById } = useCabinet()
+  const context = useDayContext()
+
+  const rows = useMemo((): (ReminderGroup | typeof FINISHED_HEADER)[] => {
+    const { currentGroups, finishedGroups } = groupReminders(
+      reminders,
+      itemsById,
+      context.now,
+      formatter,
+    )
+    if (finishedGroups.length === 0) return currentGroups
+    return [...currentGroups, FINISHED_HEADER, ...finishedGroups]
+  }, [reminders, itemsById, context.now, formatter])
+
+  if (rows.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon="bell-outline"
+          title={t('reminders.list.emptyTitle')}
+          message={t('reminders.list.emptyMessage')}
+        />
+      </ScrollContent>
+    )
+  }
+  return (
+    <ListContent
+      data={rows}
+      keyExtractor={row => (row === FINISHED_HEADER ? row : row.reminders[0]!.id)}
+      getItemType={row => (row === FINISHED_HEADER ? row : 'group')}
+      renderItem={({ item: row }) =>
+        row === FINISHED_HEADER ? (
+          <SectionHeader title={t('reminders.list.finished')} />
+        ) : (
+          <ReminderGroupCard {...row} context={context} />
+        )
+      }
+    />
+  )
+}
+
+function ReminderGroupCard({ item, reminders, context }: ReminderGroup & { context: DayContext }) {
+  const title = getItemTitle(item)
+  return (
+    <ListCard>
+      <Row gap="card" style={styles.header}>
+        <ItemThumbnail item={item} size={32} />
+        <Text role="heading" variant="bodyStrong">
+          {title}
+        </Text>
+      </Row>
+      {reminders.map(reminder => (
+        <ReminderRow
+          key={reminder.id}
+          reminder={reminder}
+          medicineTitle={title}
+          context={context}
+        />
+      ))}
+    </ListCard>
+  )
+}
+
+const styles = StyleSheet.create({ header: { paddingVertical: SPACING.sm } })

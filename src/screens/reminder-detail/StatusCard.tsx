@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native'
+import type { CabinetItem } from '@/entities/cabinet-item'
+import { StockForecastRow } from '@/entities/dose-record'
+import type { DoseReminder } from '@/entities/dose-reminder'
+import { useIsOnBuyList } from '@/entities/purchase-entry'
+import { ReminderStatusRow } from '@/features/manage-reminder'
+import { SPACING } from '@/shared/theme'
+import { Card } from '@/shared/ui'
+
+export function StatusCard({ reminder, item }: { reminder: DoseReminder; item: CabinetItem }) {
+  const isOnBuyList = useIsOnBuyList(item.medicineKey)
+  return (
+    <Card style={styles.card}>
+      <ReminderStatusRow reminder={reminder} />
+      <StockForecastRow medicineKey={item.medicineKey} isOnBuyList={isOnBuyList} />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: SPACING.xs } })

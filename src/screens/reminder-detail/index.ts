@@ -1,0 +1,1 @@
+export { ReminderDetailScreen } from './ReminderDetailScreen'

@@ -1,0 +1,1 @@
+export { ReminderEditorScreen } from './ReminderEditorScreen'

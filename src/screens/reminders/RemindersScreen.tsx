@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next'
+import { DoseHistory } from '@/features/manage-history'
+import { ReminderList } from '@/features/manage-reminder'
+import { DoseGroupCard, useDoseEditor } from '@/features/record-dose'
+import { TodayDoses } from '@/features/view-day'
+import type { TabScreenProps } from '@/shared/navigation'
+import { FixedContent, SegmentedControl, TabLayout } from '@/shared/ui'
+
+const SEGMENTS = ['today', 'medicines', 'history'] as const
+
+export function RemindersScreen({ route, navigation }: TabScreenProps<'Reminders'>) {
+  const { t } = useTranslation()
+  const editDose = useDoseEditor()
+  const segment = route.params?.segment ?? 'today'
+
+  return (
+    <TabLayout
+      title={t('common.tabs.reminders')}
+      addAction={{
+        label: t('reminders.actions.add'),
+        onPress: () => navigation.navigate('ReminderEditor', { mode: 'create' }),
+      }}
+    >
+      <FixedContent>
+        <SegmentedControl
+          options={SEGMENTS.map(value => ({ value, label: t(`reminders.segments.${value}`) }))}
+          value={segment}
+          onChange={value => navigation.replaceParams({ segment: value })}
+        />
+      </FixedContent>
+      {segment === 'today' && <TodayDoses target={route.params} GroupCard={DoseGroupCard} />}
+      {segment === 'medicines' && <ReminderList />}
+      {segment === 'history' && <DoseHistory onSelectDose={editDose} />}
+    </TabLayout>
+  )
+}
