@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { useAcknowledgedTimeZone } from '@/features/view-day'
 import { CabinetScreen } from '@/screens/cabinet'
 import { CatalogScreen } from '@/screens/catalog'
 import { RemindersScreen } from '@/screens/reminders'
@@ -10,6 +11,7 @@ const Tab = createBottomTabNavigator<TabParamList>()
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />
 
 export function TabNavigator() {
+  useAcknowledgedTimeZone()
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Cabinet" component={CabinetScreen} />
