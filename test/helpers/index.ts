@@ -1,4 +1,5 @@
 export { CALENDAR_IDS } from '../../dev/fakes/deviceState'
+export * from './connectedApp'
 export * from './testApp'
 export * from './testDatabase'
 export * from './testDefaults'

@@ -1,2 +1,3 @@
 export * from './fakeRegister'
 export * from './fixtureGtins'
+export * from './fixtureReport'

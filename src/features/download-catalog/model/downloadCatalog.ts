@@ -11,7 +11,6 @@ import type { AppServices } from '@/shared/services'
 import { runTask, type StoreDefinition, type TaskState } from '@/shared/store'
 import { BATCH_SIZE, importReport } from './importReport'
 
-/** Deleted after the staging tables are emptied, so a file here marks an interrupted import. */
 const REPORT_DIRECTORY = 'downloads/report'
 const REPORT_PATH = `${REPORT_DIRECTORY}/report.csv`
 
@@ -67,8 +66,8 @@ async function replaceCatalog(
     })
     return 'ready' as const
   } finally {
-    await clearStaging(services).catch(services.logError)
     await services.fileStore.deletePath(REPORT_DIRECTORY).catch(services.logError)
+    await clearStaging(services).catch(services.logError)
   }
 }
 
@@ -100,9 +99,8 @@ export async function cancelCatalogDownload({ stores }: AppServices): Promise<vo
 }
 
 export async function deleteInterruptedImport(services: AppServices): Promise<void> {
-  if ((await services.fileStore.listFiles(REPORT_DIRECTORY)).length === 0) return
-  // A download that starts meanwhile takes over the staging tables and the file.
+  // A download that starts meanwhile takes over the staging tables.
   const isIdle = () => services.stores.getStore(catalogDownloadStore).getState() === null
+  await services.fileStore.deletePath(REPORT_DIRECTORY)
   await clearStaging(services, isIdle)
-  if (isIdle()) await services.fileStore.deletePath(REPORT_DIRECTORY)
 }

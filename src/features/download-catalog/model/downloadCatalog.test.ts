@@ -1,0 +1,141 @@
+import { upsertCabinetItems } from '@/entities/cabinet-item'
+import {
+  getOfflineCatalog,
+  getProduct,
+  hasStagedProducts,
+  lookUpGtin,
+} from '@/entities/catalog-product'
+import { createConnectedApp } from '../../../../test/helpers'
+import { buildCabinetItem } from '../../../../test/helpers/buildCabinetItem'
+import { buildReport, FIXTURE_GTINS } from '../../../../test/register'
+import { isCatalogOutdated } from './catalogAge'
+import {
+  cancelCatalogDownload,
+  catalogDownloadStore,
+  deleteInterruptedImport,
+  downloadCatalog,
+} from './downloadCatalog'
+
+const RENAMED_REPORT = buildReport(rows =>
+  rows.map(row => ({ ...row, 'Nazwa Produktu Leczniczego': 'Renamed' })),
+)
+
+let app, register
+
+async function createAppWithCatalog() {
+  ;({ app, register } = await createConnectedApp())
+  expect(await downloadCatalog(app.services)).toBe('ready')
+}
+
+beforeEach(createAppWithCatalog)
+
+const readCatalog = () =>
+  app.database.execute(
+    'SELECT * FROM catalogProducts LEFT JOIN catalogPacks ON productId = id ORDER BY id, gtin',
+  )
+
+async function expectNoLeftovers() {
+  expect(app.device.files.listPaths()).toEqual([])
+  expect(await hasStagedProducts(app.database)).toBe(false)
+  expect(await app.database.execute('SELECT * FROM stagingPacks')).toEqual([])
+}
+
+test('after a download, current, deregistered and foreign codes resolve without a request', async () => {
+  for (const packName of ['metformin', 'deregisteredPack', 'foreignPack', 'parallelImport']) {
+    expect((await lookUpGtin(app.services, FIXTURE_GTINS[packName])).kind).toBe('found')
+  }
+
+  expect(register.requests.map(request => request.endpoint)).toEqual(['report'])
+  expect(await getOfflineCatalog(app.database)).toEqual({
+    reportDate: '2027-01-11',
+    productCount: 39,
+  })
+  await expectNoLeftovers()
+})
+
+test('an update removes the products that left the register, unless an item is linked to them', async () => {
+  await app.runTransaction(upsertCabinetItems, [buildCabinetItem({ catalogProductId: '100123' })])
+  const linkedProduct = await getProduct(app.database, '100123')
+  register.setFault({ kind: 'body', body: buildReport(rows => rows.slice(2)) })
+
+  expect(await downloadCatalog(app.services)).toBe('ready')
+
+  expect(await getProduct(app.database, '100123')).toEqual(linkedProduct)
+  expect(await getProduct(app.database, '100124')).toBeNull()
+  await expectNoLeftovers()
+})
+
+test.each([
+  ['an HTML page', { kind: 'html' }, 'invalidReport'],
+  ['an empty body', { kind: 'body', body: '' }, 'invalidReport'],
+  ['a body that ends inside a record', { kind: 'partial', ending: 'end' }, 'invalidReport'],
+  [
+    'a body that ends between records',
+    { kind: 'body', body: buildReport(rows => rows.slice(0, 20)) },
+    'invalidReport',
+  ],
+  ['a reset connection', { kind: 'partial', ending: 'reset' }, 'noAnswer'],
+  ['status 500', { kind: 'serverError' }, 'noAnswer'],
+  ['over 100 MB', { kind: 'oversized', sizeBytes: 105e6, hasContentLength: true }, 'tooLarge'],
+])('the previous catalog stays whole after %s', async (_description, fault, expectedOutcome) => {
+  const previousCatalog = await readCatalog()
+  register.setFault(fault)
+
+  expect(await downloadCatalog(app.services)).toBe(expectedOutcome)
+
+  expect(await readCatalog()).toEqual(previousCatalog)
+  await expectNoLeftovers()
+})
+
+test.each([
+  ['downloading', { kind: 'partial', ending: 'stall' }],
+  ['importing', { kind: 'body', body: RENAMED_REPORT }],
+])('cancelling while %s keeps the previous catalog', async (phase, fault) => {
+  const previousCatalog = await readCatalog()
+  register.setFault(fault)
+  app.services.stores.getStore(catalogDownloadStore).subscribe(task => {
+    if (task?.progress.phase === phase && task.progress.fraction > 0)
+      cancelCatalogDownload(app.services)
+  })
+
+  expect(await downloadCatalog(app.services)).toBeNull()
+
+  expect(await readCatalog()).toEqual(previousCatalog)
+  expect(app.getState(catalogDownloadStore)).toBeNull()
+  await expectNoLeftovers()
+})
+
+test('a second call during a download does nothing', async () => {
+  const outcomes = await Promise.all([downloadCatalog(app.services), downloadCatalog(app.services)])
+
+  expect(outcomes).toEqual(['ready', null])
+})
+
+test.each(['fail', 'fail-always', 'kill-before', 'kill-after'])(
+  'the catalog is wholly old or wholly new after "%s" at any port call',
+  async effect => {
+    const previousCatalog = await readCatalog()
+    const newCatalog = previousCatalog.map(({ id, gtin }) => ({ id, gtin, name: 'Renamed' }))
+    for (let callNumber = 1, isTriggered = true; isTriggered; callNumber++) {
+      await createAppWithCatalog()
+      register.setFault({ kind: 'body', body: RENAMED_REPORT })
+      const fault = app.process.injectFault({ effect, callNumber })
+
+      const outcome = await app.process.runUntilKilled(downloadCatalog(app.services))
+      await app.restart()
+      await deleteInterruptedImport(app.services)
+
+      const catalog = await readCatalog()
+      const isReplaced = outcome ? outcome === 'ready' : catalog[0].name === 'Renamed'
+      expect(catalog).toMatchObject(isReplaced ? newCatalog : previousCatalog)
+      await expectNoLeftovers()
+      isTriggered = fault.isTriggered
+    }
+  },
+  60_000,
+)
+
+test('isCatalogOutdated is true after 30 days', () => {
+  expect(isCatalogOutdated({ reportDate: '2027-01-01' }, '2027-01-31')).toBe(false)
+  expect(isCatalogOutdated({ reportDate: '2027-01-01' }, '2027-02-01')).toBe(true)
+})

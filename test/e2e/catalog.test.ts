@@ -1,0 +1,150 @@
+import { FIXTURE_GTINS } from '../register'
+import { expect, test } from './fixtures'
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true })
+
+async function searchCatalog(page, query) {
+  await page.getByRole('tab', { name: 'Catalog' }).click()
+  await page.getByLabel('Name or active substance').fill(query)
+}
+
+async function openProduct(page, name) {
+  await searchCatalog(page, name)
+  await page.getByRole('button', { name }).first().click()
+}
+
+test('a leaflet that was opened online reopens offline from the local file', async ({
+  page,
+  device,
+  register,
+}) => {
+  await openProduct(page, 'Paracetamol X')
+  await getButton(page, 'Leaflet').click()
+  await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible()
+
+  await device.setOnline(false)
+  await page.reload()
+  await openProduct(page, 'Paracetamol X')
+  await getButton(page, 'Leaflet').click()
+
+  await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible()
+  expect(register.requests.filter(request => request.endpoint === 'document')).toHaveLength(1)
+})
+
+test('a product shows its packs, description and characteristics with an XMP prefix', async ({
+  page,
+}) => {
+  await openProduct(page, 'Febrinol')
+  await expect(page.getByText(`GTIN ${FIXTURE_GTINS.paracetamolOtherBrand}`)).toBeVisible()
+
+  await getButton(page, 'Description').click()
+  await expect(page.getByText('Nervous system (N02BE01)')).toBeVisible()
+  await getButton(page, 'Product characteristics').click()
+
+  await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible()
+})
+
+test('a product without a leaflet says so and offers no retry', async ({ page }) => {
+  await openProduct(page, 'Semavora')
+  await getButton(page, 'Leaflet').click()
+
+  await expect(page.getByText('The register has no leaflet for this medicine')).toBeVisible()
+  await expect(getButton(page, 'Try again')).toBeHidden()
+})
+
+test('an error page and a damaged PDF are refused, and a retry opens the leaflet', async ({
+  page,
+  register,
+}) => {
+  register.setFault({ kind: 'html' }, 'document')
+  await openProduct(page, 'Kardisal')
+  await getButton(page, 'Leaflet').click()
+  await expect(page.getByText('Leaflet unavailable, try again')).toBeVisible()
+
+  register.setFault({ kind: 'body', body: '%PDF-1.4 damaged' }, 'document')
+  await getButton(page, 'Try again').click()
+  await expect(page.getByText('The file is damaged')).toBeVisible()
+
+  register.clearFaults()
+  await getButton(page, 'Try again').click()
+  await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible()
+})
+
+test('a search by substance marks the results that are in the cabinet', async ({
+  page,
+  device,
+}) => {
+  await device.seedDatabase({ items: [{ name: 'Glikoren 500', catalogProductId: '100132' }] })
+
+  await searchCatalog(page, 'metformina')
+
+  await expect(page.getByRole('button', { name: 'Glikoren XR' })).not.toContainText(
+    'In your cabinet',
+  )
+  await expect(page.getByRole('button', { name: 'Glikoren 500' })).toContainText('In your cabinet')
+})
+
+test('a slow answer to an earlier query does not replace the results of a later one', async ({
+  page,
+  device,
+  register,
+}) => {
+  const requestArrival = register.delayNextResponse('search')
+  await searchCatalog(page, 'febrinol')
+  const sendResponse = await requestArrival
+  await searchCatalog(page, 'kardisal')
+  await expect(page.getByRole('button', { name: 'Kardisal' })).toBeVisible()
+
+  sendResponse()
+  await device.waitUntilIdle()
+
+  await expect(page.getByRole('button', { name: /Kardisal|Febrinol/ })).toHaveText([/Kardisal/])
+})
+
+test('offline, only cached products are found, and a banner says so', async ({ page, device }) => {
+  await searchCatalog(page, 'Febrinol')
+  await expect(page.getByText('Febrinol Junior')).toBeVisible()
+
+  await device.setOnline(false)
+  await searchCatalog(page, 'Kardisal')
+  await expect(page.getByText('No medicines found')).toBeVisible()
+  await searchCatalog(page, 'paracetamol')
+
+  await expect(page.getByText('Febrinol Junior')).toBeVisible()
+  await expect(page.getByText('Only medicines saved on this phone')).toBeVisible()
+})
+
+test('a download can be cancelled, survives leaving the screen and enables offline search', async ({
+  page,
+  device,
+  register,
+}) => {
+  register.setFault({ kind: 'partial', ending: 'stall' })
+  await page.getByRole('tab', { name: 'Catalog' }).click()
+  await expect(page.getByText('about 17 MB')).toBeVisible()
+  await getButton(page, 'Download catalog').click()
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '25')
+  await getButton(page, 'Cancel').click()
+
+  register.clearFaults()
+  const requestArrival = register.delayNextResponse('report')
+  await getButton(page, 'Download catalog').click()
+  const sendResponse = await requestArrival
+  await page.getByRole('tab', { name: 'Cabinet' }).click()
+  sendResponse()
+  await expect(page.getByText('Catalog ready')).toBeVisible()
+
+  await device.setOnline(false)
+  await searchCatalog(page, 'zoladkowe')
+  await expect(page.getByText('Krople żołądkowe Łąkowe')).toBeVisible()
+})
+
+test('"Add to cabinet" opens the details step for the chosen pack', async ({ page }) => {
+  await openProduct(page, 'Paracetamol X')
+  await getButton(page, 'Add to cabinet').click()
+  await page.getByRole('radio', { name: '50 tabl.' }).click()
+  await page.getByRole('textbox', { name: 'Expiry' }).fill('05/2027')
+  await getButton(page, 'Save').click()
+
+  await expect(page.getByRole('button', { name: /Paracetamol X.*31 May 2027/ })).toBeVisible()
+})
