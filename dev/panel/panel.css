@@ -73,7 +73,7 @@
   }
 
   select {
-    width: 140px;
+    width: min(140px, 45%);
   }
 
   button:enabled {
