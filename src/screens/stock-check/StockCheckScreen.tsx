@@ -8,9 +8,10 @@ import { Button, StackLayout } from '@/shared/ui'
 export function StockCheckScreen({ navigation }: StackScreenProps<'StockCheck'>) {
   const { t } = useTranslation()
   const check = useStockCheck()
-  const { code, identification } = check
+  const { code } = check.selection
   const subject = check.verdict?.subject
-  const canAdd = !!subject || (!!code && identification?.kind === 'notFound')
+  const canAdd =
+    !check.isTyping && (!!subject || (!!code && check.identification?.kind === 'notFound'))
 
   function addToCabinet() {
     navigation.navigate('AddMedicine', {

@@ -9,13 +9,13 @@ function createStemPattern(prefixes: string, words: string): RegExp {
   return new RegExp(`^(${prefixes}){0,2}(${[...createStemSet(words)].join('|')})$`)
 }
 
-/** Hydration, physical state, kind of preparation and implied prefixes, none of which identifies a substance. */
+/** Solvation, physical state, kind of preparation and implied prefixes, none of which identifies a substance. */
 export const QUALIFIER_PATTERN = createStemPattern(
   'an|hemi|seskvi|mono|di|tri|tetra|penta|heksa|hepta|okta|deka|dodeka|bes|pol|iedno|dvu|troi',
   `hydricum hydrous wodny acidum et cum ad ex usum iniectabile solutio liquidum fluidum siccum
    spissum aquosum extractum intractum tinctura succus sirupus pulvis pulveratum raffinatum normatum
    quantificatum hydroalcoholicum micronisatum compositum recentis maceratio spirituosa unguentum
-   pasta suppositoria leve ponderosum typum int rac tert l`,
+   pasta suppositoria leve ponderosum propanediolum typum int rac tert l`,
 )
 
 /** Acid residues and ester groups, which leave the active part of a molecule as it is. */
@@ -26,7 +26,7 @@ export const ANION_PATTERN = createStemPattern(
    etexilatum fluoridum fumaras furoas glubionas gluconas hyclas hydroxidum iodidum isetionas lactas
    lactobionas lactogluconas malas maleas medoxomilum mesilas metilsulfas nitras orotas oxalas oxidum
    palmitas pamoas phosphas pivalas propionas silicas stearas succinas sulfas tartras tosilas
-   undecanoas valeras xinafoas hcl`,
+   undecanoas valeras xinafoas hcl isocaproas phenylpropionas resinas`,
 )
 
 /** Bases that form a salt of an active acid. */
@@ -73,9 +73,11 @@ export const VITAMIN_NAMES: ReadonlyMap<string, string> = new Map([
 const SYNONYMS = {
   acetas: 'octan',
   acetylsalicylicum: 'aspirin',
+  activatus: 'aktywny aktywowany leczniczy medicinalis',
   ascorbicum: 'askorbinowy',
   bromidum: 'bromek bromowodorek',
   calcium: 'calcicum wapń wapniowy',
+  carbo: 'charcoal węgiel',
   carbonas: 'węglan',
   chloridum: 'chlorek chlorowodorek dichlorowodorek',
   citras: 'cytrynian',
@@ -86,6 +88,7 @@ const SYNONYMS = {
   ferrum: 'ferrosi ferrous iron żelazo',
   flos: 'floris',
   fumaras: 'fumaran',
+  furazidinum: 'furaginum',
   ginkgo: 'ginkgonis miłorząb',
   gluconas: 'glukonian',
   iodidum: 'jodek',
@@ -100,6 +103,7 @@ const SYNONYMS = {
   phosphas: 'fosforan',
   povidonum: 'polyvidonum',
   prasteronum: 'dehydroepiandrosteronum',
+  propionas: 'propionian dipropionian',
   radix: 'radicis',
   semen: 'seminis',
   succinas: 'bursztynian',

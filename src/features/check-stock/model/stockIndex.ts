@@ -1,5 +1,5 @@
 import type { Cabinet, CabinetItem } from '@/entities/cabinet-item'
-import { getBaseName, listSubstanceKeys } from '@/entities/catalog-product'
+import { getBaseName, getSubstanceKey } from '@/entities/catalog-product'
 import { indexBy } from '@/shared/lib/indexBy'
 
 /** Similar names begin alike, so this many letters select the items whose names are compared. */
@@ -18,15 +18,17 @@ export function getNamePrefix(name: string): string {
 }
 
 export function hasSubstance({ activeSubstances }: Pick<CabinetItem, 'activeSubstances'>) {
-  return listSubstanceKeys(activeSubstances).length > 0
+  return activeSubstances.some(name => getSubstanceKey(name) !== '')
 }
 
 /** Built once per cabinet state, so that a verdict visits only the items that can match. */
 export function getStockIndex(cabinet: Cabinet): StockIndex {
   const index = indexes.get(cabinet) ?? {
-    // An item without substances may be named after one.
+    // A manual item without substances may be named after one.
     itemsBySubstanceKey: indexBy(cabinet.items, item =>
-      listSubstanceKeys(item.activeSubstances.length > 0 ? item.activeSubstances : [item.name]),
+      (item.catalogProductId || hasSubstance(item) ? item.activeSubstances : [item.name]).map(
+        getSubstanceKey,
+      ),
     ),
     itemsByNamePrefix: indexBy(cabinet.items, item => [getNamePrefix(item.name)]),
     itemsWithoutSubstance: cabinet.items.filter(item => !hasSubstance(item)),

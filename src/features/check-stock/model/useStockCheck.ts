@@ -1,4 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query'
+import { debounce } from 'es-toolkit'
 import { useEffect, useMemo, useState } from 'react'
 import { useCabinet } from '@/entities/cabinet-item'
 import { parsePackCode, useOfflineCatalog, type PackCode } from '@/entities/catalog-product'
@@ -14,6 +15,14 @@ interface Selection {
   identification?: Identification
 }
 
+const UNREADABLE_SELECTION: Selection = {
+  code: null,
+  identification: { kind: 'notFound', reason: 'unreadable' },
+}
+
+/** A box may show a QR code beside its pack code, and the camera then reports both in turn. */
+const UNREADABLE_DELAY_MS = 400
+
 export type StockCheck = ReturnType<typeof useStockCheck>
 
 export function useStockCheck() {
@@ -21,6 +30,8 @@ export function useStockCheck() {
   const cabinet = useCabinet()
   const today = useToday()
   const [selection, setSelection] = useState<Selection>({ code: null })
+  const [query, setQuery] = useState('')
+  const isTyping = query.trim() !== ''
   const { code } = selection
   const gtin = selection.identification ? undefined : code?.gtin
 
@@ -42,31 +53,48 @@ export function useStockCheck() {
     getStockIndex(cabinet)
   }, [cabinet])
 
+  const reportUnreadable = useMemo(
+    () => debounce(() => setSelection(UNREADABLE_SELECTION), UNREADABLE_DELAY_MS),
+    [],
+  )
+  useEffect(() => reportUnreadable.cancel, [reportUnreadable])
+
+  function applySelection(nextSelection: Selection) {
+    reportUnreadable.cancel()
+    setSelection(nextSelection)
+    setQuery('')
+  }
+
+  function checkPayload(payload: string) {
+    const scannedCode = parsePackCode(payload, today)
+    if (!scannedCode) return isTyping ? undefined : reportUnreadable()
+    const isSameGtin = scannedCode.gtin === code?.gtin
+    // A box without an answer stays in view while the user types the name on it.
+    if (isTyping && isSameGtin && !verdict) return
+    // The EAN of a box must not discard the expiry that its DataMatrix gave.
+    applySelection({ code: isSameGtin && !scannedCode.expiryDate ? code : scannedCode })
+  }
+
   return {
-    code,
+    selection,
+    query,
+    isTyping,
     identification,
     verdict,
     hasLookupFailed: lookup.isError,
     isLookingUp: lookup.isFetching,
+    setQuery,
+    checkPayload,
     retryLookup: () => lookup.refetch(),
-    checkPayload(payload: string) {
-      const scannedCode = parsePackCode(payload, today)
-      setSelection({
-        code: scannedCode,
-        identification: scannedCode ? undefined : { kind: 'notFound', reason: 'unreadable' },
-      })
-    },
-    checkSubject(typedSubject: StockSubject) {
-      setSelection({ code: null, identification: { kind: 'identified', subject: typedSubject } })
-    },
+    checkSubject: (typedSubject: StockSubject) =>
+      applySelection({ code: null, identification: { kind: 'identified', subject: typedSubject } }),
     /** Answers an ambiguous code. Null rejects every candidate. */
-    resolveAmbiguity(chosenSubject: StockSubject | null) {
-      setSelection({
+    resolveAmbiguity: (chosenSubject: StockSubject | null) =>
+      applySelection({
         code,
         identification: chosenSubject
           ? { kind: 'identified', subject: chosenSubject }
           : { kind: 'notFound', reason: 'rejected' },
-      })
-    },
+      }),
   }
 }

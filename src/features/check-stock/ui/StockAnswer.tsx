@@ -13,7 +13,8 @@ import { VerdictCard } from './VerdictCard'
 /** The verdict, or the step that is needed to reach one. */
 export function StockAnswer({ check }: { check: StockCheck }) {
   const { t } = useTranslation()
-  const { code, identification, verdict, resolveAmbiguity, retryLookup } = check
+  const { code } = check.selection
+  const { identification, verdict, resolveAmbiguity, retryLookup } = check
   if (verdict) return <IdentifiedAnswer verdict={verdict} isScanned={!!code} />
   if (check.isLookingUp) return <LoadingState label={t('stock.check.lookingUp')} />
   if (check.hasLookupFailed) return <ErrorState onRetry={retryLookup} />

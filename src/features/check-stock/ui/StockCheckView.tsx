@@ -1,12 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { useMemo, useRef, useState, type ReactNode } from 'react'
+import { useEffect, useMemo, useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet } from 'react-native'
 import { ItemRow, useCabinetSearch } from '@/entities/cabinet-item'
 import { describeDoseVariant, ProductRow, useProductSearch } from '@/entities/catalog-product'
 import { SPACING } from '@/shared/theme'
 import { CameraPanel, Column, ListContent, SearchField, SectionHeader } from '@/shared/ui'
-import { createItemSubject, type StockSubject } from '../model/stockSubject'
+import { createItemSubject } from '../model/stockSubject'
 import type { StockCheck } from '../model/useStockCheck'
 import { getMatchNote } from '../model/verdictText'
 import { SearchStatus } from './SearchStatus'
@@ -23,31 +23,18 @@ interface StockCheckViewProps {
 export function StockCheckView({ check, footer, onOpenItem }: StockCheckViewProps) {
   const { t } = useTranslation()
   const listRef = useRef<FlashListRef<StockRow>>(null)
-  const [query, setQuery] = useState('')
-  const isTyping = query.trim() !== ''
+  const { selection, query, isTyping, verdict, setQuery, checkPayload, checkSubject } = check
   const items = useCabinetSearch(query)
   const search = useProductSearch(query)
-  const { verdict } = check
   const rows = useMemo(() => {
     if (isTyping) return listSearchRows(items, search.products, t)
     return verdict ? listMatchRows(verdict, t) : []
   }, [isTyping, items, search.products, verdict, t])
 
-  function revealAnswer() {
-    setQuery('')
+  useEffect(() => {
     Keyboard.dismiss()
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }
-
-  function handleCodeScanned(payload: string) {
-    check.checkPayload(payload)
-    revealAnswer()
-  }
-
-  function chooseSubject(subject: StockSubject) {
-    check.checkSubject(subject)
-    revealAnswer()
-  }
+  }, [selection])
 
   function renderRow({ item: row }: { item: StockRow }) {
     switch (row.type) {
@@ -67,7 +54,7 @@ export function StockCheckView({ check, footer, onOpenItem }: StockCheckViewProp
           <ItemRow
             item={row.item}
             isAmountInUnits
-            onPress={() => chooseSubject(createItemSubject(row.item))}
+            onPress={() => checkSubject(createItemSubject(row.item))}
           />
         )
       case 'product': {
@@ -76,7 +63,7 @@ export function StockCheckView({ check, footer, onOpenItem }: StockCheckViewProp
           <ProductRow
             product={row.product}
             badge={doseVariant ? { label: doseVariant, tone: 'secondary' } : undefined}
-            onPress={() => chooseSubject(row.subject)}
+            onPress={() => checkSubject(row.subject)}
           />
         )
       }
@@ -92,7 +79,7 @@ export function StockCheckView({ check, footer, onOpenItem }: StockCheckViewProp
       getItemType={row => row.type}
       ListHeaderComponent={
         <Column>
-          <CameraPanel mode="scan" onCodeScanned={handleCodeScanned} />
+          <CameraPanel mode="scan" onCodeScanned={checkPayload} />
           <SearchField label={t('stock.check.searchLabel')} value={query} onChangeText={setQuery} />
           {!isTyping && <StockAnswer check={check} />}
         </Column>

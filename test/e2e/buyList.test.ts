@@ -1,0 +1,52 @@
+import { expect, test } from './fixtures'
+
+const pressButton = (page, name) => page.getByRole('button', { name }).click()
+
+test.beforeEach(async ({ page, device }) => {
+  await device.seedDatabase({
+    items: [
+      { id: 'glikoren', name: 'Glikoren 500', form: 'Tabletki', unitsPerPack: 1400 },
+      { name: 'Dolvira', strength: '200 mg', form: 'tablet', packCount: 0 },
+      { name: 'Febrinol', activeSubstances: ['Paracetamolum'] },
+    ],
+    reminders: [{ itemId: 'glikoren', times: ['08:00', '20:00'] }],
+  })
+  await pressButton(page, /To buy/)
+})
+
+test('shares derived and typed lines, and says what is already at home', async ({
+  page,
+  device,
+}) => {
+  await expect(page.getByText('Lasts through 17 Jan')).toBeVisible()
+  await pressButton(page, 'Add to buy list')
+  await expect(page.getByText('Type the name of a medicine')).toBeVisible()
+
+  await page.getByLabel('Medicine to buy').fill('paracetamol')
+  await pressButton(page, 'Add to buy list')
+  await expect(page.getByText('Already at home: Febrinol 500 mg (30 tablets)')).toBeVisible()
+  await expect(page.getByLabel('Medicine to buy')).toHaveValue('')
+
+  await pressButton(page, 'Share list')
+  expect(await device.listSharedTexts()).toEqual([
+    'To buy:\n- paracetamol\n- Glikoren 500, tabletki\n- Dolvira 200 mg, tablets',
+  ])
+})
+
+test('dismisses a line and undoes the dismissal', async ({ page }) => {
+  await pressButton(page, 'Dismiss Glikoren 500')
+  await expect(page.getByText('Glikoren 500')).toBeHidden()
+  await pressButton(page, 'Undo')
+  await expect(page.getByText('Glikoren 500')).toBeVisible()
+})
+
+test('clears a line when its medicine is added to the cabinet', async ({ page }) => {
+  await pressButton(page, /^Bought Dolvira/)
+  await page.getByRole('textbox', { name: /Expiry/ }).fill('05/2029')
+  await pressButton(page, /^Save$/)
+
+  await pressButton(page, /To buy/)
+  await expect(page.getByRole('button', { name: /^Dismiss/ })).toHaveAccessibleName(
+    'Dismiss Glikoren 500',
+  )
+})
