@@ -3,6 +3,7 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   getItemStatus,
+  getItemTitle,
   ItemPhoto,
   MedicineCard,
   useCabinetItem,
@@ -13,6 +14,7 @@ import { ProductDocumentButtons } from '@/features/open-leaflet'
 import { useItemRemoval } from '@/features/remove-item'
 import type { StackScreenProps } from '@/shared/navigation'
 import { Banner, Button, ListCard, ListRow, ScrollContent, StackLayout } from '@/shared/ui'
+import { DoseSection } from './DoseSection'
 import { ExpiryRow } from './ExpiryRow'
 import { ItemProperties } from './ItemProperties'
 
@@ -34,7 +36,7 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
 
   return (
     <StackLayout
-      title={t('cabinet.detail.title')}
+      title={getItemTitle(item)}
       headerActions={[
         {
           label: t('common.actions.delete'),
@@ -86,10 +88,11 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
             onPress={() => navigation.navigate('AddMedicine', { step: 'details', itemId })}
           />
         </ListCard>
+        <ItemProperties item={item} />
         {!!item.catalogProductId && (
           <ProductDocumentButtons productId={item.catalogProductId} gtin={item.gtin} />
         )}
-        <ItemProperties item={item} />
+        <DoseSection item={item} />
         {!!item.photoPath && <ItemPhoto path={item.photoPath} />}
       </ScrollContent>
     </StackLayout>

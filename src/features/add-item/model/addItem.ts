@@ -23,6 +23,9 @@ import type { ItemDraft } from './itemDraft'
 
 export type NewItem = ItemDraft & ItemDetails
 
+/** Packs that disagree on one of these cannot be counted together. */
+const PACK_FIELDS = ['catalogProductId', 'unit', 'unitsPerPack'] as const
+
 export function addItem({ database, clock }: AppServices, newItem: NewItem): Promise<CabinetItem> {
   const now = toIsoDateTime(clock.getTimestamp())
   const {
@@ -60,7 +63,7 @@ export async function findDuplicateItem(
     item =>
       item.openedDate === null &&
       getMonth(item.expiryDate) === getMonth(newItem.expiryDate) &&
-      uniq(compact([item.catalogProductId, newItem.catalogProductId])).length < 2,
+      PACK_FIELDS.every(field => !item[field] || !newItem[field] || item[field] === newItem[field]),
   )
 }
 

@@ -1,0 +1,146 @@
+import {
+  chooseOption,
+  fillManualItem,
+  getItemRows,
+  getTextField,
+  pressButton,
+} from './cabinetSteps'
+import { expect, test } from './fixtures'
+
+const ITEMS = [
+  {
+    id: 'syrup',
+    name: 'Tussirol',
+    form: 'Syrop',
+    manufacturer: 'Acme Pharma',
+    expiryDate: '2026-12-31',
+  },
+  { id: 'soon', name: 'Dolvira', manufacturer: 'Zakłady Łąkowe', expiryDate: '2027-01-31' },
+  { id: 'ok', name: 'Alerzyna', manufacturer: 'Nordmed', expiryDate: '2027-05-31', packCount: 2 },
+]
+
+test('a fresh install shows the empty state', async ({ page }) => {
+  await expect(page.getByText('Your cabinet is empty')).toBeVisible()
+  for (const name of ['Scan', 'Add manually', 'Do I have it?']) {
+    await expect(page.getByRole('button', { name, exact: true })).toBeVisible()
+  }
+})
+
+test('an item that expires in 20 days is marked as soon', async ({ page }) => {
+  await pressButton(page, 'Add manually')
+  await pressButton(page, 'Skip')
+  await fillManualItem(page, 'Dolvira', '01/2027')
+  await pressButton(page, 'Save')
+  await expect(getItemRows(page)).toHaveText([/31 Jan 2027Soon/])
+})
+
+test.describe('with items', () => {
+  test.beforeEach(({ device }) => device.seedDatabase({ items: ITEMS }))
+
+  test('a manufacturer fragment lists only the matching items', async ({ page }) => {
+    await getTextField(page, 'Search your cabinet').pressSequentially('lakow')
+    await expect(getItemRows(page)).toHaveText([/Dolvira/])
+    await page.keyboard.type('x')
+    await pressButton(page, 'Show all medicines')
+    await expect(getItemRows(page)).toHaveCount(3)
+  })
+
+  test('the chips sort and filter the list', async ({ page }) => {
+    // Recycled rows keep their position in the DOM.
+    const getOffset = async name => (await getItemRows(page, name).boundingBox()).y
+    const isSortedByName = async () => (await getOffset('Alerzyna')) < (await getOffset('Tussirol'))
+    expect(await isSortedByName()).toBe(false)
+    await chooseOption(page, 'Sort', 'Name')
+    await expect.poll(isSortedByName).toBe(true)
+
+    await chooseOption(page, 'Form', 'Tablets')
+    await expect(getItemRows(page)).toHaveCount(2)
+    await chooseOption(page, 'Status', 'Expiring soon')
+    await expect(getItemRows(page)).toHaveText([/Dolvira/])
+  })
+
+  test('an item expires at midnight while the app is open', async ({ page, device }) => {
+    await device.setNow('2027-05-31T23:59:59')
+    await expect(getItemRows(page, 'Alerzyna')).toContainText('Soon')
+    await device.setNow('2027-06-01T00:00')
+    await expect(getItemRows(page, 'Alerzyna')).toContainText('Expired')
+  })
+
+  test('"Remove from cabinet" removes an expired item, and Undo restores it', async ({ page }) => {
+    await getItemRows(page, 'Tussirol').click()
+    await pressButton(page, 'Remove from cabinet')
+    await expect(getItemRows(page)).toHaveCount(2)
+    await expect(getItemRows(page, 'Tussirol')).toBeHidden()
+    await pressButton(page, 'Undo')
+    await expect(getItemRows(page, 'Tussirol')).toBeVisible()
+  })
+
+  test('the Expired card removes all expired items and keeps a treatment going', async ({
+    page,
+    device,
+  }) => {
+    await device.seedDatabase({ reminders: [{ itemId: 'soon', times: ['08:00'] }] })
+    await device.setNow('2027-02-01T07:00')
+    await pressButton(page, '2 Expired')
+    await pressButton(page, 'Remove 2 expired medicines')
+    await expect(page.getByRole('dialog')).toContainText('Dolvira 500 mg: Every day at 08:00')
+    await pressButton(page, 'Remove, keep reminders')
+    await pressButton(page, 'Show all medicines')
+    await expect(getItemRows(page, 'Dolvira')).toContainText('Out of stock')
+
+    await pressButton(page, 'Remove? Dolvira')
+    await pressButton(page, 'Delete with reminders')
+    await expect(getItemRows(page)).toHaveText([/Alerzyna/])
+  })
+
+  test('a swipe offers Delete, which asks for confirmation', async ({ page }) => {
+    const row = getItemRows(page, 'Dolvira')
+    await row.dragTo(row, {
+      sourcePosition: { x: 300, y: 30 },
+      targetPosition: { x: 60, y: 30 },
+      steps: 10,
+      force: true,
+    })
+    await pressButton(page, 'Delete')
+    await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
+    await expect(getItemRows(page)).toHaveCount(2)
+    await expect(page.getByRole('button', { name: 'Delete' })).toBeHidden()
+  })
+
+  test('the stepper and a recount change the amount, down to out of stock', async ({ page }) => {
+    await getItemRows(page, 'Alerzyna').click()
+    await expect(page.getByText('Expires in 140 days')).toBeVisible()
+    await page.getByRole('button', { name: 'Increase: Pack count' }).dblclick()
+    await expect(page.getByText('120 tablets left')).toBeVisible()
+
+    await pressButton(page, 'Recount')
+    await getTextField(page, 'Amount left (tablets)').fill('7')
+    await pressButton(page, 'Save')
+    await expect(page.getByText('7 tablets left')).toBeVisible()
+
+    await pressButton(page, 'Decrease: Pack count')
+    await pressButton(page, 'Yes, nothing is left')
+    await expect(page.getByRole('button', { name: 'Remove?' })).toBeVisible()
+  })
+
+  test('opening one of two packs lists it separately with a shorter expiry', async ({ page }) => {
+    await getItemRows(page, 'Alerzyna').click()
+    await pressButton(page, 'Opened on')
+    await getTextField(page, 'Use within (days)').fill('28')
+    await pressButton(page, 'Save')
+    await pressButton(page, 'Back')
+    await expect(getItemRows(page, '1 pack · 8 Feb 2027')).toContainText('Alerzyna')
+    await expect(getItemRows(page, '1 pack · 31 May 2027')).toContainText('Alerzyna')
+  })
+
+  test('an edit shows in the list', async ({ page }) => {
+    await getItemRows(page, 'Alerzyna').click()
+    await pressButton(page, 'Edit')
+    await getTextField(page, 'Name').fill('Alerzyna Forte')
+    await getTextField(page, 'Expiry date').fill('0228')
+    await pressButton(page, 'Save')
+    await expect(page.getByText('Expires in 13 months')).toBeVisible()
+    await pressButton(page, 'Back')
+    await expect(getItemRows(page, 'Alerzyna Forte')).toContainText('2 packs · 29 Feb 2028')
+  })
+})
