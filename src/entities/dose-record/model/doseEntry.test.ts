@@ -13,6 +13,15 @@ describe('listDoseEntries', () => {
     expect(await listEntries()).toMatchObject([{ status }])
   })
 
+  test.each([
+    ['is paused', { state: 'paused' }],
+    ['states another dose', { doseTimes: [{ time: '08:00', quantity: 50 }] }],
+  ])('a due dose becomes unconfirmed when its reminder %s', async (_name, changes) => {
+    const { reviseFirstReminder, listEntries } = await createDoseFixture()
+    await reviseFirstReminder(changes)
+    expect(await listEntries()).toMatchObject([{ status: 'unconfirmed', quantity: 100 }])
+  })
+
   test('lists no unconfirmed dose for the time of a pause', async () => {
     const { app, reviseFirstReminder, listEntries } = await createDoseFixture({
       now: '2027-01-05T07:00',

@@ -17,7 +17,7 @@ import {
   type DoseSnooze,
   type HistoryCutoff,
 } from './doseRecord'
-import { getDuePeriod, getUnansweredStatus, type DoseStatus } from './doseStatus'
+import { getDuePeriod, getOccurrenceStatus, type DoseStatus } from './doseStatus'
 
 /** A dose as it is listed: a record, or an occurrence that has none. */
 export interface DoseEntry extends DoseSnapshot {
@@ -87,7 +87,7 @@ export function listDoseEntries(sources: DoseSources, log: DoseLog, now: ZonedTi
         continue
       }
       const snooze = snoozesByKey.get(key) ?? null
-      const status = getUnansweredStatus(occurrence, snooze, duePeriod)
+      const status = getOccurrenceStatus(reminder, occurrence, snooze, duePeriod)
       if (status === 'unconfirmed' && isDeleted(occurrence)) continue
       entries.push({ ...occurrence, ...medicine, key, status, record: null, snooze, occurrence })
     }

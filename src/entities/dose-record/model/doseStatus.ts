@@ -1,4 +1,9 @@
-import { isUpcoming } from '@/entities/dose-reminder'
+import {
+  isOccurrenceSuperseded,
+  isUpcoming,
+  type DoseReminder,
+  type Occurrence,
+} from '@/entities/dose-reminder'
 import { HOUR_MS } from '@/shared/lib/date'
 import { toZonedTime, type ZonedTime } from '@/shared/lib/zonedTime'
 import type { DoseRecordStatus, DoseSnapshot, DoseSnooze } from './doseRecord'
@@ -29,4 +34,18 @@ export function getUnansweredStatus(
   if (snoozeTimestamp > end.timestamp) return 'snoozed'
   if (isUpcoming(dose, end)) return 'upcoming'
   return snoozeTimestamp > start.timestamp || isUpcoming(dose, start) ? 'due' : 'unconfirmed'
+}
+
+/** A dose is no longer asked for once its reminder was stopped or states another dose. */
+export function getOccurrenceStatus(
+  reminder: DoseReminder,
+  occurrence: Occurrence,
+  snooze: DoseSnooze | null,
+  duePeriod: DuePeriod,
+): UnansweredStatus {
+  const status = getUnansweredStatus(occurrence, snooze, duePeriod)
+  const isRequested = status === 'due' || status === 'snoozed'
+  return isRequested && isOccurrenceSuperseded(reminder, occurrence, duePeriod.end.date)
+    ? 'unconfirmed'
+    : status
 }

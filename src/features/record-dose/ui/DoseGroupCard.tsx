@@ -71,6 +71,6 @@ export function DoseGroupCard({ group, listDate, forecasts, isHighlighted }: Dos
 const useStyles = createStyles(({ colors, spacing }) => ({
   card: { paddingVertical: spacing.none },
   highlighted: { borderWidth: 2, borderColor: colors.primary },
-  header: { minHeight: 52, paddingVertical: spacing.xs },
+  header: { alignContent: 'center', minHeight: 52, paddingVertical: spacing.xs },
   title: { flexGrow: 1, flexShrink: 1 },
 }))

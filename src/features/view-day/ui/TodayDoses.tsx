@@ -1,4 +1,5 @@
-import { useMemo, type ComponentType } from 'react'
+import type { FlashListRef } from '@shopify/flash-list'
+import { useMemo, useRef, type ComponentType } from 'react'
 import {
   useDoseEntries,
   useStockForecasts,
@@ -7,7 +8,7 @@ import {
 } from '@/entities/dose-record'
 import { addDays, type IsoDate } from '@/shared/lib/date'
 import { useCurrentTime } from '@/shared/services'
-import { ErrorState, FixedContent, Column, ListContent, LoadingState } from '@/shared/ui'
+import { Column, ErrorState, FixedContent, ListContent, LoadingState } from '@/shared/ui'
 import { listDayGroups, listWeekDates } from '../model/dayGroups'
 import { useAcknowledgedTimeZone } from '../model/timeZoneChange'
 import { useSelectedDay, type DayTarget } from '../model/useSelectedDay'
@@ -30,9 +31,12 @@ interface TodayDosesProps {
   }>
 }
 
+const hasDueDose = ({ entries }: DoseGroup) => entries.some(({ status }) => status === 'due')
+
 export function TodayDoses({ target, GroupCard }: TodayDosesProps) {
   const now = useCurrentTime()
   const { date, doseTimeIds, selectDay } = useSelectedDay(target)
+  const listRef = useRef<FlashListRef<DoseGroup>>(null)
   const weekDates = listWeekDates(date)
   const { entries, isError, refetch } = useDoseEntries({
     fromDate: addDays(weekDates[0]!, -1),
@@ -45,9 +49,17 @@ export function TodayDoses({ target, GroupCard }: TodayDosesProps) {
   const isTargetGroup = (group: DoseGroup) =>
     group.date === date &&
     group.entries.some(({ doseTimeId }) => doseTimeId && doseTimeIds?.includes(doseTimeId))
-  const targetIndex = groups.findIndex(isTargetGroup)
   // Selecting today stores no date, so that the list follows midnight.
   const selectDate = (day: IsoDate) => selectDay(day === now.date ? undefined : { date: day })
+
+  /** Scrolls to the target, or else to the first due dose, unless that would hide the notice. */
+  function revealCurrentGroup() {
+    const list = listRef.current
+    const index = groups.findIndex(doseTimeIds ? isTargetGroup : hasDueDose)
+    if (list && !hasZoneChanged && index > 0 && index >= list.computeVisibleIndices().endIndex) {
+      list.scrollToIndex({ index })
+    }
+  }
 
   return (
     <>
@@ -62,9 +74,10 @@ export function TodayDoses({ target, GroupCard }: TodayDosesProps) {
       {!isError && entries && (
         <ListContent
           key={[date, doseTimeIds].join()}
+          ref={listRef}
           data={groups}
           keyExtractor={group => group.key}
-          initialScrollIndex={targetIndex > 0 && !hasZoneChanged ? targetIndex : undefined}
+          onLoad={revealCurrentGroup}
           ListHeaderComponent={hasZoneChanged ? TimeZoneNotice : null}
           ListEmptyComponent={<EmptyDay date={date} />}
           renderItem={({ item: group }) => (
