@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { describeDose } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
 import { useCurrentTime } from '@/shared/services'
@@ -10,6 +10,9 @@ import { Badge, Row, Text, Touchable } from '@/shared/ui'
 import type { DoseEntry } from '../model/doseEntry'
 import type { DoseStatus } from '../model/doseStatus'
 import { describeDoseStatus } from '../model/doseStatusText'
+
+/** With less room than this, the badge or the controls move to their own line. */
+const MIN_TEXT_WIDTH = 148
 
 const STATUS_TONES: Record<DoseStatus, Tone> = {
   taken: 'primary',
@@ -46,12 +49,14 @@ export function DoseRow({
   onPress,
 }: DoseRowProps) {
   const { t, i18n } = useTranslation()
+  const { fontScale } = useWindowDimensions()
   const { medicineName, time, personName } = entry
   const doseText = describeDose(entry, useFormatter())
   const allNotes = entry.reminderId === null ? [t('doses.unscheduled.note'), ...notes] : notes
   const details = compact([!isInGroup && time, doseText, !isInGroup && personName, ...allNotes])
   const statusText = describeDoseStatus(entry, useCurrentTime(), i18n)
   const labelParts = [medicineName, time, personName, doseText, ...allNotes, warning, statusText]
+  const textLayout = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }
 
   return (
     <Row gap="none" justify="flex-end" isWrapping>
@@ -59,9 +64,9 @@ export function DoseRow({
         aria-label={compact(labelParts).join(', ')}
         accessibilityHint={t('doses.editor.hint')}
         onPress={() => onPress(entry)}
-        style={[styles.growing, styles.button]}
+        style={[textLayout, styles.button]}
       >
-        <View style={styles.growing}>
+        <View style={textLayout}>
           <Text variant="bodyStrong">{medicineName}</Text>
           <Text variant="detail" color="secondary">
             {details.join(' · ')}
@@ -80,8 +85,6 @@ export function DoseRow({
 }
 
 const styles = StyleSheet.create({
-  // With large text, whatever follows moves to its own line instead of narrowing the name.
-  growing: { flexGrow: 1, flexBasis: '45%' },
   button: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit'
+import { pick, sumBy } from 'es-toolkit'
 import {
   deductStock,
   returnStock,
@@ -7,6 +7,7 @@ import {
 } from '@/entities/cabinet-item'
 import type { DoseEntry, DoseRecord, DoseRecordStatus } from '@/entities/dose-record'
 import { toIsoDateTime, type IsoDateTime } from '@/shared/lib/date'
+import type { Hundredths } from '@/shared/lib/quantity'
 import { createUuid } from '@/shared/lib/uuid'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { getDefaultTakenTime } from './doseTiming'
@@ -60,10 +61,22 @@ export function applyAnswer(
   return { records, changedItems: currentItems.filter((item, index) => item !== items[index]) }
 }
 
+/** The quantity that a new dose would deduct from `items`, the items of its medicine. */
+export function previewDeduction(
+  items: readonly CabinetItem[],
+  dose: Pick<DoseEntry, 'quantity' | 'unit'>,
+  takenTime: ZonedTime,
+  now: ZonedTime,
+): Hundredths {
+  const entry = { ...dose, record: null }
+  const { deductions } = updateStock(items, entry, takenTime, toIsoDateTime(now.timestamp))
+  return sumBy(deductions, ({ quantity }) => quantity)
+}
+
 /** Reverses what the entry's record deducted, then deducts the dose unless `takenTime` is null. */
 function updateStock(
   items: readonly CabinetItem[],
-  { record, quantity, unit }: DoseEntry,
+  { record, quantity, unit }: Pick<DoseEntry, 'record' | 'quantity' | 'unit'>,
   takenTime: ZonedTime | null,
   now: IsoDateTime,
 ): { items: readonly CabinetItem[]; deductions: StockDeduction[] } {

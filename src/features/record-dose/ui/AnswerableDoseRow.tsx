@@ -1,6 +1,6 @@
 import { compact, lowerFirst } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useCabinet } from '@/entities/cabinet-item'
 import {
   describeDoseStatus,
@@ -13,11 +13,9 @@ import {
 import { getTotalDoseCount, useReminder } from '@/entities/dose-reminder'
 import { useCurrentTime } from '@/shared/services'
 import { SPACING } from '@/shared/theme'
-import { Button, IconButton, Row, useDebouncedValue } from '@/shared/ui'
+import { Button, IconButton, Row } from '@/shared/ui'
 import { useAnswerDoses } from './useAnswerDoses'
 import { useDoseEditor } from './useDoseEditor'
-
-const DOUBLE_TAP_INTERVAL_MS = 500
 
 interface AnswerableDoseRowProps {
   entry: DoseEntry
@@ -33,12 +31,9 @@ export function AnswerableDoseRow({ entry, forecast, hasControls }: AnswerableDo
   const { occurrence, record } = entry
   const reminder = useReminder(occurrence?.reminderId)
   const items = useCabinet().itemsByMedicineKey.get(entry.medicineKey) ?? []
-  // An answer replaces the controls, and the second half of a double tap must not hit their successor.
-  const isAnswered = record !== null
-  const isSettled = useDebouncedValue(isAnswered, DOUBLE_TAP_INTERVAL_MS) === isAnswered
 
   const total = reminder && getTotalDoseCount(reminder)
-  const needsStock = !isAnswered && (entry.date >= now.date || entry.status !== 'unconfirmed')
+  const needsStock = !record && (entry.date >= now.date || entry.status !== 'unconfirmed')
   const warning = needsStock ? describeUnusableStock(items, now.date, t) : null
   const notes = compact([
     occurrence && total && t('doses.doseNumber', { number: occurrence.doseNumber, total }),
@@ -68,20 +63,17 @@ export function AnswerableDoseRow({ entry, forecast, hasControls }: AnswerableDo
   )
 
   return (
-    <View style={!isSettled && styles.inert}>
-      <DoseRow
-        entry={entry}
-        isInGroup
-        notes={notes}
-        warning={warning}
-        controls={controls}
-        onPress={editDose}
-      />
-    </View>
+    <DoseRow
+      entry={entry}
+      isInGroup
+      notes={notes}
+      warning={warning}
+      controls={controls}
+      onPress={editDose}
+    />
   )
 }
 
 const styles = StyleSheet.create({
   controls: { paddingVertical: SPACING.sm },
-  inert: { pointerEvents: 'none' },
 })

@@ -1,22 +1,13 @@
 import { compact, upperFirst } from 'es-toolkit'
 import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
-import { DoseStatusBadge, type DoseGroup, type StockForecast } from '@/entities/dose-record'
+import { DoseStatusBadge, type DoseGroupCardProps } from '@/entities/dose-record'
 import { useFormatter } from '@/shared/i18n'
-import type { IsoDate } from '@/shared/lib/date'
 import { useToday } from '@/shared/services'
 import { createStyles } from '@/shared/theme'
 import { Badge, Button, Card, Divider, Row, Text } from '@/shared/ui'
 import { AnswerableDoseRow } from './AnswerableDoseRow'
 import { useAnswerDoses } from './useAnswerDoses'
-
-interface DoseGroupCardProps {
-  group: DoseGroup
-  /** The date under which the group is listed. A group of another date states its own. */
-  listDate: IsoDate
-  forecasts: ReadonlyMap<string, StockForecast>
-  isHighlighted: boolean
-}
 
 export function DoseGroupCard({ group, listDate, forecasts, isHighlighted }: DoseGroupCardProps) {
   const { t } = useTranslation()
@@ -40,7 +31,7 @@ export function DoseGroupCard({ group, listDate, forecasts, isHighlighted }: Dos
       style={[styles.card, isHighlighted && styles.highlighted]}
     >
       <Row gap="xs" justify="flex-end" isWrapping style={styles.header}>
-        <Row gap="card" style={styles.title}>
+        <Row gap="none" isWrapping style={styles.title}>
           <Badge label={timeText} isLarge isFilled={statusEntry?.status === 'due'} />
           {personName !== null && <Text variant="bodyStrong">{personName}</Text>}
         </Row>
@@ -72,5 +63,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   card: { paddingVertical: spacing.none },
   highlighted: { borderWidth: 2, borderColor: colors.primary },
   header: { alignContent: 'center', minHeight: 52, paddingVertical: spacing.xs },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, columnGap: spacing.card },
 }))

@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot'
 import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { isUsableItem, type CabinetItem } from '@/entities/cabinet-item'
+import { useCabinet, type CabinetItem } from '@/entities/cabinet-item'
 import {
   describeDose,
   getDefaultDose,
@@ -16,6 +16,7 @@ import { createUuid } from '@/shared/lib/uuid'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { useCurrentTime } from '@/shared/services'
 import { Button, ButtonRow, Column, FormTextField } from '@/shared/ui'
+import { previewDeduction } from '../model/applyAnswer'
 import { createUnscheduledDoseSchema, parseDose } from '../model/unscheduledDoseForm'
 import { TakenTimeFields } from './TakenTimeFields'
 import { useAnswerToast } from './useAnswerToast'
@@ -31,6 +32,7 @@ export function UnscheduledDoseForm({ item, onDone }: UnscheduledDoseFormProps) 
   const formatter = useFormatter()
   const now = useCurrentTime()
   const reminders = useReminders()
+  const items = useCabinet().itemsByMedicineKey.get(item.medicineKey) ?? []
   const showAnswerToast = useAnswerToast()
   const [id] = useState(createUuid)
   const [takenTime, setTakenTime] = useState<ZonedTime>()
@@ -61,9 +63,10 @@ export function UnscheduledDoseForm({ item, onDone }: UnscheduledDoseFormProps) 
   )
 
   const { quantity, unit } = parseDose(useWatch({ control, name: 'doseText' }), defaultUnit)
+  const deductedQuantity = previewDeduction(items, { quantity, unit }, takenTime ?? now, now)
   const stockHint =
-    quantity && unit && unit === item.unit
-      ? t('doses.unscheduled.deducts', { amount: formatter.formatQuantity(quantity, unit) })
+    unit && deductedQuantity > 0
+      ? t('doses.unscheduled.deducts', { amount: formatter.formatQuantity(deductedQuantity, unit) })
       : t('doses.unscheduled.keepsStock')
 
   return (
@@ -72,7 +75,7 @@ export function UnscheduledDoseForm({ item, onDone }: UnscheduledDoseFormProps) 
         control={control}
         name="doseText"
         label={t('doses.unscheduled.dose')}
-        hint={isUsableItem(item, now.date) && item.unitsPerPack ? stockHint : undefined}
+        hint={stockHint}
       />
       <PersonField control={control} name="personName" />
       <TakenTimeFields

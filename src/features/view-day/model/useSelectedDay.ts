@@ -23,5 +23,7 @@ export function useSelectedDay(target: DayTarget | undefined) {
 
   const isRecent = selection && now.timestamp - selection.selectedAt < SELECTION_TIMEOUT_MS
   const { date = now.date, doseTimeIds }: DayTarget = isRecent ? selection : {}
-  return { date, doseTimeIds, selectDay }
+  // Selecting today stores no date, so that the selection follows midnight.
+  const selectDate = (day: IsoDate) => selectDay(day === now.date ? undefined : { date: day })
+  return { date, doseTimeIds, selectDate }
 }
