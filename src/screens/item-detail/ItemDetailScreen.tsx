@@ -10,6 +10,7 @@ import {
   useExpiryThresholds,
 } from '@/entities/cabinet-item'
 import { AmountLeftRow, OpeningRow, PackCountStepper } from '@/features/edit-item'
+import { ItemReminders } from '@/features/manage-reminder'
 import { ProductDocumentButtons } from '@/features/open-leaflet'
 import { useItemRemoval } from '@/features/remove-item'
 import type { StackScreenProps } from '@/shared/navigation'
@@ -92,6 +93,7 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
         {!!item.catalogProductId && (
           <ProductDocumentButtons productId={item.catalogProductId} gtin={item.gtin} />
         )}
+        <ItemReminders item={item} />
         <DoseSection item={item} />
         {!!item.photoPath && <ItemPhoto path={item.photoPath} />}
       </ScrollContent>

@@ -1,5 +1,6 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { indexBy } from '@/shared/lib/indexBy'
 import { useStoreState } from '@/shared/services'
 import type { TableStoreDefinition } from '@/shared/store'
 import { listCabinetItems, listCabinetItemsByIds } from '../api/cabinetItemRepository'
@@ -27,21 +28,9 @@ function indexEntries(searchEntries: SearchEntry[]): Cabinet {
     items,
     searchEntries,
     itemsById: new Map(items.map(item => [item.id, item])),
-    itemsByMedicineKey: indexItems(items, 'medicineKey'),
-    itemsByGtin: indexItems(items, 'gtin'),
+    itemsByMedicineKey: indexBy(items, item => [item.medicineKey]),
+    itemsByGtin: indexBy(items, item => (item.gtin ? [item.gtin] : [])),
   }
-}
-
-function indexItems(items: readonly CabinetItem[], field: 'medicineKey' | 'gtin') {
-  const index = new Map<string, CabinetItem[]>()
-  for (const item of items) {
-    const key = item[field]
-    if (key === null) continue
-    const group = index.get(key)
-    if (group) group.push(item)
-    else index.set(key, [item])
-  }
-  return index
 }
 
 export const cabinetStore: TableStoreDefinition<Cabinet> = {

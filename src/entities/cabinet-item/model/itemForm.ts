@@ -4,7 +4,8 @@ import { getDefaultUnit } from '@/entities/catalog-product'
 import type { Formatter } from '@/shared/i18n'
 import { getLastDayOfMonth, getMonth, type IsoDate } from '@/shared/lib/date'
 import { parseMonthYear } from '@/shared/lib/monthYear'
-import { parseQuantity, UNITS } from '@/shared/lib/quantity'
+import { UNITS } from '@/shared/lib/quantity'
+import { IntegerTextSchema, QuantityTextSchema } from '@/shared/lib/schemas'
 import type { CabinetItem } from './cabinetItem'
 import {
   BatchSchema,
@@ -39,13 +40,6 @@ export type ItemDetails = Pick<
 >
 
 export type ItemFormValues = v.InferInput<ReturnType<typeof createItemDetailsSchema>>
-
-/** Gives NaN unless the text is a whole number, so that the next schema reports its own message. */
-export const IntegerTextSchema = v.pipe(
-  v.string(),
-  v.trim(),
-  v.transform(text => (/^\d+$/.test(text) ? Number(text) : NaN)),
-)
 
 export function getExpiryYearRange(today: IsoDate) {
   const year = Number(today.slice(0, 4))
@@ -94,11 +88,7 @@ export function createItemDetailsSchema(initialFields: Partial<CabinetItem>, tod
         v.check(isExpiryAllowed, 'cabinet.validation.expiryYear'),
       ),
       packCount: v.pipe(IntegerTextSchema, PackCountSchema),
-      unitsPerPack: v.pipe(
-        v.string(),
-        v.transform(text => (text.trim() ? (parseQuantity(text) ?? NaN) : null)),
-        v.nullable(UnitsPerPackSchema),
-      ),
+      unitsPerPack: v.pipe(QuantityTextSchema, v.nullable(UnitsPerPackSchema)),
       /** Null stands for the default unit of `form`. */
       unit: v.nullable(v.picklist(UNITS)),
       batch: v.pipe(BatchSchema, emptyToNull),

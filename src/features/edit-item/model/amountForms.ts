@@ -1,11 +1,7 @@
 import * as v from 'valibot'
-import {
-  DaysAfterOpeningSchema,
-  IntegerTextSchema,
-  MAX_PACK_COUNT,
-  type CabinetItem,
-} from '@/entities/cabinet-item'
-import { parseQuantity, type Hundredths } from '@/shared/lib/quantity'
+import { DaysAfterOpeningSchema, MAX_PACK_COUNT, type CabinetItem } from '@/entities/cabinet-item'
+import type { Hundredths } from '@/shared/lib/quantity'
+import { IntegerTextSchema, QuantityTextSchema } from '@/shared/lib/schemas'
 
 export const OpeningFormSchema = v.object({
   openedDate: v.string(),
@@ -20,8 +16,7 @@ export function getMaxPackCount({ openedDate, packCount }: CabinetItem): number 
 export function createRecountFormSchema(maxAmount: Hundredths) {
   return v.object({
     amount: v.pipe(
-      v.string(),
-      v.transform(parseQuantity),
+      QuantityTextSchema,
       v.number('cabinet.validation.amount'),
       v.maxValue(maxAmount, 'cabinet.validation.amountLimit'),
     ),

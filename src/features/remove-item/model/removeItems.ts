@@ -16,6 +16,7 @@ import {
   moveReminders,
   type DoseReminder,
 } from '@/entities/dose-reminder'
+import { deleteOrphanDismissals } from '@/entities/purchase-entry'
 import { toIsoDateTime, type IsoDate } from '@/shared/lib/date'
 import { getCurrentTime } from '@/shared/lib/zonedTime'
 import type { SqlExecutor } from '@/shared/ports'
@@ -90,6 +91,7 @@ export async function removeItems(
       }
     }
     await deleteCabinetItems(transaction, [...deletedIds])
+    await deleteOrphanDismissals(transaction)
     return removedItems
   })
   await deleteUnusedPhotos(
