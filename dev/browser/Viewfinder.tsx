@@ -18,7 +18,7 @@ function StillView({ ref, mode }: CameraViewProps) {
 export function Viewfinder(props: CameraViewProps) {
   const { isWebcamEnabled } = useCameraSource()
   return (
-    <View style={props.style} testID={props.isActive ? 'active-camera' : undefined}>
+    <View style={props.style}>
       {isWebcamEnabled && props.isActive ? <WebcamView {...props} /> : <StillView {...props} />}
     </View>
   )

@@ -21,7 +21,6 @@ export function createWorkerSqliteEngine(): SqliteEngine {
     execute,
     async open() {
       await execute('SELECT 1', [])
-      performance.mark('database-open')
     },
   }
 }

@@ -12,7 +12,14 @@ module.exports = {
     // does not load their libraries.
     '^.+\\.(js|ts|tsx)$': [
       'babel-jest',
-      { overrides: [{ exclude: ['**/*.test.ts', '**/*.test.tsx'], presets: [['module:@react-native/babel-preset', { lazyImportExportTransform: true }]] }] },
+      {
+        overrides: [
+          {
+            exclude: ['**/*.test.ts', '**/*.test.tsx'],
+            presets: [['module:@react-native/babel-preset', { lazyImportExportTransform: true }]],
+          },
+        ],
+      },
     ],
   },
   transformIgnorePatterns: [
