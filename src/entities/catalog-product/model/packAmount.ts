@@ -3,7 +3,7 @@ import { HUNDREDTHS_PER_UNIT, type Hundredths, type Unit } from '@/shared/lib/qu
 import { normalizeText } from '@/shared/lib/text'
 import { getDefaultUnit, getFormGroup, type FormGroup } from './formGroup'
 
-export interface PackAmount {
+interface PackAmount {
   unitsPerPack: Hundredths
   unit: Unit
 }

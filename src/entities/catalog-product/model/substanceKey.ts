@@ -15,7 +15,7 @@ import {
   VITAMIN_NAMES,
 } from './substanceVocabulary'
 
-export type SubstanceRelation = 'same' | 'shared' | 'unrelated'
+type SubstanceRelation = 'same' | 'shared' | 'unrelated'
 
 /** Letters, numbers and Roman numerals, which folding would merge: factors VII and VIII. */
 const DESIGNATOR_PATTERN = /^.$|\d|^[ivx]+a?$/

@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query'
-import { debounce } from 'es-toolkit'
+import { debounce, isEqual } from 'es-toolkit'
 import { useEffect, useMemo, useState } from 'react'
 import { useCabinet } from '@/entities/cabinet-item'
 import { parsePackCode, useOfflineCatalog, type PackCode } from '@/entities/catalog-product'
@@ -72,7 +72,9 @@ export function useStockCheck() {
     // A box without an answer stays in view while the user types the name on it.
     if (isTyping && isSameGtin && !verdict) return
     // The EAN of a box must not discard the expiry that its DataMatrix gave.
-    applySelection({ code: isSameGtin && !scannedCode.expiryDate ? code : scannedCode })
+    const nextSelection = { code: isSameGtin && !scannedCode.expiryDate ? code : scannedCode }
+    // An equal selection keeps its identity, so that the list is not scrolled back.
+    applySelection(isEqual(nextSelection, selection) ? selection : nextSelection)
   }
 
   return {

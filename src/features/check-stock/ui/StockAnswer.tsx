@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { describeDoseVariant, getFormLabel, ProductChooser } from '@/entities/catalog-product'
 import { useFormatter } from '@/shared/i18n'
@@ -10,13 +11,16 @@ import type { StockCheck } from '../model/useStockCheck'
 import { getHeadline, listVerdictDetails } from '../model/verdictText'
 import { VerdictCard } from './VerdictCard'
 
+/** A local lookup ends sooner, and must not flash a spinner. */
+const PROGRESS_DELAY_MS = 150
+
 /** The verdict, or the step that is needed to reach one. */
 export function StockAnswer({ check }: { check: StockCheck }) {
   const { t } = useTranslation()
   const { code } = check.selection
   const { identification, verdict, resolveAmbiguity, retryLookup } = check
   if (verdict) return <IdentifiedAnswer verdict={verdict} isScanned={!!code} />
-  if (check.isLookingUp) return <LoadingState label={t('stock.check.lookingUp')} />
+  if (check.isLookingUp) return <LookupProgress />
   if (check.hasLookupFailed) return <ErrorState onRetry={retryLookup} />
   if (identification?.kind === 'notFound') {
     return <UnidentifiedAnswer reason={identification.reason} onRetry={retryLookup} />
@@ -35,6 +39,16 @@ export function StockAnswer({ check }: { check: StockCheck }) {
       {t('stock.check.prompt')}
     </Text>
   )
+}
+
+function LookupProgress() {
+  const { t } = useTranslation()
+  const [isVisible, setIsVisible] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), PROGRESS_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  return isVisible && <LoadingState label={t('stock.check.lookingUp')} />
 }
 
 function IdentifiedAnswer({ verdict, isScanned }: { verdict: StockVerdict; isScanned: boolean }) {

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { useEffect, useMemo, useRef, type ReactNode } from 'react'
+import { useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet } from 'react-native'
 import { ItemRow, useCabinetSearch } from '@/entities/cabinet-item'
@@ -26,10 +26,12 @@ export function StockCheckView({ check, footer, onOpenItem }: StockCheckViewProp
   const { selection, query, isTyping, verdict, setQuery, checkPayload, checkSubject } = check
   const items = useCabinetSearch(query)
   const search = useProductSearch(query)
+  // The card is painted before its rows, so that it takes no longer in a large cabinet.
+  const listedVerdict = useDeferredValue(verdict) === verdict ? verdict : null
   const rows = useMemo(() => {
     if (isTyping) return listSearchRows(items, search.products, t)
-    return verdict ? listMatchRows(verdict, t) : []
-  }, [isTyping, items, search.products, verdict, t])
+    return listedVerdict ? listMatchRows(listedVerdict, t) : []
+  }, [isTyping, items, search.products, listedVerdict, t])
 
   useEffect(() => {
     Keyboard.dismiss()
@@ -79,7 +81,7 @@ export function StockCheckView({ check, footer, onOpenItem }: StockCheckViewProp
       getItemType={row => row.type}
       ListHeaderComponent={
         <Column>
-          <CameraPanel mode="scan" onCodeScanned={checkPayload} />
+          <CameraPanel mode="scan" isCompact={isTyping} onCodeScanned={checkPayload} />
           <SearchField label={t('stock.check.searchLabel')} value={query} onChangeText={setQuery} />
           {!isTyping && <StockAnswer check={check} />}
         </Column>
