@@ -86,5 +86,6 @@ export async function deleteReminders(
   await transaction.execute(`DELETE FROM doseReminders WHERE id IN ${SQL_LIST}`, [
     JSON.stringify(ids),
   ])
-  transaction.markChanged('doseReminders', ids)
+  // The foreign key also changes the steps that followed the deleted reminders.
+  transaction.markChanged('doseReminders')
 }

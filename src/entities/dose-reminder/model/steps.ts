@@ -2,7 +2,11 @@ import { addDays, countDaysBetween, type IsoDate, type TimeOfDay } from '@/share
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { getCurrentRevision, type DoseReminder, type ReminderSchedule } from './doseReminder'
 import { isUpcoming, type DayContext } from './occurrence'
-import { countDueOccurrences, findLastOccurrence } from './occurrenceQueries'
+import {
+  findFirstOccurrence,
+  findLastOccurrence,
+  findNextUnansweredOccurrence,
+} from './occurrenceQueries'
 import { reviseReminder } from './revision'
 
 const getLaterDate = (first: IsoDate, second: IsoDate) => (first > second ? first : second)
@@ -30,11 +34,13 @@ export function listSteps(
  * The first date, not before `earliestDate`, on which a step may follow all of `steps`: the day
  * after they end, and a whole interval after their last dose. Null while an end is unknown.
  */
-export function getNextStepStartDate(
+function getNextStepStartDate(
   steps: readonly DoseReminder[],
   earliestDate: IsoDate,
 ): IsoDate | null {
-  let startDate = earliestDate
+  // A first step that is finished before it begins passes its start date on.
+  const plannedDate = steps[0] ? getCurrentRevision(steps[0]).startDate : earliestDate
+  let startDate = getLaterDate(earliestDate, plannedDate)
   for (const step of steps) {
     const { state, endDate, doseCount, intervalDays } = getCurrentRevision(step)
     const lastOccurrence = findLastOccurrence(step)
@@ -50,8 +56,10 @@ export function getNextStepStartDate(
   return startDate
 }
 
-export function hasBegun(reminder: DoseReminder, now: ZonedTime): boolean {
-  return countDueOccurrences(reminder, now) > 0
+/** True once the first dose is due or answered. */
+export function hasBegun(reminder: DoseReminder, context: DayContext): boolean {
+  if (!findFirstOccurrence(reminder)) return false
+  return findNextUnansweredOccurrence(reminder, context)?.doseNumber !== 1
 }
 
 /** Moves each step that has not begun so that it directly follows the steps before it. */
@@ -65,7 +73,7 @@ function alignStep(step: DoseReminder, earlierSteps: DoseReminder[], context: Da
   const { now } = context
   const revision = getCurrentRevision(step)
   const { state } = revision
-  if (state === 'finished' || hasBegun(step, now)) return step
+  if (state === 'finished' || hasBegun(step, context)) return step
 
   if (state !== 'waiting') {
     if (earlierSteps.length === 0) return step

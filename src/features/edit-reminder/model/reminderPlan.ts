@@ -78,13 +78,14 @@ export function planReminder(
 
 function findIssue(
   { reminder, storedReminder, steps }: Omit<ReminderPlan, 'issue'>,
-  { now }: DayContext,
+  context: DayContext,
 ): PlanIssue | null {
+  const { now } = context
   if (getReminderStatus(reminder, now) !== 'finished') {
     const laterSteps = steps.slice(steps.indexOf(reminder) + 1)
-    return laterSteps.some(step => hasBegun(step, now)) ? 'nextStepBegun' : null
+    return laterSteps.some(step => hasBegun(step, context)) ? 'nextStepBegun' : null
   }
-  if (!storedReminder || !hasBegun(reminder, now)) return 'noDoses'
+  if (!storedReminder || !hasBegun(reminder, context)) return 'noDoses'
   const doseCount = getSchedule(reminder).doseCount ?? Infinity
   return doseCount < countDueOccurrences(reminder, now) ? 'doseCountReached' : null
 }

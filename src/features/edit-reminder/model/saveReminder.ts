@@ -5,21 +5,10 @@ import { listReminders, upsertReminders, type DoseReminder } from '@/entities/do
 import { getCurrentTime } from '@/shared/lib/zonedTime'
 import type { ReminderEditorParams } from '@/shared/navigation'
 import type { AppServices } from '@/shared/services'
-import {
-  planReminder,
-  ReminderInputSchema,
-  type PlanIssue,
-  type ReminderInput,
-} from './reminderPlan'
+import { planReminder, ReminderInputSchema, type ReminderInput } from './reminderPlan'
 
 export class ReminderPlanError extends Error {
   override readonly name = 'ReminderPlanError'
-  readonly issue: PlanIssue
-
-  constructor(issue: PlanIssue) {
-    super(`The reminder plan has the issue ${issue}`)
-    this.issue = issue
-  }
 }
 
 /**
@@ -36,7 +25,7 @@ export function saveReminder(
     const reminders = await listReminders(transaction)
     const context = await loadDayContext(transaction, getCurrentTime(clock))
     const { reminder, steps, issue } = planReminder(reminders, target, validInput, context)
-    if (issue) throw new ReminderPlanError(issue)
+    if (issue) throw new ReminderPlanError(`plan.issue must be null, received ${issue}`)
     await upsertReminders(transaction, difference(steps, reminders))
     return reminder
   })

@@ -8,21 +8,30 @@ import {
   useCabinetItem,
   type CabinetItem,
 } from '@/entities/cabinet-item'
-import { getDoseUnit, PersonField } from '@/entities/dose-reminder'
+import { describeDosage, getDoseUnit, getSchedule, PersonField } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
 import { Column, Row, Text, TextField } from '@/shared/ui'
 import { applyDoseText, type DoseValues } from '../model/doseTimeValues'
 import { applyDefaultDose } from '../model/initialFormValues'
+import type { ReminderPlan } from '../model/reminderPlan'
 import { useReminderField, useReminderForm } from './formHooks'
 
-/** The medicine of a stored reminder is fixed, because its history belongs to that medicine. */
-export function DoseFields({ isMedicineFixed }: { isMedicineFixed: boolean }) {
+interface DoseFieldsProps {
+  /** True for a stored reminder, whose history belongs to its medicine. */
+  isMedicineFixed: boolean
+  plan: ReminderPlan | null
+}
+
+export function DoseFields({ isMedicineFixed, plan }: DoseFieldsProps) {
   const { t, i18n } = useTranslation()
   const formatter = useFormatter()
   const { control, getValues, setValue } = useReminderForm()
   const itemField = useReminderField('itemId')
   const doseTextField = useReminderField('doseText')
   const item = useCabinetItem(itemField.value ?? undefined)
+  const dosage =
+    plan && describeDosage({ ...getSchedule(plan.reminder), personName: null }, formatter)
+  const isDosageDifferent = dosage !== null && dosage !== doseTextField.value.trim()
   // Each keystroke applies to the values from before the typing began. Otherwise the half-typed
   // "1 tablet 3" of "1 tablet 30 min before food" would discard quantities that differ by time.
   const typingRef = useRef<{ base: DoseValues; result: DoseValues }>(null)
@@ -74,6 +83,7 @@ export function DoseFields({ isMedicineFixed }: { isMedicineFixed: boolean }) {
         error={doseTextField.error}
         label={t('reminders.editor.dose')}
         placeholder={t('reminders.editor.dosePlaceholder')}
+        hint={isDosageDifferent ? t('reminders.editor.doseHint', { dosage }) : undefined}
         onChangeText={changeDoseText}
       />
       <PersonField control={control} name="personName" />

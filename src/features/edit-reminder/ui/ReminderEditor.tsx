@@ -23,7 +23,7 @@ export function ReminderEditor({ target }: ReminderEditorProps) {
     >
       <FormProvider {...form}>
         <ScrollContent gap="card">
-          <DoseFields isMedicineFixed={target.mode === 'edit'} />
+          <DoseFields isMedicineFixed={target.mode === 'edit'} plan={plan} />
           <TimeFields />
           <DayFields />
           <DurationFields isStep={isStep} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { MAX_DOSE_TIME_COUNT } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
+import type { TimeOfDay } from '@/shared/lib/date'
 import { SPACING } from '@/shared/theme'
 import {
   Button,
@@ -36,6 +37,10 @@ export function TimeFields() {
     if (isSubmitted) trigger()
   }
 
+  function selectPreset(preset: readonly TimeOfDay[]) {
+    if (preset.length !== times.length) setDoseTimes(replaceTimes(doseTimes, preset))
+  }
+
   async function addTime() {
     const time = await pickTime({ title: t('reminders.editor.addTime'), value: null })
     if (time) setDoseTimes(replaceTimes(doseTimes, union(times, [time])))
@@ -50,7 +55,7 @@ export function TimeFields() {
             key={preset.length}
             label={presetLabels[index]!}
             isSelected={preset.length === times.length}
-            onPress={() => setDoseTimes(replaceTimes(doseTimes, preset))}
+            onPress={() => selectPreset(preset)}
           />
         ))}
       </Row>

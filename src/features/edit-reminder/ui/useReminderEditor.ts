@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import * as v from 'valibot'
 import { useCabinetItem } from '@/entities/cabinet-item'
 import { useDayContext } from '@/entities/dose-record'
-import { useReminder, useReminders } from '@/entities/dose-reminder'
+import { describeReminderStatus, useReminder, useReminders } from '@/entities/dose-reminder'
 import type { ReminderEditorParams } from '@/shared/navigation'
 import { useServices } from '@/shared/services'
 import { useAction, useDiscardGuard, useToast } from '@/shared/ui'
@@ -44,11 +44,14 @@ export function useReminderEditor(target: ReminderEditorParams) {
     if (plan.issue) return showToast({ title: t(`reminders.issues.${plan.issue}`), isError: true })
     if (!(await confirmDuplicates(plan))) return
 
-    await saveReminder(services, target, input)
+    const savedReminder = await saveReminder(services, target, input)
     isSavedRef.current = true
     allowLeaving()
     navigation.goBack()
-    showToast({ title: t('reminders.toast.saved') })
+    showToast({
+      title: t('reminders.toast.saved'),
+      message: describeReminderStatus(savedReminder, context, i18n),
+    })
     await services.notifier.requestPermission()
     await services.reconcileDevice()
   }

@@ -3,69 +3,69 @@ import { loadDayContext } from '@/entities/dose-record'
 import {
   alignSteps,
   deleteReminders,
+  findFirstOccurrence,
   getReminderById,
   getReminderStatus,
   listReminders,
   listSteps,
   reviseReminder,
   upsertReminders,
-  type DayContext,
-  type DoseReminder,
   type ReminderStatus,
-  type RevisionState,
 } from '@/entities/dose-reminder'
+import type { Transaction } from '@/shared/database'
 import { getCurrentTime } from '@/shared/lib/zonedTime'
+import type { Clock } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
 
-export function pauseReminder(services: AppServices, id: string): Promise<void> {
-  return changeState(services, id, ['active', 'upcoming'], 'paused')
+type TargetState = 'paused' | 'enabled' | 'finished'
+
+/** From any other status a change of state does nothing, so a repeated call is harmless. */
+const SOURCE_STATUSES: Record<TargetState, readonly ReminderStatus[]> = {
+  paused: ['active', 'upcoming'],
+  enabled: ['paused'],
+  finished: ['active', 'upcoming', 'paused'],
 }
 
-export function resumeReminder(services: AppServices, id: string): Promise<void> {
-  return changeState(services, id, ['paused'], 'enabled')
+export async function pauseReminder({ database, clock }: AppServices, id: string): Promise<void> {
+  await database.runTransaction(transaction => changeState(transaction, clock, id, 'paused'))
 }
 
-export function finishReminder(services: AppServices, id: string): Promise<void> {
-  return changeState(services, id, ['active', 'upcoming', 'paused'], 'finished')
+export async function resumeReminder({ database, clock }: AppServices, id: string): Promise<void> {
+  await database.runTransaction(transaction => changeState(transaction, clock, id, 'enabled'))
+}
+
+export async function finishReminder({ database, clock }: AppServices, id: string): Promise<void> {
+  await database.runTransaction(transaction => changeState(transaction, clock, id, 'finished'))
 }
 
 /** Keeps the reminder's dose records. */
-export function deleteReminder(services: AppServices, id: string): Promise<void> {
-  return replaceStep(services, id, () => null)
-}
-
-/** Does nothing unless the reminder has one of `fromStatuses`, so a repeated call is harmless. */
-function changeState(
-  services: AppServices,
-  id: string,
-  fromStatuses: readonly ReminderStatus[],
-  state: RevisionState,
-) {
-  return replaceStep(services, id, (reminder, context) =>
-    fromStatuses.includes(getReminderStatus(reminder, context.now))
-      ? reviseReminder(reminder, { state }, context)
-      : reminder,
-  )
-}
-
-/** Stores the result of `transform`, or deletes the reminder for null, and moves later steps. */
-function replaceStep(
-  { database, clock }: AppServices,
-  id: string,
-  transform: (reminder: DoseReminder, context: DayContext) => DoseReminder | null,
-) {
+export function deleteReminder({ database, clock }: AppServices, id: string): Promise<void> {
   return database.runTransaction(async transaction => {
-    const reminders = await listReminders(transaction)
-    const context = await loadDayContext(transaction, getCurrentTime(clock))
-    const reminder = getReminderById(reminders, id)
-    const replacement = transform(reminder, context)
-
-    const steps = listSteps(reminders, reminder).flatMap(step => {
-      if (step === reminder) return replacement ?? []
-      const isOrphaned = !replacement && step.previousReminderId === id
-      return isOrphaned ? { ...step, previousReminderId: reminder.previousReminderId } : step
-    })
-    if (!replacement) await deleteReminders(transaction, [id])
-    await upsertReminders(transaction, difference(alignSteps(steps, context), reminders))
+    // Finishing first moves the next step forward, but not onto a day that already had a dose.
+    const steps = await changeState(transaction, clock, id, 'finished')
+    const reminder = getReminderById(steps, id)
+    const nextStep = steps[steps.indexOf(reminder) + 1]
+    // Once the reminder has had doses, the steps before it are over and the link is dropped.
+    if (nextStep && !findFirstOccurrence(reminder)) {
+      const { previousReminderId } = reminder
+      await upsertReminders(transaction, [{ ...nextStep, previousReminderId }])
+    }
+    await deleteReminders(transaction, [id])
   })
+}
+
+/** Also moves the later steps. Returns all steps as they are stored afterwards. */
+async function changeState(transaction: Transaction, clock: Clock, id: string, state: TargetState) {
+  const reminders = await listReminders(transaction)
+  const context = await loadDayContext(transaction, getCurrentTime(clock))
+  const reminder = getReminderById(reminders, id)
+  const storedSteps = listSteps(reminders, reminder)
+  if (!SOURCE_STATUSES[state].includes(getReminderStatus(reminder, context.now))) return storedSteps
+
+  const steps = alignSteps(
+    storedSteps.map(step => (step === reminder ? reviseReminder(step, { state }, context) : step)),
+    context,
+  )
+  await upsertReminders(transaction, difference(steps, storedSteps))
+  return steps
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import {
   countDueOccurrences,
+  describeCourse,
   describeDosage,
   getSchedule,
   getTotalDoseCount,
@@ -9,7 +10,6 @@ import {
 import { useFormatter } from '@/shared/i18n'
 import { useCurrentTime } from '@/shared/services'
 import { Card, Column, ProgressBar, Text } from '@/shared/ui'
-import { describeCourse } from '../model/reminderText'
 
 export function CourseCard({ reminder }: { reminder: DoseReminder }) {
   const { t, i18n } = useTranslation()

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import {
   describeDosage,
+  describeReminderStatus,
   describeSchedule,
   getReminderStatus,
   getSchedule,
@@ -12,7 +13,6 @@ import {
 import { useFormatter } from '@/shared/i18n'
 import { SPACING } from '@/shared/theme'
 import { Button, Row, Switch, Text, Touchable } from '@/shared/ui'
-import { describeStatus } from '../model/reminderText'
 import { STATUS_APPEARANCES } from './statusAppearances'
 import { useReminderActions } from './useReminderActions'
 
@@ -42,7 +42,7 @@ export function ReminderRow({ reminder, medicineTitle, context }: ReminderRowPro
           {describeSchedule(schedule, i18n)}
         </Text>
         <Text variant="detailStrong" color={STATUS_APPEARANCES[status].tone}>
-          {describeStatus(reminder, context, i18n)}
+          {describeReminderStatus(reminder, context, i18n)}
         </Text>
       </Touchable>
       {status === 'finished' ? (

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { useDayContext } from '@/entities/dose-record'
-import { getReminderStatus, type DoseReminder } from '@/entities/dose-reminder'
+import {
+  describeReminderStatus,
+  getReminderStatus,
+  type DoseReminder,
+} from '@/entities/dose-reminder'
 import { ListRow } from '@/shared/ui'
-import { describeStatus } from '../model/reminderText'
 import { STATUS_APPEARANCES } from './statusAppearances'
 
 interface ReminderStatusRowProps {
@@ -24,7 +27,7 @@ export function ReminderStatusRow({ reminder, alertText }: ReminderStatusRowProp
   return (
     <ListRow
       {...STATUS_APPEARANCES[status]}
-      title={describeStatus(reminder, context, i18n)}
+      title={describeReminderStatus(reminder, context, i18n)}
       detail={details[status]}
     />
   )

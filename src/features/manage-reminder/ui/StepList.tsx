@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useDayContext } from '@/entities/dose-record'
 import {
   describeDosage,
+  describeReminderStatus,
   getReminderStatus,
   getSchedule,
   listSteps,
@@ -11,7 +12,6 @@ import {
 } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
 import { ListCard, ListRow } from '@/shared/ui'
-import { describeStatus } from '../model/reminderText'
 import { STATUS_APPEARANCES } from './statusAppearances'
 
 /** The steps of the taper that `reminder` belongs to, if any. */
@@ -35,7 +35,9 @@ export function StepList({ reminder }: { reminder: DoseReminder }) {
             {...STATUS_APPEARANCES[getReminderStatus(step, context.now)]}
             title={t('reminders.detail.step', { number: index + 1, dosage })}
             detail={
-              isShown ? t('reminders.detail.currentStep') : describeStatus(step, context, i18n)
+              isShown
+                ? t('reminders.detail.currentStep')
+                : describeReminderStatus(step, context, i18n)
             }
             onPress={isShown ? undefined : openStep}
           />

@@ -1,20 +1,18 @@
 import type { i18n } from 'i18next'
+import { getFormatter } from '@/shared/i18n'
+import type { ZonedTime } from '@/shared/lib/zonedTime'
+import { getSchedule, type DoseReminder } from './doseReminder'
+import type { DayContext } from './occurrence'
 import {
-  describeOccurrenceTime,
-  describeSchedule,
   findFirstOccurrence,
   findLastOccurrence,
   findNextUnansweredOccurrence,
-  getReminderStatus,
-  getSchedule,
-  type DayContext,
-  type DoseReminder,
-} from '@/entities/dose-reminder'
-import { getFormatter } from '@/shared/i18n'
-import type { ZonedTime } from '@/shared/lib/zonedTime'
+} from './occurrenceQueries'
+import { getReminderStatus } from './reminderStatus'
+import { describeOccurrenceTime, describeSchedule } from './scheduleText'
 
 /** `Next dose today at 20:00`, `Paused`, `Finished 17 Jan`. */
-export function describeStatus(
+export function describeReminderStatus(
   reminder: DoseReminder,
   context: DayContext,
   instance: i18n,
