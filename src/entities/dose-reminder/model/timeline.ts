@@ -1,4 +1,3 @@
-import { clamp, sumBy } from 'es-toolkit'
 import { fromEpochDay, toEpochDay, type IsoDate } from '@/shared/lib/date'
 import { countMatchingDays, createDayPattern, getMatchingDay, type DayPattern } from './dayPattern'
 import {
@@ -17,6 +16,8 @@ import type { Occurrence, ScheduledDose } from './occurrence'
 export interface Segment {
   recurrence: Recurrence
   pattern: DayPattern
+  /** The epoch day from which the segment applies. */
+  startDay: number
   /** Index of the segment's first day among the days of `pattern`. */
   firstDayIndex: number
   doses: readonly ScheduledDose[]
@@ -54,7 +55,15 @@ function createSegments(revisions: readonly Revision[]): Segment[] {
       const endDayIndex = endDay === Infinity ? Infinity : countMatchingDays(pattern, endDay)
       const occurrenceCount = Math.min((endDayIndex - firstDayIndex) * doses.length, maxCount)
       if (occurrenceCount <= 0) return
-      segments.push({ recurrence, pattern, firstDayIndex, doses, firstIndex, occurrenceCount })
+      segments.push({
+        recurrence,
+        pattern,
+        startDay,
+        firstDayIndex,
+        doses,
+        firstIndex,
+        occurrenceCount,
+      })
       firstIndex += occurrenceCount
     }
 
@@ -86,10 +95,10 @@ export function countOccurrences(reminder: DoseReminder): number {
 /** Also the index of the first occurrence on or after `date`. */
 export function countOccurrencesBefore(reminder: DoseReminder, date: IsoDate): number {
   const epochDay = toEpochDay(date)
-  return sumBy(listSegments(reminder), ({ pattern, firstDayIndex, doses, occurrenceCount }) => {
-    const dayCount = countMatchingDays(pattern, epochDay) - firstDayIndex
-    return clamp(dayCount * doses.length, 0, occurrenceCount)
-  })
+  const segment = listSegments(reminder).findLast(({ startDay }) => startDay <= epochDay)
+  if (!segment) return 0
+  const dayCount = countMatchingDays(segment.pattern, epochDay) - segment.firstDayIndex
+  return segment.firstIndex + Math.min(dayCount * segment.doses.length, segment.occurrenceCount)
 }
 
 export function findOccurrenceAt(reminder: DoseReminder, index: number): Occurrence | null {
@@ -98,8 +107,15 @@ export function findOccurrenceAt(reminder: DoseReminder, index: number): Occurre
   const { pattern, firstDayIndex, doses, firstIndex, occurrenceCount } = segment
   const offset = index - firstIndex
   if (offset >= occurrenceCount) return null
+  const dose = doses[offset % doses.length]!
+  // Listing the fields is faster than spreading `dose` on an engine without a JIT.
   return {
-    ...doses[offset % doses.length]!,
+    doseTimeId: dose.doseTimeId,
+    time: dose.time,
+    personName: dose.personName,
+    doseText: dose.doseText,
+    quantity: dose.quantity,
+    unit: dose.unit,
     reminderId: reminder.id,
     date: fromEpochDay(getMatchingDay(pattern, firstDayIndex + Math.floor(offset / doses.length))),
     doseNumber: index + 1,

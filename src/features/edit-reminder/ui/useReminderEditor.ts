@@ -31,7 +31,11 @@ export function useReminderEditor(target: ReminderEditorParams) {
   const [defaultValues] = useState(() =>
     getInitialFormValues({ mode: target.mode, item, reminder }, i18n),
   )
-  const form = useForm({ defaultValues, resolver: valibotResolver(schema) })
+  const form = useForm({
+    defaultValues,
+    resolver: valibotResolver(schema),
+    criteriaMode: 'all',
+  })
   const allowLeaving = useDiscardGuard(form.formState.isDirty)
   // The screen still takes taps while it slides out.
   const isSavedRef = useRef(false)
