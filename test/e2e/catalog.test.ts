@@ -139,12 +139,19 @@ test('a download can be cancelled, survives leaving the screen and enables offli
   await expect(page.getByText('Krople żołądkowe Łąkowe')).toBeVisible()
 })
 
-test('"Add to cabinet" opens the details step for the chosen pack', async ({ page }) => {
+test('"Add to cabinet" opens the details step prefilled', async ({ page }) => {
   await openProduct(page, 'Paracetamol X')
   await getButton(page, 'Add to cabinet').click()
-  await page.getByRole('radio', { name: '50 tabl.' }).click()
   await page.getByRole('textbox', { name: 'Expiry' }).fill('05/2027')
   await getButton(page, 'Save').click()
 
   await expect(page.getByRole('button', { name: /Paracetamol X.*31 May 2027/ })).toBeVisible()
+})
+
+test('"Add to cabinet" asks for the pack when the pack sets the dose', async ({ page }) => {
+  await openProduct(page, 'Metodelm')
+  await getButton(page, 'Add to cabinet').click()
+  await page.getByRole('radio', { name: '0,6 ml' }).click()
+
+  await expect(page.getByRole('textbox', { name: 'per pack' })).toHaveValue('4')
 })

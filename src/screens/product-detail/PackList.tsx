@@ -1,10 +1,15 @@
 import { compact } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
 import type { CatalogPack } from '@/entities/catalog-product'
-import { Card, ListCard, ListRow, Text } from '@/shared/ui'
+import { Card, IconButton, ListCard, ListRow, Text } from '@/shared/ui'
 import { getPackLabel } from './packs'
 
-export function PackList({ packs }: { packs: readonly CatalogPack[] }) {
+interface PackListProps {
+  packs: readonly CatalogPack[]
+  onAdd: (gtin: string) => void
+}
+
+export function PackList({ packs, onAdd }: PackListProps) {
   const { t } = useTranslation()
 
   function describePack({ gtin, prescriptionCategory, isDeregistered }: CatalogPack) {
@@ -23,7 +28,19 @@ export function PackList({ packs }: { packs: readonly CatalogPack[] }) {
   return (
     <ListCard>
       {packs.map(pack => (
-        <ListRow key={pack.gtin} title={getPackLabel(pack)} detail={describePack(pack)} />
+        <ListRow
+          key={pack.gtin}
+          title={getPackLabel(pack)}
+          detail={describePack(pack)}
+          trailing={
+            <IconButton
+              icon="plus"
+              variant="tinted"
+              label={t('catalog.product.addPack', { pack: getPackLabel(pack) })}
+              onPress={() => onAdd(pack.gtin)}
+            />
+          }
+        />
       ))}
     </ListCard>
   )

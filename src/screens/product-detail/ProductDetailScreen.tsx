@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { CatalogProductRow } from '@/entities/cabinet-item'
-import { ProductContent, useProductWithDetails } from '@/entities/catalog-product'
+import { isDoseSetByPack, ProductContent, useProductWithDetails } from '@/entities/catalog-product'
 import { ProductDocumentButtons } from '@/features/open-leaflet'
 import type { StackScreenProps } from '@/shared/navigation'
 import {
@@ -16,8 +16,6 @@ import {
 import { PackList } from './PackList'
 import { getPackLabel, sortPacks } from './packs'
 
-const OTHER_PACK = ''
-
 export function ProductDetailScreen({ navigation, route }: StackScreenProps<'ProductDetail'>) {
   const { productId } = route.params
   const { t } = useTranslation()
@@ -25,9 +23,12 @@ export function ProductDetailScreen({ navigation, route }: StackScreenProps<'Pro
   const query = useProductWithDetails({ productId })
   const packs = sortPacks(query.product?.packs ?? [])
 
-  /** The pack sets the amount, and for a single-dose container also the dose. */
-  async function pickGtin() {
-    if (packs.length <= 1) return packs[0]?.gtin ?? OTHER_PACK
+  const addPack = (gtin?: string) =>
+    navigation.navigate('AddMedicine', { step: 'details', productId, gtin })
+
+  async function addProduct() {
+    if (packs.length <= 1) return addPack(packs[0]?.gtin)
+    if (query.product && !isDoseSetByPack(query.product)) return addPack()
     const options = packs.map(pack => ({
       value: pack.gtin,
       label: getPackLabel(pack),
@@ -35,16 +36,10 @@ export function ProductDetailScreen({ navigation, route }: StackScreenProps<'Pro
     }))
     const option = await pickOption({
       title: t('catalog.product.choosePack'),
-      options: [...options, { value: OTHER_PACK, label: t('catalog.product.otherPack') }],
+      options,
       value: null,
     })
-    return option?.value ?? null
-  }
-
-  async function addToCabinet() {
-    const gtin = await pickGtin()
-    if (gtin === null) return
-    navigation.navigate('AddMedicine', { step: 'details', productId, gtin: gtin || undefined })
+    if (option) addPack(option.value)
   }
 
   return (
@@ -55,7 +50,7 @@ export function ProductDetailScreen({ navigation, route }: StackScreenProps<'Pro
           <Button
             label={t('catalog.product.addToCabinet')}
             isDisabled={query.isLoading}
-            onPress={addToCabinet}
+            onPress={addProduct}
           />
         )
       }
@@ -74,7 +69,7 @@ export function ProductDetailScreen({ navigation, route }: StackScreenProps<'Pro
               </>
             )}
             <SectionHeader title={t('catalog.product.packs')} />
-            {product.hasDetails && <PackList packs={packs} />}
+            {product.hasDetails && <PackList packs={packs} onAdd={addPack} />}
             {!product.hasDetails && query.isLoading && <LoadingState />}
             {!product.hasDetails && !query.isLoading && (
               <Banner

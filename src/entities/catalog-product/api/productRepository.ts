@@ -1,19 +1,26 @@
-import { partition } from 'es-toolkit'
-import { insertRows, SQL_LIST, upsertRows, type Table, type Transaction } from '@/shared/database'
+import { keyBy, uniqBy } from 'es-toolkit'
+import { SQL_LIST, upsertRows, type Table, type Transaction } from '@/shared/database'
 import type { SqlExecutor, SqlValue } from '@/shared/ports'
-import type { CatalogPack, CatalogProduct } from '../model/catalogProduct'
+import { findPack, type CatalogPack, type CatalogProduct } from '../model/catalogProduct'
 import { toSearchText } from '../model/searchTerms'
 import { foldSpelling } from '../model/spelling'
 
 type ProductRow = ReturnType<typeof toProductRow>
-type PackRow = ReturnType<typeof toPackRows>[number]
+
+/** Property names would double the size of the table that a search scans. */
+type StoredPack = [
+  gtin: string,
+  description: string,
+  prescriptionCategory: CatalogPack['prescriptionCategory'],
+  isDeregistered: boolean,
+]
 
 export const PRODUCTS_TABLE: Table<ProductRow> = {
   name: 'catalogProducts',
   columns: [
     'id',
     'searchText',
-    'searchSubstances',
+    'foldedText',
     'searchName',
     'name',
     'commonName',
@@ -27,12 +34,8 @@ export const PRODUCTS_TABLE: Table<ProductRow> = {
     'hasCharacteristics',
     'hasDetails',
     'fetchedAt',
+    'packs',
   ],
-}
-
-export const PACKS_TABLE: Table<PackRow> = {
-  name: 'catalogPacks',
-  columns: ['productId', 'gtin', 'description', 'prescriptionCategory', 'isDeregistered'],
 }
 
 export function toProductRow({ packs, ...product }: CatalogProduct) {
@@ -41,21 +44,43 @@ export function toProductRow({ packs, ...product }: CatalogProduct) {
   return {
     ...product,
     activeSubstances: JSON.stringify(product.activeSubstances),
+    packs: JSON.stringify(packs.map(encodePack)),
     hasCharacteristics: Number(product.hasCharacteristics),
     hasDetails: Number(product.hasDetails),
     searchName,
     // Each word follows a space, so that a query can ask for the start of a word.
     searchText: ` ${searchName} ${toSearchText(`${substances} ${product.strength} ${product.form}`)}`,
-    searchSubstances: ` ${foldSpelling(substances)}`,
+    // Only the words of substances follow a space here.
+    foldedText: foldSpelling(`${searchName.replace(/ /g, '-')} ${substances}`),
   }
 }
 
-export function toPackRows({ id, packs }: CatalogProduct) {
-  return packs.map(pack => ({
-    ...pack,
-    productId: id,
-    isDeregistered: Number(pack.isDeregistered),
-  }))
+function encodePack(pack: CatalogPack): StoredPack {
+  return [pack.gtin, pack.description, pack.prescriptionCategory, pack.isDeregistered]
+}
+
+function decodePack([
+  gtin,
+  description,
+  prescriptionCategory,
+  isDeregistered,
+]: StoredPack): CatalogPack {
+  return { gtin, description, prescriptionCategory, isDeregistered }
+}
+
+/** Adds to `gtinTable` the codes of the product rows that `source` selects. */
+export async function insertGtins(
+  transaction: Transaction,
+  gtinTable: string,
+  source: string,
+  parameters: readonly SqlValue[],
+): Promise<void> {
+  await transaction.execute(
+    `INSERT OR IGNORE INTO ${gtinTable}
+     SELECT pack.value ->> 0, product.id
+     FROM (SELECT id, packs FROM ${source}) AS product, json_each(packs) AS pack`,
+    parameters,
+  )
 }
 
 /** `clauses` follows `FROM catalogProducts`. */
@@ -64,22 +89,14 @@ export async function selectProducts(
   clauses: string,
   parameters: readonly SqlValue[],
 ): Promise<CatalogProduct[]> {
-  const rows = await executor.execute<ProductRow & { packs: string }>(
-    `SELECT *, (
-       SELECT json_group_array(json_object(
-         'gtin', gtin,
-         'description', description,
-         'prescriptionCategory', prescriptionCategory,
-         'isDeregistered', json(iif(isDeregistered, 'true', 'false'))
-       )) FROM catalogPacks WHERE productId = catalogProducts.id
-     ) AS packs
-     FROM catalogProducts ${clauses}`,
+  const rows = await executor.execute<ProductRow>(
+    `SELECT * FROM catalogProducts ${clauses}`,
     parameters,
   )
-  return rows.map(({ searchName, searchText, searchSubstances, ...row }) => ({
+  return rows.map(({ searchName, searchText, foldedText, ...row }) => ({
     ...row,
     activeSubstances: JSON.parse(row.activeSubstances) as string[],
-    packs: JSON.parse(row.packs) as CatalogPack[],
+    packs: (JSON.parse(row.packs) as StoredPack[]).map(decodePack),
     hasCharacteristics: row.hasCharacteristics === 1,
     hasDetails: row.hasDetails === 1,
   }))
@@ -103,36 +120,36 @@ export async function getProduct(
 export function listProductsByGtin(executor: SqlExecutor, gtin: string): Promise<CatalogProduct[]> {
   return selectProducts(
     executor,
-    'WHERE id IN (SELECT productId FROM catalogPacks WHERE gtin = ?) ORDER BY searchName',
+    'WHERE id IN (SELECT productId FROM catalogGtins WHERE gtin = ?) ORDER BY searchName',
     [gtin],
   )
 }
 
-/**
- * Never discards what is cached: a search result does not replace a product with details, and
- * packs are merged, because only the report is known to list deregistered and foreign ones.
- */
+/** Only the report is known to mark deregistered packs and to list foreign ones. */
+function mergePacks(packs: CatalogPack[], cachedProduct: CatalogProduct): CatalogPack[] {
+  const currentPacks = packs.map(pack => ({
+    ...pack,
+    isDeregistered: (findPack(cachedProduct, pack.gtin) ?? pack).isDeregistered,
+  }))
+  return uniqBy([...currentPacks, ...cachedProduct.packs], pack => pack.gtin)
+}
+
+/** A search result never replaces a product with details, and no cached pack is discarded. */
 export async function saveProducts(
   transaction: Transaction,
   products: readonly CatalogProduct[],
 ): Promise<void> {
-  const [detailedProducts, searchResults] = partition(products, product => product.hasDetails)
-  await insertRows(
-    transaction,
-    PRODUCTS_TABLE,
-    searchResults.map(toProductRow),
-    'ON CONFLICT DO NOTHING',
-  )
-  await upsertRows(transaction, PRODUCTS_TABLE, detailedProducts.map(toProductRow))
-  await insertRows(
-    transaction,
-    PACKS_TABLE,
-    products.flatMap(toPackRows),
-    `ON CONFLICT DO UPDATE SET
-       description = excluded.description, prescriptionCategory = excluded.prescriptionCategory`,
-  )
-  transaction.markChanged(
-    'catalog',
-    products.map(product => product.id),
-  )
+  const ids = products.map(product => product.id)
+  const cachedProducts = keyBy(await listProductsByIds(transaction, ids), product => product.id)
+  const changedProducts = products.flatMap(product => {
+    const cachedProduct = cachedProducts[product.id]
+    if (!cachedProduct?.hasDetails) return product
+    return product.hasDetails ? { ...product, packs: mergePacks(product.packs, cachedProduct) } : []
+  })
+  if (changedProducts.length === 0) return
+  await upsertRows(transaction, PRODUCTS_TABLE, changedProducts.map(toProductRow))
+  await insertGtins(transaction, 'catalogGtins', `catalogProducts WHERE id IN ${SQL_LIST}`, [
+    JSON.stringify(ids),
+  ])
+  transaction.markChanged('catalog', ids)
 }

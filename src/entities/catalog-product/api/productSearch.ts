@@ -9,7 +9,7 @@ function createWordCondition(word: string) {
   return word.length < MIN_QUERY_LENGTH || /^\d/.test(word)
     ? { sql: 'instr(searchText, ?)', parameters: [` ${word}`] }
     : {
-        sql: '(instr(searchText, ?) OR instr(searchSubstances, ?))',
+        sql: '(instr(searchText, ?) OR instr(foldedText, ?))',
         parameters: [word, getSearchStem(word)],
       }
 }
@@ -24,7 +24,8 @@ function createFilter(words: readonly string[]) {
 
 /**
  * Finds the products whose name, substances, strength or form hold every word of `query`. Matches
- * at the start of the name come first, and an original product precedes its parallel imports.
+ * in the name precede single substances, then combinations. Within each, a whole last word precedes a
+ * partial one, and an original product precedes its parallel imports.
  */
 export function searchProducts(
   executor: SqlExecutor,
@@ -34,23 +35,27 @@ export function searchProducts(
   const words = listQueryWords(query)
   const filter = createFilter(words)
   const leadingWord = words.find(word => /^\D/.test(word)) ?? ''
+  const leadingStem = getSearchStem(leadingWord)
   return selectProducts(
     executor,
     `WHERE ${filter.sql}
      ORDER BY
        CASE
          WHEN instr(searchName, ?) = 1 THEN 0
-         WHEN instr(' ' || searchName, ?) THEN 1
-         WHEN instr(searchSubstances, ?) THEN min(json_array_length(activeSubstances), 2) + 1
+         WHEN instr(' ' || searchName, ?) OR instr(foldedText, ?) = 1 THEN 1
+         WHEN instr(foldedText, ?) THEN min(json_array_length(activeSubstances), 2) + 1
          ELSE 4
        END,
+       instr(searchText || ' ', ?) = 0,
        searchName, procedureType = 'IR', form, CAST(replace(strength, ',', '.') AS REAL), id
      LIMIT ? OFFSET ?`,
     [
       ...filter.parameters,
       words.join(' '),
       ` ${leadingWord}`,
-      ` ${getSearchStem(leadingWord)}`,
+      leadingStem,
+      ` ${leadingStem}`,
+      ` ${words.at(-1)} `,
       limit,
       offset,
     ],

@@ -2,14 +2,13 @@ import { insertRows, SQL_LIST, type Transaction } from '@/shared/database'
 import type { IsoDateTime } from '@/shared/lib/date'
 import type { SqlExecutor } from '@/shared/ports'
 import type { CatalogProduct, OfflineCatalog } from '../model/catalogProduct'
-import { PACKS_TABLE, PRODUCTS_TABLE, toPackRows, toProductRow } from './productRepository'
+import { insertGtins, PRODUCTS_TABLE, toProductRow } from './productRepository'
 
 const STAGING_PRODUCTS_TABLE = { ...PRODUCTS_TABLE, name: 'stagingProducts' }
-const STAGING_PACKS_TABLE = { ...PACKS_TABLE, name: 'stagingPacks' }
 
 const TABLE_PAIRS = [
-  { catalog: PACKS_TABLE.name, staging: STAGING_PACKS_TABLE.name, idColumn: 'productId' },
-  { catalog: PRODUCTS_TABLE.name, staging: STAGING_PRODUCTS_TABLE.name, idColumn: 'id' },
+  { catalog: 'catalogGtins', staging: 'stagingGtins', idColumn: 'productId' },
+  { catalog: 'catalogProducts', staging: 'stagingProducts', idColumn: 'id' },
 ]
 
 export async function getOfflineCatalog(executor: SqlExecutor): Promise<OfflineCatalog | null> {
@@ -23,22 +22,41 @@ export async function insertStagedProducts(
   transaction: Transaction,
   products: readonly CatalogProduct[],
 ): Promise<void> {
-  const conflictClause = 'ON CONFLICT DO NOTHING'
-  await insertRows(transaction, STAGING_PRODUCTS_TABLE, products.map(toProductRow), conflictClause)
-  await insertRows(transaction, STAGING_PACKS_TABLE, products.flatMap(toPackRows), conflictClause)
+  await insertRows(
+    transaction,
+    STAGING_PRODUCTS_TABLE,
+    products.map(toProductRow),
+    'ON CONFLICT DO NOTHING',
+  )
 }
 
-export async function hasStagedProducts(executor: SqlExecutor): Promise<boolean> {
-  return (await executor.execute('SELECT 1 FROM stagingProducts LIMIT 1')).length > 0
+export function insertStagedGtins(
+  transaction: Transaction,
+  { limit, offset }: { limit: number; offset: number },
+): Promise<void> {
+  return insertGtins(
+    transaction,
+    'stagingGtins',
+    'stagingProducts ORDER BY rowid LIMIT ? OFFSET ?',
+    [limit, offset],
+  )
 }
 
-export async function deleteStagedProducts(transaction: Transaction, limit: number): Promise<void> {
-  for (const { staging, idColumn } of TABLE_PAIRS) {
-    await transaction.execute(
-      `DELETE FROM ${staging} WHERE ${idColumn} IN (SELECT id FROM stagingProducts ORDER BY rowid LIMIT ?)`,
-      [limit],
-    )
-  }
+export async function hasStagedRows(executor: SqlExecutor): Promise<boolean> {
+  const rows = await executor.execute(
+    'SELECT 1 FROM stagingProducts UNION ALL SELECT 1 FROM stagingGtins LIMIT 1',
+  )
+  return rows.length > 0
+}
+
+/** Deletes one batch, which keeps the transaction short. */
+export async function deleteStagedRows(transaction: Transaction): Promise<void> {
+  await transaction.execute(
+    'DELETE FROM stagingProducts WHERE rowid IN (SELECT rowid FROM stagingProducts ORDER BY rowid LIMIT 1000)',
+  )
+  await transaction.execute(
+    'DELETE FROM stagingGtins WHERE gtin IN (SELECT gtin FROM stagingGtins LIMIT 4000)',
+  )
 }
 
 /** Copies the cached products that are in `ids` or were fetched since `fetchedSince`, unless staged. */

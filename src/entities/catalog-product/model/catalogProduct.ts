@@ -1,4 +1,5 @@
 import type { IsoDate, IsoDateTime } from '@/shared/lib/date'
+import { getMedicineKey } from './medicineKey'
 
 /** Selects the register's URL for a product's leaflet. */
 export type LeafletKind = 'standard' | 'combined' | 'parallelImport' | 'parallelImportCombined'
@@ -39,6 +40,14 @@ export interface CatalogProduct {
 export interface OfflineCatalog {
   reportDate: IsoDate
   productCount: number
+}
+
+/** True when the pack is part of the medicine's identity, as for syringes of several volumes. */
+export function isDoseSetByPack(product: CatalogProduct): boolean {
+  const productKey = getMedicineKey(product)
+  return product.packs.some(
+    pack => getMedicineKey({ ...product, packDescription: pack.description }) !== productKey,
+  )
 }
 
 export function findPack(product: CatalogProduct, gtin: string | null): CatalogPack | undefined {

@@ -1,7 +1,7 @@
 import {
   createCatalogApi,
-  deleteStagedProducts,
-  hasStagedProducts,
+  deleteStagedRows,
+  hasStagedRows,
   InvalidReportError,
 } from '@/entities/catalog-product'
 import { isIsoDate } from '@/shared/lib/date'
@@ -9,7 +9,7 @@ import { getCurrentTime } from '@/shared/lib/zonedTime'
 import { DownloadError } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
 import { runTask, type StoreDefinition, type TaskState } from '@/shared/store'
-import { BATCH_SIZE, importReport } from './importReport'
+import { importReport } from './importReport'
 
 const REPORT_DIRECTORY = 'downloads/report'
 const REPORT_PATH = `${REPORT_DIRECTORY}/report.csv`
@@ -36,8 +36,8 @@ function parseReportDate(contentDisposition = '') {
 }
 
 async function clearStaging({ database }: AppServices, canContinue = () => true) {
-  while ((await hasStagedProducts(database)) && canContinue()) {
-    await database.runTransaction(transaction => deleteStagedProducts(transaction, BATCH_SIZE))
+  while ((await hasStagedRows(database)) && canContinue()) {
+    await database.runTransaction(deleteStagedRows)
   }
 }
 

@@ -5,6 +5,7 @@ import {
   archiveProductVersions,
   createReportParser,
   getOfflineCatalog,
+  insertStagedGtins,
   insertStagedProducts,
   InvalidReportError,
   stageCachedProducts,
@@ -15,7 +16,10 @@ import type { AppServices } from '@/shared/services'
 import { assertNotAborted } from '@/shared/store'
 
 /** A write by the user waits for at most one transaction of this many products. */
-export const BATCH_SIZE = 500
+const BATCH_SIZE = 500
+
+/** Larger, because codes arrive unordered and each transaction rewrites most of their index. */
+const GTIN_BATCH_SIZE = 4000
 
 /**
  * The register changes size by a few percent a year. A much smaller report was cut off between two
@@ -54,6 +58,11 @@ export async function importReport(
   })
   pendingProducts.push(...parser.parseRemainder())
   await stageBatch()
+  for (let offset = 0; offset < productCount; offset += GTIN_BATCH_SIZE) {
+    await database.runTransaction(transaction =>
+      insertStagedGtins(transaction, { limit: GTIN_BATCH_SIZE, offset }),
+    )
+  }
 
   await database.runTransaction(async transaction => {
     assertNotAborted(signal)

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query'
+import { compact } from 'es-toolkit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { MissingProductState } from '@/entities/catalog-product'
+import { MissingProductState, useProduct } from '@/entities/catalog-product'
 import { useFormatter } from '@/shared/i18n'
 import type { DownloadProgress } from '@/shared/ports'
 import { useServices } from '@/shared/services'
@@ -42,6 +43,7 @@ function DocumentAttempt({ reference, attemptIndex, onRetry }: DocumentAttemptPr
     queryKey: ['document', reference, attemptIndex],
     queryFn: ({ signal }) => openDocument(services, reference, { signal, onProgress: setProgress }),
   })
+  const { data: product } = useProduct(reference.productId)
   const failureTitle = t(`catalog.documents.${reference.kind}.failed`)
 
   /** Without the file, the next attempt downloads it again. */
@@ -62,9 +64,10 @@ function DocumentAttempt({ reference, attemptIndex, onRetry }: DocumentAttemptPr
       return (
         <>
           <Text variant="caption" color="secondary" style={styles.caption}>
-            {pageCount > 0
-              ? t('catalog.documents.saved', { count: pageCount })
-              : t('common.loading')}
+            {compact([
+              product?.name,
+              pageCount > 0 && t('catalog.documents.saved', { count: pageCount }),
+            ]).join(' · ')}
           </Text>
           <PdfView
             uri={fileStore.getUri(result.path)}

@@ -3,7 +3,7 @@
 const PRODUCT_TABLE_DEFINITION = `(
     id TEXT PRIMARY KEY,
     searchText TEXT NOT NULL,
-    searchSubstances TEXT NOT NULL,
+    foldedText TEXT NOT NULL,
     searchName TEXT NOT NULL,
     name TEXT NOT NULL,
     commonName TEXT NOT NULL,
@@ -16,24 +16,21 @@ const PRODUCT_TABLE_DEFINITION = `(
     leafletKind TEXT,
     hasCharacteristics INTEGER NOT NULL,
     hasDetails INTEGER NOT NULL,
-    fetchedAt TEXT NOT NULL
+    fetchedAt TEXT NOT NULL,
+    packs TEXT NOT NULL
   ) STRICT`
 
-const PACK_TABLE_DEFINITION = `(
-    productId TEXT NOT NULL,
+const GTIN_TABLE_DEFINITION = `(
     gtin TEXT NOT NULL,
-    description TEXT NOT NULL,
-    prescriptionCategory TEXT,
-    isDeregistered INTEGER NOT NULL,
-    PRIMARY KEY (productId, gtin),
-    UNIQUE (gtin, productId)
+    productId TEXT NOT NULL,
+    PRIMARY KEY (gtin, productId)
   ) STRICT, WITHOUT ROWID`
 
 export const CATALOG_SCHEMA = [
   `CREATE TABLE catalogProducts ${PRODUCT_TABLE_DEFINITION}`,
-  `CREATE TABLE catalogPacks ${PACK_TABLE_DEFINITION}`,
+  `CREATE TABLE catalogGtins ${GTIN_TABLE_DEFINITION}`,
   `CREATE TABLE stagingProducts ${PRODUCT_TABLE_DEFINITION}`,
-  `CREATE TABLE stagingPacks ${PACK_TABLE_DEFINITION}`,
+  `CREATE TABLE stagingGtins ${GTIN_TABLE_DEFINITION}`,
   `CREATE TABLE productVersions (
     id TEXT NOT NULL,
     holder TEXT NOT NULL,
