@@ -48,7 +48,9 @@ export function getWordStem(word: string): string {
 /** The text to look for in `foldSpelling(substance)` for one word of a search query. */
 export function getSearchStem(word: string): string {
   const foldedWord = foldSpelling(word)
-  const [, root = foldedWord] = WORD_PATTERN.exec(foldedWord) ?? []
+  const [, root] = WORD_PATTERN.exec(foldedWord) ?? []
+  // Folding can shorten a word to a letter or two, which every name contains.
+  if (!root) return normalizeText(word)
   // These adjective endings show that the word is complete, so a short root is no truncation.
   return /(ov[aei]|ik)$/.test(foldedWord)
     ? root

@@ -25,6 +25,8 @@ describe('compareSubstances', () => {
     ['Diclofenacum natricum', 'diklofenak sodowy'],
     ['Natrii chloridum', 'sodium chloride'],
     ['Natrii chloridum', 'chlorek sodu'],
+    ['Matricariae flos', 'Chamomillae anthodium'],
+    ['Carbo medicinalis', 'węgiel aktywny'],
     ['Topiramatum', 'topiramate'],
     ['Paracetamolum', 'acetaminophen'],
   ])('finds "%s" and "%s" the same', (first, second) => {
@@ -105,7 +107,10 @@ describe('getSearchStem', () => {
     expect(foldSpelling(substance)).toContain(getSearchStem(word))
   })
 
-  it('does not shorten a short query to a root that other substances contain', () => {
-    expect(foldSpelling('Heparinum')).not.toContain(getSearchStem('para'))
+  it.each([
+    ['para', 'Heparinum'],
+    ['zzzz', 'Sertralinum'],
+  ])('does not shorten "%s" to a text that "%s" contains', (word, substance) => {
+    expect(foldSpelling(substance)).not.toContain(getSearchStem(word))
   })
 })
