@@ -1,6 +1,7 @@
-import { Mutex, noop } from 'es-toolkit'
+import { Mutex } from 'es-toolkit'
 import { open, type NitroSQLiteConnection } from 'react-native-nitro-sqlite'
-import type { Database, SqlExecutor, SqlValue } from '@/shared/ports'
+import { executeTransaction } from '@/shared/database'
+import type { Database, SqlValue } from '@/shared/ports'
 import { DATA_DIRECTORY_NAME, prepareDataDirectory } from './files/directories'
 
 const DATABASE_FILE_NAME = 'doseshelf.sqlite'
@@ -32,28 +33,10 @@ export function createDatabase(): Database {
     return rows._array as Row[]
   }
 
-  async function executeTransaction<Result>(operation: (executor: SqlExecutor) => Promise<Result>) {
-    let isFinished = false
-    await executeStatement('BEGIN')
-    try {
-      const result = await operation({
-        async execute(sql, parameters) {
-          if (isFinished) throw new Error('execute was called on a finished transaction')
-          return executeStatement(sql, parameters)
-        },
-      }).finally(() => (isFinished = true))
-      await executeStatement('COMMIT')
-      return result
-    } catch (error) {
-      // ROLLBACK fails when SQLite has already rolled back, as it does on a full disk.
-      await executeStatement('ROLLBACK').catch(noop)
-      throw error
-    }
-  }
-
   return {
     open: () => runExclusively(openConnection),
     execute: (sql, parameters) => runExclusively(() => executeStatement(sql, parameters)),
-    runTransaction: operation => runExclusively(() => executeTransaction(operation)),
+    runTransaction: operation =>
+      runExclusively(() => executeTransaction({ execute: executeStatement }, operation)),
   }
 }

@@ -36,8 +36,7 @@ globalThis.NitroModulesProxy = {
   },
 }
 
-// Imports are evaluated on first use, and these modules cannot register their hooks inside a test.
-require('@testing-library/react-native')
+// An import is evaluated on first use, and the helpers cannot register their hooks inside a hook.
 const { createTestDevice } = require('../helpers')
 
 beforeEach(() => {

@@ -1,4 +1,5 @@
 export * from './appDatabase'
 export * from './changes'
+export * from './executeTransaction'
 export * from './openDatabase'
 export * from './table'
