@@ -4,14 +4,17 @@ import { listQueryWords, MIN_QUERY_LENGTH } from '../model/searchTerms'
 import { foldSpelling, getSearchStem } from '../model/spelling'
 import { selectProducts } from './productRepository'
 
-/** Numbers and very short words occur inside too many others, so they must start a word. */
+/** Folding merges letters, and a shorter stem occurs in too many unrelated names. */
+const MIN_STEM_LENGTH = 4
+
 function createWordCondition(word: string) {
-  return word.length < MIN_QUERY_LENGTH || /^\d/.test(word)
-    ? { sql: 'instr(searchText, ?)', parameters: [` ${word}`] }
-    : {
-        sql: '(instr(searchText, ?) OR instr(foldedText, ?))',
-        parameters: [word, getSearchStem(word)],
-      }
+  const stem = getSearchStem(word)
+  const isNumber = /^\d/.test(word)
+  if (!isNumber && stem.length >= MIN_STEM_LENGTH) {
+    return { sql: '(instr(searchText, ?) OR instr(foldedText, ?))', parameters: [word, stem] }
+  }
+  const mustStartWord = isNumber || word.length < MIN_QUERY_LENGTH
+  return { sql: 'instr(searchText, ?)', parameters: [mustStartWord ? ` ${word}` : word] }
 }
 
 function createFilter(words: readonly string[]) {

@@ -47,6 +47,7 @@ describe.each([
     ['krople zoladkowe', ['Krople żołądkowe Łąkowe']],
     ["%_' OR 1=1 &size=1", []],
     ['???', []],
+    ['zzzz', []],
   ])('finds for "%s" the products %j', async (query, expectedNames) => {
     await prepareSource()
 
