@@ -48,10 +48,14 @@ export function isUsableItem(item: CabinetItem, date: IsoDate): boolean {
   return item.packCount > 0 && getEffectiveExpiryDate(item) >= date
 }
 
-/** The order in which stock is used: earliest expiry, then a started pack, then the oldest item. */
+/**
+ * The order in which stock is used: earliest expiry, then a started pack, then the oldest item.
+ * Different medicines with one expiry are ordered by name, which is the start of their key.
+ */
 export function compareByExpiry(first: CabinetItem, second: CabinetItem): number {
   return (
     compareText(getEffectiveExpiryDate(first), getEffectiveExpiryDate(second)) ||
+    compareText(first.medicineKey, second.medicineKey) ||
     Number(hasStartedPack(second)) - Number(hasStartedPack(first)) ||
     compareText(first.createdAt, second.createdAt) ||
     compareText(first.id, second.id)

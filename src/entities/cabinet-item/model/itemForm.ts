@@ -1,6 +1,6 @@
 import { compact, uniq } from 'es-toolkit'
 import * as v from 'valibot'
-import { getDefaultUnit } from '@/entities/catalog-product'
+import { getDefaultUnit, getMedicineKey } from '@/entities/catalog-product'
 import type { Formatter } from '@/shared/i18n'
 import { getLastDayOfMonth, getMonth, type IsoDate } from '@/shared/lib/date'
 import { parseMonthYear } from '@/shared/lib/monthYear'
@@ -22,6 +22,8 @@ const MAX_YEARS_IN_FUTURE = 10
 
 /** A comma before a digit belongs to a chemical name: `Alcohol 2,4-dichlorobenzylicus`. */
 const SUBSTANCE_SEPARATOR_PATTERN = /[+;]|,(?!\d)| (?:and|i|oraz) /
+
+const MEDICINE_KEY_FIELDS = ['name', 'strength', 'form'] as const
 
 /** What the item form produces. */
 export type ItemDetails = Pick<
@@ -117,5 +119,21 @@ export function toItemFormValues(
     unit: fields.unit ?? null,
     batch: fields.batch ?? '',
     dosageNote: fields.dosageNote ?? '',
+  }
+}
+
+/** A linked item keeps the catalog's key and substances, so renaming it does not split its stock. */
+export function applyItemDetails<Fields extends Partial<CabinetItem>>(
+  fields: Fields,
+  details: ItemDetails,
+) {
+  const isLinked = !!fields.catalogProductId
+  const isSameMedicine =
+    isLinked || MEDICINE_KEY_FIELDS.every(field => fields[field] === details[field])
+  return {
+    ...fields,
+    ...details,
+    activeSubstances: (isLinked && fields.activeSubstances) || details.activeSubstances,
+    medicineKey: (isSameMedicine && fields.medicineKey) || getMedicineKey(details),
   }
 }

@@ -42,9 +42,10 @@ export function ItemSummary({ item, note, isAmountInUnits }: ItemSummaryProps) {
         <Text variant="detail" color="secondary" numberOfLines={2}>
           {describeStrengthAndForm(item, t)}
         </Text>
-        <Text variant="detail">
-          {describeStock()} · {formatter.formatDate(getEffectiveExpiryDate(item))}
-        </Text>
+        <Row isWrapping gap="none">
+          <Text variant="detail">{describeStock()} · </Text>
+          <Text variant="detail">{formatter.formatDate(getEffectiveExpiryDate(item))}</Text>
+        </Row>
         {!!note && (
           <Text variant="detailStrong" color="warning">
             {note}

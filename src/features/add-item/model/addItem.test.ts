@@ -1,4 +1,4 @@
-import { listCabinetItems } from '@/entities/cabinet-item'
+import { applyItemDetails, listCabinetItems } from '@/entities/cabinet-item'
 import { seedDatabase } from '../../../../dev/seedDatabase'
 import { createTestApp } from '../../../../test/helpers'
 import { createFakeRegisterServer } from '../../../../test/register'
@@ -46,7 +46,7 @@ describe('lookUpDraft', () => {
       kind: 'notFound',
       reason: 'notRegistered',
     })
-    const item = await addItem(services, { ...DETAILS, gtin })
+    const item = await addItem(services, applyItemDetails({ gtin }, DETAILS))
     const requestCount = register.requests.length
 
     const { draft } = await lookUpDraft(services, { gtin })
@@ -77,7 +77,10 @@ describe('lookUpDraft', () => {
 
   test('a new pack of a renamed item joins its stock', async () => {
     const { draft } = await lookUpDraft(services, { gtin: FIXTURE_GTINS.paracetamol })
-    const renamedItem = await addItem(services, { ...draft, ...DETAILS, name: 'For headaches' })
+    const renamedItem = await addItem(
+      services,
+      applyItemDetails(draft, { ...DETAILS, name: 'For headaches' }),
+    )
 
     const lookup = await lookUpDraft(services, { itemId: renamedItem.id })
 

@@ -11,7 +11,6 @@ import {
   type CabinetItem,
   type ItemDetails,
 } from '@/entities/cabinet-item'
-import { getMedicineKey } from '@/entities/catalog-product'
 import { clearFulfilledEntries } from '@/entities/purchase-entry'
 import type { Transaction } from '@/shared/database'
 import { getMonth, toIsoDateTime } from '@/shared/lib/date'
@@ -21,7 +20,7 @@ import type { Clock } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
 import type { ItemDraft } from './itemDraft'
 
-export type NewItem = ItemDraft & ItemDetails
+export type NewItem = ItemDraft & ItemDetails & Pick<CabinetItem, 'medicineKey'>
 
 /** Packs that disagree on one of these cannot be counted together. */
 const PACK_FIELDS = ['catalogProductId', 'unit', 'unitsPerPack'] as const
@@ -40,7 +39,6 @@ export function addItem({ database, clock }: AppServices, newItem: NewItem): Pro
       id: createUuid(),
       catalogProductId,
       gtin,
-      medicineKey: (catalogProductId && newItem.medicineKey) || getMedicineKey(newItem),
       photoPath,
       usedUnitCount: 0,
       countedAt: now,

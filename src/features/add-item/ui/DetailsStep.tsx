@@ -1,6 +1,6 @@
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ItemFormFields, useItemForm } from '@/entities/cabinet-item'
+import { applyItemDetails, ItemFormFields, useItemForm } from '@/entities/cabinet-item'
 import { Button, useAction, useDiscardGuard } from '@/shared/ui'
 import type { ItemDraft } from '../model/itemDraft'
 import { DraftSummary } from './DraftSummary'
@@ -24,9 +24,7 @@ export function DetailsStep({ draft, onFinish, onScanNext }: DetailsStepProps) {
   const [submitForm, isSaving] = useAction((onSaved: () => void) =>
     form.handleSubmit(async details => {
       if (isSavedRef.current) return
-      // The form has no field for the substances of a catalog product.
-      const { activeSubstances = [] } = draft.catalogProductId ? draft : details
-      if (!(await saveNewItem({ ...draft, ...details, activeSubstances }))) return
+      if (!(await saveNewItem(applyItemDetails(draft, details)))) return
       isSavedRef.current = true
       allowLeaving()
       onSaved()

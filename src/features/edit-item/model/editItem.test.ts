@@ -36,6 +36,12 @@ describe('editItem', () => {
     expect(await getItem()).toMatchObject({ name: 'For headaches', medicineKey: item.medicineKey })
   })
 
+  test('editing the batch of a manual item keeps its medicine key', async () => {
+    const { saveForm, getItem } = await createFixture({ medicineKey: 'pooled' })
+    await saveForm({ batch: 'AB12' })
+    expect(await getItem()).toMatchObject({ batch: 'AB12', medicineKey: 'pooled' })
+  })
+
   test('correcting the strength of a manual item changes its medicine key', async () => {
     const { item, saveForm, getItem } = await createFixture()
     await saveForm({ strength: '1000 mg' })

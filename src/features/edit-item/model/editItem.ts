@@ -1,6 +1,7 @@
 import { isEqual, pickBy } from 'es-toolkit'
 import {
   addPacks,
+  applyItemDetails,
   deleteUnusedPhotos,
   divideIntoPacks,
   getCabinetItem,
@@ -9,7 +10,6 @@ import {
   type CabinetItem,
   type ItemDetails,
 } from '@/entities/cabinet-item'
-import { getMedicineKey } from '@/entities/catalog-product'
 import { clearFulfilledEntries } from '@/entities/purchase-entry'
 import { toIsoDateTime, type IsoDateTime } from '@/shared/lib/date'
 import type { Hundredths } from '@/shared/lib/quantity'
@@ -34,15 +34,8 @@ export async function editItem(
   const changes = pickBy(otherFields, (value, field) => !isEqual(value, initialItem[field]))
   await updateItem(services, initialItem.id, (item, now) => {
     const resizedItem = applyPackSize(item, { unit, unitsPerPack }, now)
-    const editedItem = {
-      ...addPacks(resizedItem, packCount - initialItem.packCount, now),
-      ...changes,
-    }
-    return [
-      item.catalogProductId
-        ? { ...editedItem, activeSubstances: item.activeSubstances }
-        : { ...editedItem, medicineKey: getMedicineKey(editedItem) },
-    ]
+    const countedItem = addPacks(resizedItem, packCount - initialItem.packCount, now)
+    return [applyItemDetails(countedItem, { ...countedItem, ...changes })]
   })
   await deleteUnusedPhotos(services, [initialItem.photoPath])
 }

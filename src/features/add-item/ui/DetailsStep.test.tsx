@@ -1,0 +1,65 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native/pure'
+import { AppProviders } from '@/app/root/AppProviders'
+import { listCabinetItems } from '@/entities/cabinet-item'
+import { createTestApp } from '../../../../test/helpers'
+import { DetailsStep } from './DetailsStep'
+
+afterEach(cleanup)
+
+const Stack = createNativeStackNavigator()
+
+async function renderDetailsStep() {
+  const app = await createTestApp()
+  const onFinish = jest.fn()
+  render(
+    <AppProviders services={app.services}>
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen name="AddMedicine">
+            {() => (
+              <DetailsStep
+                draft={{ form: 'tablet', expiryDate: '2027-05-31' }}
+                onFinish={onFinish}
+              />
+            )}
+          </Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </AppProviders>,
+  )
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Name'), 'Magnesium'))
+  const pressSave = () =>
+    act(async () => {
+      fireEvent.press(screen.getByRole('button', { name: 'Save' }))
+      await app.waitUntilIdle()
+    })
+  return { app, onFinish, pressSave }
+}
+
+test('a failed write shows an error and keeps the form for another attempt', async () => {
+  const { app, onFinish, pressSave } = await renderDetailsStep()
+  app.process.injectFault({ effect: 'fail', pattern: /INSERT INTO cabinetItems/ })
+
+  await pressSave()
+
+  expect(screen.getByText("Couldn't save the change")).toBeTruthy()
+  expect(screen.getByDisplayValue('Magnesium')).toBeTruthy()
+  expect(onFinish).not.toHaveBeenCalled()
+  expect(app.takeLoggedErrors()).toHaveLength(1)
+
+  await pressSave()
+
+  expect(await listCabinetItems(app.services.database)).toMatchObject([{ name: 'Magnesium' }])
+})
+
+test('pressing Save again while the screen closes adds no second item', async () => {
+  const { app, onFinish, pressSave } = await renderDetailsStep()
+
+  await pressSave()
+  await pressSave()
+
+  expect(onFinish).toHaveBeenCalledTimes(1)
+  expect(await listCabinetItems(app.services.database)).toHaveLength(1)
+})
