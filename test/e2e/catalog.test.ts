@@ -155,3 +155,34 @@ test('"Add to cabinet" asks for the pack when the pack sets the dose', async ({ 
 
   await expect(page.getByRole('textbox', { name: 'per pack' })).toHaveValue('4')
 })
+
+test('an item whose product is not cached opens its description and leaflet', async ({
+  page,
+  device,
+}) => {
+  await device.seedDatabase({
+    items: [{ name: 'Glikoren 500', catalogProductId: '100132', gtin: FIXTURE_GTINS.metformin }],
+  })
+  await page.getByText('Glikoren 500').click()
+
+  await getButton(page, 'Description').click()
+  await expect(page.getByText('Prescription only')).toBeVisible()
+  await getButton(page, 'Back').click()
+  await getButton(page, 'Leaflet').click()
+
+  await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible()
+})
+
+test('the catalog shows its source and date, and offers an update after 30 days', async ({
+  page,
+  device,
+}) => {
+  await page.getByRole('tab', { name: 'Catalog' }).click()
+  await getButton(page, 'Download catalog').click()
+  await expect(page.getByText(/Rejestr Produktów Leczniczych.* as of 11 Jan 2027/)).toBeVisible()
+  await expect(getButton(page, 'Update catalog')).toBeHidden()
+
+  await device.setNow('2027-02-11T07:00')
+
+  await expect(getButton(page, 'Update catalog')).toBeVisible()
+})

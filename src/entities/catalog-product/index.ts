@@ -1,25 +1,33 @@
+export { createCatalogApi } from './api/catalogApi'
+export { getProduct, listProductsByIds, saveProducts } from './api/productRepository'
+export * from './api/productVersionRepository'
+export { RegisterError } from './api/registerRequest'
+export * from './api/reportParser'
+export * from './api/stagingRepository'
 export * from './model/catalogProduct'
+export * from './model/catalogQueries'
 export * from './model/formGroup'
 export * from './model/gtin'
+export * from './model/medicineComparison'
 export * from './model/medicineKey'
+export { getBaseName, isSameBaseName, isSimilarName } from './model/medicineName'
 export * from './model/packAmount'
 export * from './model/packCode'
+export {
+  isDeviceOnline,
+  loadProduct,
+  lookUpGtin,
+  lookUpGtinLocally,
+  type GtinLookup,
+  type NotFoundReason,
+  type ProductReference,
+} from './model/productLookup'
 export { foldSpelling, getSearchStem } from './model/spelling'
 export * from './model/substanceKey'
 export { listSubstanceNames } from './model/substanceNames'
-export * from './model/medicineComparison'
-export { getBaseName, isSameBaseName, isSimilarName } from './model/medicineName'
-export { createCatalogApi } from './api/catalogApi'
-export { getProduct, listProductsByIds, saveProducts } from './api/productRepository'
-export { RegisterError } from './api/registerRequest'
-export * from './api/stagingRepository'
-export * from './model/catalogQueries'
-export * from './model/productLookup'
 export * from './ui/ProductChooser'
-export * from './ui/ProductRow'
-export * from './ui/useProductSearch'
-export * from './api/productVersionRepository'
-export * from './api/reportParser'
 export * from './ui/ProductContent'
+export * from './ui/ProductRow'
 export * from './ui/SourceNote'
 export * from './ui/TaskProgress'
+export * from './ui/useProductSearch'

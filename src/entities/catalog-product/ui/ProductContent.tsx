@@ -24,18 +24,8 @@ export function MissingProductState() {
   )
 }
 
-/** The scrolling part of a screen about one product, or the state that explains its absence. */
-export function ProductContent({ query, children }: ProductContentProps) {
+function ProductStatus({ query }: Pick<ProductContentProps, 'query'>) {
   const { t } = useTranslation()
-  const { timeZone } = useCurrentTime()
-  if (query.product) {
-    return (
-      <ScrollContent>
-        {children(query.product)}
-        <SourceNote date={toZonedTime(Date.parse(query.product.fetchedAt), timeZone).date} />
-      </ScrollContent>
-    )
-  }
   if (query.isLoading) return <LoadingState />
   if (!query.isError) return <MissingProductState />
   return (
@@ -44,5 +34,17 @@ export function ProductContent({ query, children }: ProductContentProps) {
       message={t(`catalog.notFound.${query.failureReason}`)}
       onRetry={query.retryLoading}
     />
+  )
+}
+
+/** The scrolling part of a screen about one product. */
+export function ProductContent({ query, children }: ProductContentProps) {
+  const { timeZone } = useCurrentTime()
+  const { product } = query
+  return (
+    <ScrollContent>
+      {product ? children(product) : <ProductStatus query={query} />}
+      {product && <SourceNote date={toZonedTime(Date.parse(product.fetchedAt), timeZone).date} />}
+    </ScrollContent>
   )
 }

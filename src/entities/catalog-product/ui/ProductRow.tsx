@@ -15,7 +15,7 @@ export function ProductRow({ product, badge, onPress }: ProductRowProps) {
     <Card onPress={onPress}>
       <Row gap="card">
         <IconTile icon={getFormIcon(product.form)} />
-        <Column gap="xs" align="flex-start" isFlexible>
+        <Column gap="xs" isFlexible>
           <Column gap="none">
             <Text variant="bodyStrong">{product.name}</Text>
             <Text variant="detail">{compact([product.strength, product.form]).join(' · ')}</Text>
@@ -25,7 +25,11 @@ export function ProductRow({ product, badge, onPress }: ProductRowProps) {
               </Text>
             )}
           </Column>
-          {badge && <Badge {...badge} />}
+          {badge && (
+            <Row>
+              <Badge {...badge} />
+            </Row>
+          )}
         </Column>
         {onPress && <Icon name="chevron-right" color="secondary" />}
       </Row>

@@ -131,7 +131,6 @@ test.each(['fail', 'fail-always', 'kill-before', 'kill-after'])(
       isTriggered = fault.isTriggered
     }
   },
-  60_000,
 )
 
 test('isCatalogOutdated is true after 30 days', () => {

@@ -23,7 +23,7 @@ interface CatalogDownloadProgress {
   fraction: number
 }
 
-type DownloadFailure = 'noAnswer' | 'tooLarge' | 'invalidReport' | 'storage'
+type CatalogDownloadFailure = 'noAnswer' | 'tooLarge' | 'invalidReport' | 'storage'
 
 export const catalogDownloadStore: StoreDefinition<TaskState<CatalogDownloadProgress>> = {
   initialState: null,
@@ -77,7 +77,7 @@ async function replaceCatalog(
  */
 export async function downloadCatalog(
   services: AppServices,
-): Promise<'ready' | DownloadFailure | null> {
+): Promise<'ready' | CatalogDownloadFailure | null> {
   try {
     return await runTask<CatalogDownloadProgress, 'ready'>(
       services.stores.getStore(catalogDownloadStore),

@@ -122,5 +122,4 @@ test.each(['fail', 'kill-before', 'kill-after'])(
       isTriggered = fault.isTriggered
     }
   },
-  60_000,
 )

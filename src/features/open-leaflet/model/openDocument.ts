@@ -28,7 +28,10 @@ export type DocumentResult =
   | { status: 'ready'; path: string }
   | { status: 'missing'; isCentrallyAuthorised: boolean }
   | { status: 'unsupported' | 'unknownProduct' }
-  | { status: 'failed'; reason: 'offline' | 'noAnswer' | 'notDocument' | 'tooLarge' | 'storage' }
+  | {
+      status: 'failed'
+      reason: 'offline' | 'noAnswer' | 'notDocument' | 'tooLarge' | 'storage' | 'damaged'
+    }
 
 type DownloadOptions = Pick<DownloadRequest, 'signal' | 'onProgress'>
 
@@ -108,6 +111,15 @@ export async function openDocument(
     services.logError(error)
     return { status: 'failed', reason: 'storage' }
   }
+}
+
+/** Deletes a file that the viewer refused, so that the next attempt downloads it again. */
+export async function discardDamagedDocument(
+  { fileStore, logError }: AppServices,
+  path: string,
+): Promise<DocumentResult> {
+  await fileStore.deletePath(path).catch(logError)
+  return { status: 'failed', reason: 'damaged' }
 }
 
 export function deletePartialDocuments({ fileStore }: AppServices): Promise<void> {

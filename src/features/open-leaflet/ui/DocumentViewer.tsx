@@ -3,128 +3,63 @@ import { compact } from 'es-toolkit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { MissingProductState, useProduct } from '@/entities/catalog-product'
-import { useFormatter } from '@/shared/i18n'
+import { useProduct } from '@/entities/catalog-product'
 import type { DownloadProgress } from '@/shared/ports'
 import { useServices } from '@/shared/services'
-import { EmptyState, ErrorState, LoadingState, ProgressBar, Spinner, Text } from '@/shared/ui'
-import { SPACING } from '@/shared/theme'
-import { openDocument, type DocumentReference } from '../model/openDocument'
-
-interface DocumentAttemptProps {
-  reference: DocumentReference
-  attemptIndex: number
-  onRetry: () => void
-}
-
-function DownloadState({ receivedBytes, totalBytes }: DownloadProgress) {
-  const { t } = useTranslation()
-  const { formatFileSize } = useFormatter()
-  const title = t('catalog.documents.downloading')
-  return (
-    <EmptyState icon="file-download-outline" title={title} message={formatFileSize(receivedBytes)}>
-      {totalBytes ? (
-        <ProgressBar label={title} fraction={receivedBytes / totalBytes} />
-      ) : (
-        <Spinner />
-      )}
-    </EmptyState>
-  )
-}
-
-function DocumentAttempt({ reference, attemptIndex, onRetry }: DocumentAttemptProps) {
-  const { t } = useTranslation()
-  const services = useServices()
-  const { PdfView, fileStore, logError } = services
-  const [progress, setProgress] = useState<DownloadProgress | null>(null)
-  const [pageCount, setPageCount] = useState(0)
-  const [isDamaged, setIsDamaged] = useState(false)
-  const { data: result } = useQuery({
-    queryKey: ['document', reference, attemptIndex],
-    queryFn: ({ signal }) => openDocument(services, reference, { signal, onProgress: setProgress }),
-  })
-  const { data: product } = useProduct(reference.productId)
-  const failureTitle = t(`catalog.documents.${reference.kind}.failed`)
-
-  /** Without the file, the next attempt downloads it again. */
-  async function discardDamagedFile(path: string) {
-    await fileStore.deletePath(path).catch(logError)
-    setIsDamaged(true)
-  }
-
-  if (isDamaged) {
-    return (
-      <ErrorState title={failureTitle} message={t('catalog.documents.damaged')} onRetry={onRetry} />
-    )
-  }
-  switch (result?.status) {
-    case undefined:
-      return progress ? <DownloadState {...progress} /> : <LoadingState />
-    case 'ready':
-      return (
-        <>
-          <Text variant="caption" color="secondary" style={styles.caption}>
-            {compact([
-              product?.name,
-              pageCount > 0 && t('catalog.documents.saved', { count: pageCount }),
-            ]).join(' · ')}
-          </Text>
-          <PdfView
-            uri={fileStore.getUri(result.path)}
-            style={styles.document}
-            onLoad={setPageCount}
-            onError={() => discardDamagedFile(result.path)}
-          />
-        </>
-      )
-    case 'failed':
-      return (
-        <ErrorState
-          title={failureTitle}
-          message={t(`catalog.documents.failures.${result.reason}`)}
-          onRetry={onRetry}
-        />
-      )
-    case 'missing':
-      return (
-        <EmptyState
-          icon="file-hidden"
-          tone="secondary"
-          title={t(`catalog.documents.${reference.kind}.missing`)}
-          message={t(
-            result.isCentrallyAuthorised
-              ? 'catalog.documents.missingCentralMessage'
-              : 'catalog.documents.missingMessage',
-          )}
-        />
-      )
-    case 'unsupported':
-      return (
-        <EmptyState
-          icon="file-alert-outline"
-          tone="secondary"
-          title={t('catalog.documents.unsupported')}
-          message={t('catalog.documents.unsupportedMessage')}
-        />
-      )
-    case 'unknownProduct':
-      return <MissingProductState />
-  }
-}
+import { FixedContent, ScrollContent, Text } from '@/shared/ui'
+import { discardDamagedDocument, openDocument, type DocumentReference } from '../model/openDocument'
+import { DocumentStatus } from './DocumentStatus'
 
 export function DocumentViewer({ reference }: { reference: DocumentReference }) {
-  const [attemptIndex, setAttemptIndex] = useState(0)
+  const { t } = useTranslation()
+  const services = useServices()
+  const { PdfView, fileStore, queryClient } = services
+  const [progress, setProgress] = useState<DownloadProgress | null>(null)
+  const [pageCount, setPageCount] = useState(0)
+  const { data: product } = useProduct(reference.productId)
+  const queryKey = ['document', reference]
+  const { data: result } = useQuery({
+    queryKey,
+    queryFn: ({ signal }) => openDocument(services, reference, { signal, onProgress: setProgress }),
+  })
+
+  function retryOpening() {
+    setProgress(null)
+    queryClient.resetQueries({ queryKey })
+  }
+
+  async function handleViewerError(path: string) {
+    queryClient.setQueryData(queryKey, await discardDamagedDocument(services, path))
+  }
+
+  if (result?.status !== 'ready') {
+    return (
+      <ScrollContent>
+        <DocumentStatus
+          kind={reference.kind}
+          result={result}
+          progress={progress}
+          onRetry={retryOpening}
+        />
+      </ScrollContent>
+    )
+  }
+  const pageText = pageCount > 0 && t('catalog.documents.saved', { count: pageCount })
   return (
-    <DocumentAttempt
-      key={attemptIndex}
-      reference={reference}
-      attemptIndex={attemptIndex}
-      onRetry={() => setAttemptIndex(attemptIndex + 1)}
-    />
+    <>
+      <FixedContent>
+        <Text variant="caption" color="secondary" numberOfLines={2}>
+          {compact([product?.name, pageText]).join(' · ')}
+        </Text>
+      </FixedContent>
+      <PdfView
+        uri={fileStore.getUri(result.path)}
+        style={styles.document}
+        onLoad={setPageCount}
+        onError={() => handleViewerError(result.path)}
+      />
+    </>
   )
 }
 
-const styles = StyleSheet.create({
-  caption: { flexShrink: 0, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
-  document: { flex: 1 },
-})
+const styles = StyleSheet.create({ document: { flex: 1 } })
