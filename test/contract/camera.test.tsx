@@ -2,7 +2,7 @@ import { setImmediate as flushMicrotasks } from 'node:timers/promises'
 import { act, render, screen } from '@testing-library/react-native'
 import { createRef } from 'react'
 import { getAdapters, IMPLEMENTATIONS } from './implementations'
-import { showCode } from './nativeModules/camera'
+import { showCodes } from './nativeModules/camera'
 import { phone, setAppState } from './nativeModules/phone'
 
 const PAYLOAD = '010590999029602610AB12\u001d17270500'
@@ -25,7 +25,9 @@ async function renderCamera({ camera: { CameraView } }, overrides) {
 
 describe.each(IMPLEMENTATIONS)('CameraView $name', ({ getPorts, isFake }) => {
   const scanCode = format =>
-    runAndSettle(() => (isFake ? phone.device.camera.scanCode(PAYLOAD) : showCode(format, PAYLOAD)))
+    runAndSettle(() =>
+      isFake ? phone.device.camera.scanCode(PAYLOAD) : showCodes({ [format]: PAYLOAD }),
+    )
 
   test.each(['ean-13', 'data-matrix', 'qr-code'])('passes on a raw %s payload', async format => {
     const { onCodeScanned, onError } = await renderCamera(getPorts())
@@ -44,11 +46,13 @@ describe.each(IMPLEMENTATIONS)('CameraView $name', ({ getPorts, isFake }) => {
 })
 
 describe('the CameraView adapter', () => {
-  test('ignores a code that was not decoded', async () => {
+  test('reports the decoded code of a frame that holds the most data', async () => {
     const { onCodeScanned } = await renderCamera(getAdapters())
-    showCode('data-matrix', undefined)
+    showCodes({ 'qr-code': 'Leaflet', 'ean-13': '5909990296026', 'data-matrix': PAYLOAD })
+    showCodes({ 'qr-code': 'Leaflet', 'ean-13': '5909990296026', 'data-matrix': undefined })
+    showCodes({})
 
-    expect(onCodeScanned).not.toHaveBeenCalled()
+    expect(onCodeScanned.mock.calls).toEqual([[PAYLOAD], ['5909990296026']])
   })
 
   test('stops in the background and restores the torch on return', async () => {

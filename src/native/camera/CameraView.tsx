@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit'
 import { useEffect, useImperativeHandle, useRef, useState, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 import { Camera, usePhotoOutput, type CameraRef } from 'react-native-vision-camera'
@@ -25,9 +24,7 @@ export function CameraView({
   const [isRunning, setIsRunning] = useState(false)
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState)
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' })
-  const scannerOutput = useScannerOutput({
-    onPayloadsScanned: payloads => compact(payloads).forEach(payload => onCodeScanned?.(payload)),
-  })
+  const scannerOutput = useScannerOutput(onCodeScanned)
 
   useImperativeHandle(
     ref,

@@ -4,17 +4,21 @@ import {
   type TargetBarcodeFormat,
 } from 'react-native-vision-camera-barcode-scanner'
 import { logError } from '../logError'
-import type { ScannerOutputOptions } from './useScannerOutput'
 
-/** The library rebuilds the output when the identity of this array changes. */
-const BARCODE_FORMATS: TargetBarcodeFormat[] = ['ean-13', 'upc-a', 'data-matrix', 'qr-code']
+/** In order of preference. The library rebuilds the output when the array's identity changes. */
+const BARCODE_FORMATS: TargetBarcodeFormat[] = ['data-matrix', 'ean-13', 'upc-a', 'qr-code']
 
-export function useScannerOutput({ onPayloadsScanned }: ScannerOutputOptions): CameraOutput {
+export function useScannerOutput(onCodeScanned?: (payload: string) => void): CameraOutput {
   return useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     // A pack's DataMatrix is about 1 cm wide.
     outputResolution: 'full',
-    onBarcodeScanned: barcodes => onPayloadsScanned(barcodes.map(({ rawValue }) => rawValue)),
+    onBarcodeScanned(barcodes) {
+      const [payload] = BARCODE_FORMATS.flatMap(
+        format => barcodes.find(barcode => barcode.format === format)?.rawValue ?? [],
+      )
+      if (payload) onCodeScanned?.(payload)
+    },
     // The error concerns one frame, and scanning continues with the next.
     onError: logError,
   })

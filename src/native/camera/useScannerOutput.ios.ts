@@ -4,15 +4,19 @@ import {
   type CameraOutput,
   type ScannedObjectType,
 } from 'react-native-vision-camera'
-import type { ScannerOutputOptions } from './useScannerOutput'
 
-/** The library rebuilds the output when the identity of this array changes. */
-const OBJECT_TYPES: ScannedObjectType[] = ['ean-13', 'data-matrix', 'qr']
+/** In order of preference. The library rebuilds the output when the array's identity changes. */
+const OBJECT_TYPES: ScannedObjectType[] = ['data-matrix', 'ean-13', 'qr']
 
-export function useScannerOutput({ onPayloadsScanned }: ScannerOutputOptions): CameraOutput {
+export function useScannerOutput(onCodeScanned?: (payload: string) => void): CameraOutput {
   return useObjectOutput({
     types: OBJECT_TYPES,
-    onObjectsScanned: objects =>
-      onPayloadsScanned(objects.filter(isScannedCode).map(({ value }) => value)),
+    onObjectsScanned(objects) {
+      const codes = objects.filter(isScannedCode)
+      const [payload] = OBJECT_TYPES.flatMap(
+        type => codes.find(code => code.type === type)?.value ?? [],
+      )
+      if (payload) onCodeScanned?.(payload)
+    },
   })
 }

@@ -43,10 +43,10 @@ function createSession() {
   return session
 }
 
-/** Delivers one frame that shows a code. `format` is named as on Android. */
-export function showCode(format, payload) {
+/** Delivers one frame. Formats are named as on Android. */
+export function showCodes(payloadsByFormat) {
   const { isRunning, outputs } = phone.cameraSession
-  if (isRunning) outputs.forEach(output => output.processFrame?.(format, payload))
+  if (isRunning) outputs.forEach(output => output.processFrame?.(Object.entries(payloadsByFormat)))
 }
 
 export const CameraFactory = {
@@ -74,8 +74,12 @@ export const CameraFactory = {
     let onObjectsScanned
     return {
       setOnObjectsScannedCallback: callback => (onObjectsScanned = callback),
-      processFrame(format, value) {
-        if (enabledObjectTypes.includes(format.replace('-code', ''))) onObjectsScanned([{ value }])
+      processFrame(codes) {
+        const objects = codes.map(([format, value]) => ({
+          type: format.replace('-code', ''),
+          value,
+        }))
+        onObjectsScanned(objects.filter(({ type }) => enabledObjectTypes.includes(type)))
       },
     }
   },
@@ -83,7 +87,9 @@ export const CameraFactory = {
 
 export const BarcodeScannerFactory = {
   createBarcodeScannerOutput: ({ barcodeFormats, onBarcodeScanned }) => ({
-    processFrame: (format, rawValue) =>
-      onBarcodeScanned(barcodeFormats.includes(format) ? [{ rawValue }] : []),
+    processFrame(codes) {
+      const barcodes = codes.map(([format, rawValue]) => ({ format, rawValue }))
+      onBarcodeScanned(barcodes.filter(({ format }) => barcodeFormats.includes(format)))
+    },
   }),
 }
