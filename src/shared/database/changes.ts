@@ -5,7 +5,6 @@ export const CHANGE_TOPICS = [
   'doseReminders',
   'doseRecords',
   'doseSnoozes',
-  'calendarLinks',
   'purchaseEntries',
 ] as const
 

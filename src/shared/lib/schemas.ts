@@ -2,7 +2,8 @@ import * as v from 'valibot'
 import { isIsoDate } from './date'
 import { parseQuantity } from './quantity'
 
-export const IdSchema = v.pipe(v.string(), v.nonEmpty())
+/** Excludes the separators of composite keys. */
+export const IdSchema = v.pipe(v.string(), v.regex(/^[^/\n]+$/))
 
 export const IsoDateSchema = v.pipe(v.string(), v.check(isIsoDate))
 

@@ -1,3 +1,4 @@
 export * from './appServices'
+export * from './notificationPermission'
 export * from './queries'
 export * from './storeHooks'

@@ -1,4 +1,4 @@
-import { toEpochDay, type IsoDate } from '@/shared/lib/date'
+import { fromEpochDay, toEpochDay, type IsoDate } from '@/shared/lib/date'
 import type { Recurrence } from './doseReminder'
 
 const DAYS_PER_WEEK = 7
@@ -37,4 +37,15 @@ export function getMatchingDay({ periodDays, offsets }: DayPattern, dayIndex: nu
 
 export function isMatchingDate({ periodDays, offsets }: DayPattern, date: IsoDate): boolean {
   return offsets.includes(toEpochDay(date) % periodDays)
+}
+
+/** The first date, on or after `fromDate`, of a recurrence that starts on `startDate`. */
+export function getNextMatchingDate(
+  recurrence: Recurrence,
+  startDate: IsoDate,
+  fromDate: IsoDate,
+): IsoDate {
+  const pattern = createDayPattern(recurrence, startDate)
+  const fromDay = Math.max(toEpochDay(startDate), toEpochDay(fromDate))
+  return fromEpochDay(getMatchingDay(pattern, countMatchingDays(pattern, fromDay)))
 }

@@ -22,9 +22,13 @@ export const CABINET_SCHEMA = [
     countVersion INTEGER NOT NULL,
     openedDate TEXT,
     daysAfterOpening INTEGER,
+    effectiveExpiryDate TEXT AS (
+      min(expiryDate, coalesce(date(openedDate, daysAfterOpening || ' days'), expiryDate))
+    ),
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   ) STRICT`,
   'CREATE INDEX cabinetItemsByMedicineKey ON cabinetItems (medicineKey)',
   'CREATE INDEX cabinetItemsByGtin ON cabinetItems (gtin)',
+  'CREATE INDEX cabinetItemsByExpiry ON cabinetItems (effectiveExpiryDate, name) WHERE packCount > 0',
 ]
