@@ -1,0 +1,7 @@
+export { hasCalendarEvents } from './api/calendarEventLinkRepository'
+export { reconcileCalendarEvents } from './model/calendarReconciler'
+export { CalendarSettings } from './ui/CalendarSettings'
+export { CalendarSettingsRow } from './ui/CalendarSettingsRow'
+export { LeftoverEventsBanner } from './ui/LeftoverEventsBanner'
+export { CalendarStatusRow, CalendarWarning } from './ui/reminderStatus'
+export { useCalendarOptIn } from './ui/useCalendarOptIn'
