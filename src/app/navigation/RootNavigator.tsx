@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { AddMedicineScreen } from '@/screens/add-medicine'
+import { AlertSettingsScreen } from '@/screens/alert-settings'
 import { BuyListScreen } from '@/screens/buy-list'
+import { CalendarSettingsScreen } from '@/screens/calendar-settings'
 import { ItemDetailScreen } from '@/screens/item-detail'
 import { ItemEditorScreen } from '@/screens/item-editor'
 import { ProductDescriptionScreen } from '@/screens/product-description'
@@ -42,6 +44,9 @@ export function RootNavigator() {
 
           <Stack.Screen name="ReminderDetail" component={ReminderDetailScreen} />
           <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
+
+          <Stack.Screen name="AlertSettings" component={AlertSettingsScreen} />
+          <Stack.Screen name="CalendarSettings" component={CalendarSettingsScreen} />
         </Stack.Navigator>
       </OverlayHost>
     </NavigationContainer>

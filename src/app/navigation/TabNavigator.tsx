@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { useNotificationNavigation } from '@/features/sync-notifications'
 import { useAcknowledgedTimeZone } from '@/features/view-day'
 import { CabinetScreen } from '@/screens/cabinet'
 import { CatalogScreen } from '@/screens/catalog'
@@ -12,6 +13,7 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />
 
 export function TabNavigator() {
   useAcknowledgedTimeZone()
+  useNotificationNavigation()
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Cabinet" component={CabinetScreen} />

@@ -81,12 +81,10 @@ export function createAppServices(dependencies: AppDependencies): RootServices {
     await stores.refreshTableStores().catch(logError)
     await services.reconcileDevice()
   })
-  dependencies.notifier.subscribe(event =>
-    ensureDatabaseOpen()
-      .then(refreshDeviceState)
-      .then(() => handleNotificationEvent(services, event))
-      .catch(logError),
-  )
+  dependencies.notifier.subscribe(event => {
+    const preparation = ensureDatabaseOpen().then(refreshDeviceState)
+    return handleNotificationEvent(services, event, preparation).catch(logError)
+  })
 
   return services
 }

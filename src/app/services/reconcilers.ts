@@ -1,3 +1,5 @@
+import { reconcileCalendarEvents } from '@/features/sync-calendar'
+import { createNotificationReconciler } from '@/features/sync-notifications'
 import type { ChangeTopic } from '@/shared/database'
 import type { AppServices } from '@/shared/services'
 
@@ -11,6 +13,6 @@ export const RECONCILED_TOPICS: readonly ChangeTopic[] = [
 ]
 
 /** Returns the reconcilers in the order in which they run. */
-export function createReconcilers(_services: AppServices): (() => Promise<void>)[] {
-  return []
+export function createReconcilers(services: AppServices): (() => Promise<void>)[] {
+  return [createNotificationReconciler(services), () => reconcileCalendarEvents(services)]
 }

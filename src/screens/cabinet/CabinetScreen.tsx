@@ -10,6 +10,8 @@ import {
   type ItemActions,
 } from '@/features/browse-cabinet'
 import { useItemRemoval } from '@/features/remove-item'
+import { LeftoverEventsBanner } from '@/features/sync-calendar'
+import { AlertBanner } from '@/features/sync-notifications'
 import type { TabScreenProps } from '@/shared/navigation'
 import { Button, Column, EmptyState, ListContent, TabLayout } from '@/shared/ui'
 import { StockCheckButton } from './StockCheckButton'
@@ -44,6 +46,8 @@ export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>) {
 
   const header = (
     <Column>
+      <AlertBanner />
+      <LeftoverEventsBanner />
       <StockCheckButton onPress={() => navigation.navigate('StockCheck')} />
       {(hasItems || buyListLength > 0) && (
         <AlertCards

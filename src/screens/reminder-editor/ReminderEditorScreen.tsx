@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next'
 import { useCabinet } from '@/entities/cabinet-item'
 import { ReminderEditor } from '@/features/edit-reminder'
+import { useCalendarOptIn } from '@/features/sync-calendar'
 import type { StackScreenProps } from '@/shared/navigation'
 import { Button, EmptyState, ScrollContent, StackLayout } from '@/shared/ui'
 
 export function ReminderEditorScreen({ route, navigation }: StackScreenProps<'ReminderEditor'>) {
   const { t } = useTranslation()
   const { items } = useCabinet()
-  if (items.length > 0) return <ReminderEditor target={route.params} />
+  const calendarOptIn = useCalendarOptIn()
+  if (items.length > 0)
+    return <ReminderEditor target={route.params} calendarOptIn={calendarOptIn} />
 
   return (
     <StackLayout title={t('reminders.editor.titles.create')}>

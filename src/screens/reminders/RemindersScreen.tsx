@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { DoseHistory } from '@/features/manage-history'
 import { ReminderList } from '@/features/manage-reminder'
 import { DoseGroupCard, useDoseEditor } from '@/features/record-dose'
+import { CalendarWarning, LeftoverEventsBanner } from '@/features/sync-calendar'
+import { AlertBanner } from '@/features/sync-notifications'
 import { TodayDoses } from '@/features/view-day'
 import type { TabScreenProps } from '@/shared/navigation'
 import { FixedContent, SegmentedControl, TabLayout } from '@/shared/ui'
@@ -22,6 +24,8 @@ export function RemindersScreen({ route, navigation }: TabScreenProps<'Reminders
       }}
     >
       <FixedContent>
+        <AlertBanner />
+        <LeftoverEventsBanner />
         <SegmentedControl
           options={SEGMENTS.map(value => ({ value, label: t(`reminders.segments.${value}`) }))}
           value={segment}
@@ -29,7 +33,7 @@ export function RemindersScreen({ route, navigation }: TabScreenProps<'Reminders
         />
       </FixedContent>
       {segment === 'today' && <TodayDoses target={route.params} GroupCard={DoseGroupCard} />}
-      {segment === 'medicines' && <ReminderList />}
+      {segment === 'medicines' && <ReminderList Warning={CalendarWarning} />}
       {segment === 'history' && <DoseHistory onSelectDose={editDose} />}
     </TabLayout>
   )

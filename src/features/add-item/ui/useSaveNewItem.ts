@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { getItemTitle, MAX_PACK_COUNT, type CabinetItem } from '@/entities/cabinet-item'
 import { useFormatter } from '@/shared/i18n'
 import { getMonth } from '@/shared/lib/date'
-import { useServices } from '@/shared/services'
+import { requestNotificationPermission, useServices } from '@/shared/services'
 import { useDialog, useToast } from '@/shared/ui'
 import { addItem, findDuplicateItem, mergeIntoItem, type NewItem } from '../model/addItem'
 
@@ -54,6 +54,7 @@ export function useSaveNewItem(): (newItem: NewItem) => Promise<boolean> {
     }
     await addItem(services, newItem)
     showToast({ title: t('cabinet.add.added') })
+    await requestNotificationPermission(services)
     return true
   }
 }

@@ -1,7 +1,8 @@
-import { Controller, FormProvider } from 'react-hook-form'
+import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { ReminderEditorParams } from '@/shared/navigation'
-import { Button, ListCard, ScrollContent, StackLayout, SwitchRow } from '@/shared/ui'
+import { Button, ScrollContent, StackLayout } from '@/shared/ui'
+import { CalendarField, type CalendarOptIn } from './CalendarField'
 import { DayFields } from './DayFields'
 import { DoseFields } from './DoseFields'
 import { DurationFields } from './DurationFields'
@@ -11,11 +12,12 @@ import { useReminderEditor } from './useReminderEditor'
 
 interface ReminderEditorProps {
   target: ReminderEditorParams
+  calendarOptIn: CalendarOptIn
 }
 
-export function ReminderEditor({ target }: ReminderEditorProps) {
+export function ReminderEditor({ target, calendarOptIn }: ReminderEditorProps) {
   const { t } = useTranslation()
-  const { form, plan, isStep, save, isSaving } = useReminderEditor(target)
+  const { form, plan, isStep, save, isSaving } = useReminderEditor(target, calendarOptIn)
   return (
     <StackLayout
       title={t(`reminders.editor.titles.${target.mode}`)}
@@ -27,20 +29,7 @@ export function ReminderEditor({ target }: ReminderEditorProps) {
           <TimeFields />
           <DayFields />
           <DurationFields isStep={isStep} />
-          <ListCard>
-            <Controller
-              control={form.control}
-              name="useCalendar"
-              render={({ field }) => (
-                <SwitchRow
-                  label={t('reminders.editor.useCalendar')}
-                  icon="calendar-plus"
-                  value={field.value}
-                  onChange={field.onChange}
-                />
-              )}
-            />
-          </ListCard>
+          <CalendarField optIn={calendarOptIn} />
           {plan && <PlanSummary plan={plan} />}
         </ScrollContent>
       </FormProvider>

@@ -8,15 +8,16 @@ import { useCabinetItem } from '@/entities/cabinet-item'
 import { useDayContext } from '@/entities/dose-record'
 import { describeReminderStatus, useReminder, useReminders } from '@/entities/dose-reminder'
 import type { ReminderEditorParams } from '@/shared/navigation'
-import { useServices } from '@/shared/services'
+import { requestNotificationPermission, useServices } from '@/shared/services'
 import { useAction, useDiscardGuard, useToast } from '@/shared/ui'
 import { getInitialFormValues } from '../model/initialFormValues'
 import { createReminderFormSchema } from '../model/reminderForm'
 import { planReminder, type ReminderInput } from '../model/reminderPlan'
 import { saveReminder } from '../model/saveReminder'
+import type { CalendarOptIn } from './CalendarField'
 import { useDuplicateConfirmation } from './useDuplicateConfirmation'
 
-export function useReminderEditor(target: ReminderEditorParams) {
+export function useReminderEditor(target: ReminderEditorParams, calendarOptIn: CalendarOptIn) {
   const services = useServices()
   const { t, i18n } = useTranslation()
   const navigation = useNavigation()
@@ -48,16 +49,16 @@ export function useReminderEditor(target: ReminderEditorParams) {
     if (plan.issue) return showToast({ title: t(`reminders.issues.${plan.issue}`), isError: true })
     if (!(await confirmDuplicates(plan))) return
 
+    const calendarWarning = input.useCalendar ? await calendarOptIn.getSaveWarning() : null
     const savedReminder = await saveReminder(services, target, input)
     isSavedRef.current = true
     allowLeaving()
     navigation.goBack()
     showToast({
       title: t('reminders.toast.saved'),
-      message: describeReminderStatus(savedReminder, context, i18n),
+      message: calendarWarning ?? describeReminderStatus(savedReminder, context, i18n),
     })
-    await services.notifier.requestPermission()
-    await services.reconcileDevice()
+    await requestNotificationPermission(services)
   }
 
   const showInvalidToast = () => showToast({ title: t('reminders.toast.invalid'), isError: true })

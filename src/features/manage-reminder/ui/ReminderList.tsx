@@ -1,9 +1,9 @@
-import { useMemo } from 'react'
+import { useMemo, type ComponentType } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { getItemTitle, ItemThumbnail, useCabinet } from '@/entities/cabinet-item'
 import { useDayContext } from '@/entities/dose-record'
-import { useReminders, type DayContext } from '@/entities/dose-reminder'
+import { useReminders, type DayContext, type DoseReminder } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
 import { SPACING } from '@/shared/theme'
 import {
@@ -20,8 +20,13 @@ import { ReminderRow } from './ReminderRow'
 
 const FINISHED_HEADER = 'finishedHeader'
 
+interface ReminderListProps {
+  /** Rendered under the status of each reminder. */
+  Warning: ComponentType<{ reminder: DoseReminder }>
+}
+
 /** All reminders grouped by medicine, followed by the finished courses. */
-export function ReminderList() {
+export function ReminderList({ Warning }: ReminderListProps) {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const reminders = useReminders()
@@ -59,14 +64,19 @@ export function ReminderList() {
         row === FINISHED_HEADER ? (
           <SectionHeader title={t('reminders.list.finished')} />
         ) : (
-          <ReminderGroupCard {...row} context={context} />
+          <ReminderGroupCard {...row} context={context} Warning={Warning} />
         )
       }
     />
   )
 }
 
-function ReminderGroupCard({ item, reminders, context }: ReminderGroup & { context: DayContext }) {
+function ReminderGroupCard({
+  item,
+  reminders,
+  context,
+  Warning,
+}: ReminderGroup & ReminderListProps & { context: DayContext }) {
   const title = getItemTitle(item)
   return (
     <ListCard>
@@ -81,6 +91,7 @@ function ReminderGroupCard({ item, reminders, context }: ReminderGroup & { conte
           key={reminder.id}
           reminder={reminder}
           medicineTitle={title}
+          warning={<Warning reminder={reminder} />}
           context={context}
         />
       ))}

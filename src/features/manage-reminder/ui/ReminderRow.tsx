@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import {
@@ -20,9 +21,10 @@ interface ReminderRowProps {
   reminder: DoseReminder
   medicineTitle: string
   context: DayContext
+  warning?: ReactNode
 }
 
-export function ReminderRow({ reminder, medicineTitle, context }: ReminderRowProps) {
+export function ReminderRow({ reminder, medicineTitle, context, warning }: ReminderRowProps) {
   const { t, i18n } = useTranslation()
   const navigation = useNavigation()
   const { setEnabled, openEditor } = useReminderActions(reminder)
@@ -44,6 +46,7 @@ export function ReminderRow({ reminder, medicineTitle, context }: ReminderRowPro
         <Text variant="detailStrong" color={STATUS_APPEARANCES[status].tone}>
           {describeReminderStatus(reminder, context, i18n)}
         </Text>
+        {warning}
       </Touchable>
       {status === 'finished' ? (
         <Button

@@ -1,0 +1,1 @@
+export { AlertSettingsScreen } from './AlertSettingsScreen'

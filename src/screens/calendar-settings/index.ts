@@ -1,0 +1,1 @@
+export { CalendarSettingsScreen } from './CalendarSettingsScreen'
