@@ -4,8 +4,10 @@ import { AddMedicineScreen } from '@/screens/add-medicine'
 import { AlertSettingsScreen } from '@/screens/alert-settings'
 import { BuyListScreen } from '@/screens/buy-list'
 import { CalendarSettingsScreen } from '@/screens/calendar-settings'
+import { ExpirySettingsScreen } from '@/screens/expiry-settings'
 import { ItemDetailScreen } from '@/screens/item-detail'
 import { ItemEditorScreen } from '@/screens/item-editor'
+import { PrivacyScreen } from '@/screens/privacy'
 import { ProductDescriptionScreen } from '@/screens/product-description'
 import { ProductDetailScreen } from '@/screens/product-detail'
 import { ProductDocumentScreen } from '@/screens/product-document'
@@ -47,6 +49,9 @@ export function RootNavigator() {
 
           <Stack.Screen name="AlertSettings" component={AlertSettingsScreen} />
           <Stack.Screen name="CalendarSettings" component={CalendarSettingsScreen} />
+
+          <Stack.Screen name="ExpirySettings" component={ExpirySettingsScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
         </Stack.Navigator>
       </OverlayHost>
     </NavigationContainer>

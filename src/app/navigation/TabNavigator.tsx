@@ -4,6 +4,7 @@ import { useAcknowledgedTimeZone } from '@/features/view-day'
 import { CabinetScreen } from '@/screens/cabinet'
 import { CatalogScreen } from '@/screens/catalog'
 import { RemindersScreen } from '@/screens/reminders'
+import { SettingsScreen } from '@/screens/settings'
 import type { TabParamList } from '@/shared/navigation'
 import { TabBar } from './TabBar'
 
@@ -17,12 +18,9 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Cabinet" component={CabinetScreen} />
-
       <Tab.Screen name="Catalog" component={CatalogScreen} />
-
       <Tab.Screen name="Reminders" component={RemindersScreen} />
-
-      <Tab.Screen name="Settings">{() => null}</Tab.Screen>
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   )
 }

@@ -1,20 +1,22 @@
 import * as v from 'valibot'
 import type { IsoDateTime, TimeOfDay } from '@/shared/lib/date'
+import { createIntegerSchema, IdSchema } from '@/shared/lib/schemas'
 
 export const MAX_DAYS_BEFORE = 365
 
-export const DaysBeforeSchema = v.pipe(
-  v.number(),
-  v.integer(),
-  v.minValue(0),
-  v.maxValue(MAX_DAYS_BEFORE),
+export const DaysBeforeSchema = createIntegerSchema(
+  0,
+  MAX_DAYS_BEFORE,
+  'settings.expiry.invalidDays',
 )
 
-export interface ExpiryRule {
-  id: string
-  daysBefore: number
-  enabled: boolean
-}
+export const ExpiryRuleSchema = v.object({
+  id: IdSchema,
+  daysBefore: DaysBeforeSchema,
+  enabled: v.boolean(),
+})
+
+export type ExpiryRule = v.InferOutput<typeof ExpiryRuleSchema>
 
 export interface Settings {
   notifyTime: TimeOfDay

@@ -1,0 +1,4 @@
+export * from './ui/AddRuleForm'
+export * from './ui/ExpiryRuleList'
+export * from './ui/ExpirySettingsRow'
+export * from './ui/NotifyTimeField'

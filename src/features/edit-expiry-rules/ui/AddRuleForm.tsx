@@ -1,0 +1,49 @@
+import { valibotResolver } from '@hookform/resolvers/valibot'
+import { useEffect } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import * as v from 'valibot'
+import { DaysBeforeSchema, MAX_DAYS_BEFORE } from '@/entities/settings'
+import { IntegerTextSchema } from '@/shared/lib/schemas'
+import { useServices } from '@/shared/services'
+import { Button, FormTextField, useAction, useDiscardGuard } from '@/shared/ui'
+import { saveExpiryRule } from '../model/expiryRuleActions'
+
+const RuleFormSchema = v.object({ daysBefore: v.pipe(IntegerTextSchema, DaysBeforeSchema) })
+
+export function AddRuleForm() {
+  const { t } = useTranslation()
+  const services = useServices()
+  const { control, formState, handleSubmit, reset } = useForm({
+    resolver: valibotResolver(RuleFormSchema),
+    defaultValues: { daysBefore: '' },
+  })
+  useDiscardGuard(formState.isDirty)
+  const [submitRule] = useAction(
+    handleSubmit(({ daysBefore }) => saveExpiryRule(services, { daysBefore, enabled: true })),
+  )
+  useEffect(() => {
+    if (formState.isSubmitSuccessful) reset()
+  }, [formState.isSubmitSuccessful, reset])
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="daysBefore"
+        label={t('settings.expiry.daysLabel')}
+        hint={t('settings.expiry.daysHint')}
+        errorValues={{ maxDays: MAX_DAYS_BEFORE }}
+        inputMode="numeric"
+        enterKeyHint="done"
+        onSubmitEditing={() => submitRule()}
+      />
+      <Button
+        label={t('settings.expiry.add')}
+        icon="plus"
+        variant="outline"
+        onPress={() => submitRule()}
+      />
+    </>
+  )
+}
