@@ -26,12 +26,18 @@ test('a fresh install shows the empty state', async ({ page }) => {
   }
 })
 
-test('an item that expires in 20 days is marked as soon', async ({ page }) => {
+test('an item that expires in 20 days is soon and gets only the 7-day notice', async ({
+  page,
+  device,
+}) => {
   await pressButton(page, 'Add manually')
   await pressButton(page, 'Skip')
   await fillManualItem(page, 'Dolvira', '01/2027')
   await pressButton(page, 'Save')
   await expect(getItemRows(page)).toHaveText([/31 Jan 2027Soon/])
+  expect(await device.listPendingNotifications()).toMatchObject([
+    { fireAt: '2027-01-24T08:00:00.000Z' },
+  ])
 })
 
 test.describe('with items', () => {

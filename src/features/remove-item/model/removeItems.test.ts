@@ -4,7 +4,7 @@ import { seedDatabase } from '../../../../dev/seedDatabase'
 import { createDoseFixture } from '../../../../test/helpers/doseFixture'
 import { removeItems } from './removeItems'
 
-test('removing an empty box after a refill leaves its reminder and history unchanged', async () => {
+test('removing an empty box after a refill leaves reminder, history and events unchanged', async () => {
   const { app, services, reminders, takeDoses, listRecords } = await createDoseFixture({
     items: [{ usedUnitCount: 2900 }, { id: 'expired', expiryDate: '2026-12-31' }],
     reminders: [{ useCalendar: true }],
@@ -12,6 +12,8 @@ test('removing an empty box after a refill leaves its reminder and history uncha
   await takeDoses()
   const [record] = await listRecords()
   await seedDatabase(services, { items: [{ id: 'refill' }] })
+  await app.waitUntilIdle()
+  const calendarWrites = [...app.device.calendar.writes]
 
   await removeItems(services, ['item'], 'keep')
 
@@ -21,6 +23,9 @@ test('removing an empty box after a refill leaves its reminder and history uncha
   ])
   expect(app.getState(reminderStore)).toEqual([{ ...reminders[0], itemId: 'refill' }])
   expect(await listRecords()).toEqual([record])
+  await app.waitUntilIdle()
+  expect(app.device.calendar.listSeries()).toHaveLength(1)
+  expect(app.device.calendar.writes).toEqual(calendarWrites)
 })
 
 test('without another item of the medicine, one item stays at 0 packs with all reminders', async () => {
