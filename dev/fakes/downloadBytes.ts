@@ -40,8 +40,9 @@ export async function downloadBytes(
       assertWithinLimit(receivedBytes)
       chunks.push(chunk.value)
       onProgress?.({ receivedBytes, totalBytes })
+      // In Node, a read that follows an abort during the last chunk never settles.
+      controller.signal.throwIfAborted()
     }
-    controller.signal.throwIfAborted()
     const bytes = new Uint8Array(await new Blob(chunks).arrayBuffer())
     return { bytes, headers: Object.fromEntries(response.headers) }
   } catch (error) {

@@ -1,4 +1,5 @@
 import { delay, noop, zipObject } from 'es-toolkit'
+import { executeTransaction } from '@/shared/database'
 import type { Database, SqlExecutor, SqlValue } from '@/shared/ports'
 import type { StatementResult } from './executeStatement'
 
@@ -28,24 +29,8 @@ export class FakeDatabase implements Database {
   }
 
   runTransaction<Result>(operation: (transaction: SqlExecutor) => Promise<Result>) {
-    return this.enqueue(async () => {
-      let isActive = true
-      await this.runStatement('BEGIN')
-      try {
-        const result = await operation({
-          execute: async (sql, parameters) => {
-            if (!isActive) throw new Error(`The transaction ended before this statement: ${sql}`)
-            return this.runStatement(sql, parameters)
-          },
-        }).finally(() => (isActive = false))
-        await this.runStatement('COMMIT')
-        return result
-      } catch (error) {
-        // ROLLBACK fails when SQLite has already rolled back, as it may after SQLITE_FULL.
-        await this.runStatement('ROLLBACK').catch(noop)
-        throw error
-      }
-    })
+    const executor: SqlExecutor = { execute: this.runStatement.bind(this) }
+    return this.enqueue(() => executeTransaction(executor, operation))
   }
 
   /**
