@@ -1,0 +1,36 @@
+import { expect, test } from './fixtures'
+
+test.use({ viewport: { width: 1280, height: 900 }, now: '2027-01-14T13:00' })
+
+test('the panel delivers the next notification and its action reaches the app', async ({
+  page,
+}) => {
+  const notifications = page.getByRole('region', { name: 'Notifications' })
+  await page.getByRole('button', { name: 'Load sample household' }).click()
+
+  await notifications.getByRole('button', { name: 'Jump to the first' }).click()
+  await page.getByRole('tab', { name: 'Reminders' }).click()
+  await notifications.getByRole('button', { name: 'Taken' }).click()
+
+  await expect(page.getByText('Taken 14:00')).toBeVisible()
+  await expect(notifications).toContainText('Delivered: 0')
+})
+
+test('notifications and calendar events survive the reload that a platform change causes', async ({
+  page,
+  device,
+}) => {
+  await device.loadSampleHousehold()
+  const expectedNotifications = await device.listPendingNotifications()
+  const expectedEvents = await device.listCalendarEvents()
+
+  await Promise.all([page.waitForEvent('load'), page.getByLabel('Platform').selectOption('iOS')])
+
+  expect(expectedNotifications).not.toEqual([])
+  expect(await device.listPendingNotifications()).toEqual(
+    expect.arrayContaining(expectedNotifications),
+  )
+  expect(await device.listCalendarEvents()).toEqual(expectedEvents)
+  await expect(page.getByLabel('Platform')).toHaveValue('ios')
+  await expect(page.getByRole('region', { name: 'Calendar app' })).toContainText('Glikoren 500')
+})
