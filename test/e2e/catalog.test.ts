@@ -186,3 +186,18 @@ test('the catalog shows its source and date, and offers an update after 30 days'
 
   await expect(getButton(page, 'Update catalog')).toBeVisible()
 })
+
+test('a refresh links an item that was added offline, and is disabled offline', async ({
+  page,
+  device,
+}) => {
+  await device.seedDatabase({ items: [{ name: 'Glikoren 500', gtin: FIXTURE_GTINS.metformin }] })
+  await device.setOnline(false)
+  await page.getByRole('tab', { name: 'Settings' }).click()
+  await expect(getButton(page, 'Refresh catalog data')).toBeDisabled()
+
+  await device.setOnline(true)
+  await getButton(page, 'Refresh catalog data').click()
+
+  await expect(page.getByText('Now linked to the catalog: Glikoren 500')).toBeVisible()
+})

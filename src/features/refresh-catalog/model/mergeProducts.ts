@@ -3,6 +3,7 @@ import { getProductFields, type CabinetItem } from '@/entities/cabinet-item'
 import {
   findPack,
   getMedicineKey,
+  isFormGroup,
   parseMedicineKey,
   type CatalogProduct,
   type ProductVersion,
@@ -19,8 +20,10 @@ function mergeProduct(
   const linkedParts = parseMedicineKey(item.medicineKey)
   const itemParts = parseMedicineKey(getMedicineKey(item))
   const productParts = parseMedicineKey(fields.medicineKey)
+  // A linked item keeps a manual key, whose form is a group, when that holds its stock together.
+  const hasCatalogKey = item.catalogProductId !== null && !isFormGroup(linkedParts.form)
   const isOutdated = (field: 'name' | 'strength' | 'form') =>
-    item.catalogProductId !== null &&
+    hasCatalogKey &&
     itemParts[field] === linkedParts[field] &&
     itemParts[field] !== productParts[field]
   const hasOwnManufacturer =

@@ -199,6 +199,19 @@ test('stock stays pooled when its products differ only in name', async () => {
   expect(renamedItem).toMatchObject({ name: 'Paracetamol Y', medicineKey: otherItem.medicineKey })
 })
 
+test('two brands that the user entered as one medicine stay pooled under that name', async () => {
+  register.updateProduct('100124', { pharmaceuticalFormName: 'Tabletki' })
+  const fields = { name: 'Paracetamol', form: 'tablet' }
+  const { medicineKey } = await addItem({ ...fields, gtin: FIXTURE_GTINS.paracetamol })
+  await addItem({ ...fields, gtin: FIXTURE_GTINS.paracetamolOtherBrand })
+
+  await runRefresh()
+  await runRefresh()
+
+  const expectedItem = { ...fields, medicineKey, catalogProductId: expect.any(String) }
+  expect(await listCabinetItems(app.database)).toMatchObject([expectedItem, expectedItem])
+})
+
 test('stock is separated when the register shows that it holds different medicines', async () => {
   const items = [
     await addItem({ gtin: FIXTURE_GTINS.paracetamolOtherBrand }),
