@@ -123,3 +123,20 @@ test('after a zone change, shows the last doses until dismissed', async ({ page,
   await getButton(page, 'Got it').click()
   await expect(page.getByText('Your time zone changed')).toBeHidden()
 })
+
+test('a pressed notification scrolls to its dose, and a snoozed dose says so', async ({
+  page,
+  device,
+}) => {
+  const times = ['08:10', '08:15', '08:20', '08:25', '08:30', '08:35']
+  await device.setPermission('notifications', true)
+  await device.seedDatabase({ items: ITEMS, reminders: [{ ...GLIKOREN, times }] })
+  await device.setNow('2027-01-11T08:35')
+  const notifications = await device.listDisplayedNotifications()
+  const findId = time => notifications.find(({ title, body }) => (title + body).includes(time)).id
+
+  await device.pressNotificationAction(findId('08:30'), 'snooze')
+  await device.pressNotification(findId('08:35'))
+  await expect(getButton(page, 'Take: Glikoren, 08:35')).toBeInViewport()
+  await expect(page.getByRole('group', { name: '08:30' })).toContainText('snoozed until 08:50')
+})

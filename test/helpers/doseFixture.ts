@@ -20,18 +20,13 @@ import {
   type RevisionChanges,
 } from '@/entities/dose-reminder'
 import { recordDose } from '@/features/record-dose'
-import { toIsoDateTime, type IsoDate, type TimeOfDay } from '@/shared/lib/date'
+import { toIsoDateTime, type IsoDate } from '@/shared/lib/date'
 import type { Hundredths } from '@/shared/lib/quantity'
-import { getCurrentTime, toTimestamp, toZonedTime } from '@/shared/lib/zonedTime'
+import { getCurrentTime } from '@/shared/lib/zonedTime'
 import { seedDatabase, type SeedData } from '../../dev/seedDatabase'
 import { createTestApp } from './testApp'
 
 const ITEM_ID = 'item'
-const TIME_ZONE = 'Europe/Warsaw'
-
-export function createWarsawTime(date: IsoDate, time: TimeOfDay) {
-  return toZonedTime(toTimestamp(date, time, TIME_ZONE), TIME_ZONE)
-}
 
 /** By default: 30 tablets, one a day at 08:00 since 1 January, and the clock at 08:04 on the 11th. */
 export async function createDoseFixture({

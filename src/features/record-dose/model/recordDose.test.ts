@@ -1,7 +1,8 @@
 import { deleteCabinetItems } from '@/entities/cabinet-item'
 import { getTakenTime, listDoseRecords, listLastTakenRecords } from '@/entities/dose-record'
 import { deleteReminders } from '@/entities/dose-reminder'
-import { createDoseFixture, createWarsawTime } from '../../../../test/helpers/doseFixture'
+import { createDoseFixture } from '../../../../test/helpers/doseFixture'
+import { parseZonedTime } from '../../../../test/helpers/scheduling'
 import { FutureDoseTimeError, recordDose } from './recordDose'
 
 const UNSCHEDULED_DOSE = {
@@ -44,7 +45,7 @@ describe('recordDose', () => {
       now: '2027-01-11T10:00',
     })
     expect(listStatuses(await listEntries())).toEqual(['unconfirmed'])
-    const takenTime = createWarsawTime('2027-01-11', '09:30')
+    const takenTime = parseZonedTime('2027-01-11 09:30')
     await recordDose(services, { occurrences: listDoses(), status: 'taken', takenTime })
     expect(await listEntries()).toMatchObject([
       { status: 'taken', record: { takenAt: '2027-01-11T08:30:00.000Z' } },
@@ -53,7 +54,7 @@ describe('recordDose', () => {
 
   test('rejects a time in the future and writes nothing', async () => {
     const { services, listDoses, listRecords } = await createDoseFixture()
-    const takenTime = createWarsawTime('2027-01-11', '08:05')
+    const takenTime = parseZonedTime('2027-01-11 08:05')
     await expect(
       recordDose(services, { occurrences: listDoses(), status: 'taken', takenTime }),
     ).rejects.toThrow(FutureDoseTimeError)
@@ -135,7 +136,7 @@ describe('recordDose', () => {
     await recordDose(services, {
       recordIds: [id, UNSCHEDULED_DOSE.id],
       status: 'taken',
-      takenTime: createWarsawTime('2027-01-10', '23:00'),
+      takenTime: parseZonedTime('2027-01-10 23:00'),
       isCorrection: true,
     })
     expect(await listRecords()).toMatchObject([

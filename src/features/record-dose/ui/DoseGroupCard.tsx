@@ -31,7 +31,7 @@ export function DoseGroupCard({ group, listDate, forecasts, isHighlighted }: Dos
       style={[styles.card, isHighlighted && styles.highlighted]}
     >
       <Row gap="xs" justify="flex-end" isWrapping style={styles.header}>
-        <Row gap="none" isWrapping style={styles.title}>
+        <Row isWrapping style={styles.title}>
           <Badge label={timeText} isLarge isFilled={statusEntry?.status === 'due'} />
           {personName !== null && <Text variant="bodyStrong">{personName}</Text>}
         </Row>
@@ -63,5 +63,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   card: { paddingVertical: spacing.none },
   highlighted: { borderWidth: 2, borderColor: colors.primary },
   header: { alignContent: 'center', minHeight: 52, paddingVertical: spacing.xs },
-  title: { flexGrow: 1, flexShrink: 1, columnGap: spacing.card },
+  title: { flexGrow: 1, flexShrink: 1 },
 }))

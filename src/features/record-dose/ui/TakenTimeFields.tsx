@@ -17,7 +17,7 @@ export function TakenTimeFields({ value, refusedValue, onChange }: TakenTimeFiel
   return (
     <Column gap="xs">
       <Row isWrapping>
-        <View style={styles.date}>
+        <View style={styles.field}>
           <DateField
             label={t('doses.editor.date')}
             value={value.date}
@@ -25,7 +25,7 @@ export function TakenTimeFields({ value, refusedValue, onChange }: TakenTimeFiel
             onChange={date => onChange(changeWallClock(value, { date }))}
           />
         </View>
-        <View style={styles.time}>
+        <View style={styles.field}>
           <TimeField
             label={t('doses.editor.time')}
             value={value.time}
@@ -39,6 +39,5 @@ export function TakenTimeFields({ value, refusedValue, onChange }: TakenTimeFiel
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 160 },
-  time: { flexGrow: 2, flexBasis: 120 },
+  field: { flexGrow: 1, flexShrink: 1, minWidth: 120 },
 })

@@ -49,7 +49,13 @@ export function WeekStrip({ selectedDate, entries, onSelect }: WeekStripProps) {
             onPress={() => onSelect(date)}
             style={[styles.day, date === today && styles.today, isSelected && styles.selected]}
           >
-            <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {formatWeekday(getWeekday(date), 'short')}
             </Text>
             <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
