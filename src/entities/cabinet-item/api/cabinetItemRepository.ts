@@ -69,6 +69,15 @@ export function listCabinetItemsByMedicineKeys(
   return selectItems(executor, `medicineKey IN ${SQL_LIST}`, [JSON.stringify(medicineKeys)])
 }
 
+/** The items with `ids`, and every other item of their medicines. */
+export function listRelatedCabinetItems(
+  executor: SqlExecutor,
+  ids: readonly string[],
+): Promise<CabinetItem[]> {
+  const medicineKeys = `(SELECT medicineKey FROM cabinetItems WHERE id IN ${SQL_LIST})`
+  return selectItems(executor, `medicineKey IN ${medicineKeys}`, [JSON.stringify(ids)])
+}
+
 export function listCabinetItemsByGtin(
   executor: SqlExecutor,
   gtin: string,

@@ -1,3 +1,4 @@
+import { orderBy } from 'es-toolkit'
 import { insertRows, upsertRows, type Table, type Transaction } from '@/shared/database'
 import type { SqlExecutor } from '@/shared/ports'
 import { DEFAULT_SETTINGS, type ExpiryRule, type Settings } from '../model/settings'
@@ -16,13 +17,14 @@ const EXPIRY_RULES_TABLE: Table<ExpiryRuleRow> = {
 }
 
 export async function getSettings(executor: SqlExecutor): Promise<Settings> {
-  const [row] = await executor.execute<SettingsRow>(
-    'SELECT notifyTime, calendarId, lastCatalogRefresh FROM settings',
+  const [row] = await executor.execute<SettingsRow & { expiryRules: string }>(
+    `SELECT notifyTime, calendarId, lastCatalogRefresh, (
+       SELECT json_group_array(json_object('id', id, 'daysBefore', daysBefore, 'enabled', enabled))
+       FROM expiryRules
+     ) AS expiryRules FROM settings`,
   )
   if (!row) return DEFAULT_SETTINGS
-  const ruleRows = await executor.execute<ExpiryRuleRow>(
-    'SELECT * FROM expiryRules ORDER BY daysBefore DESC',
-  )
+  const ruleRows = orderBy<ExpiryRuleRow>(JSON.parse(row.expiryRules), ['daysBefore'], ['desc'])
   return { ...row, expiryRules: ruleRows.map(rule => ({ ...rule, enabled: rule.enabled === 1 })) }
 }
 

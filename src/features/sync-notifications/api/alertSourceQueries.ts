@@ -1,4 +1,4 @@
-import { listCabinetItemsByIds, listCabinetItemsByMedicineKeys } from '@/entities/cabinet-item'
+import { listRelatedCabinetItems } from '@/entities/cabinet-item'
 import { listDoseRecords, listDoseSnoozes, listHistoryCutoffs } from '@/entities/dose-record'
 import { listReminders } from '@/entities/dose-reminder'
 import { getSettings, type ExpiryRule } from '@/entities/settings'
@@ -17,14 +17,11 @@ export async function loadAlertSources(
   const { notifyTime, expiryRules } = await getSettings(executor)
   const reminders = await listReminders(executor)
   const itemIds = reminders.map(({ itemId }) => itemId)
-  const medicineKeys = (await listCabinetItemsByIds(executor, itemIds)).map(
-    ({ medicineKey }) => medicineKey,
-  )
   return {
     fromDate,
     notifyTime,
     reminders,
-    items: await listCabinetItemsByMedicineKeys(executor, medicineKeys),
+    items: await listRelatedCabinetItems(executor, itemIds),
     records: await listDoseRecords(executor, { fromDate }),
     snoozes: await listDoseSnoozes(executor),
     cutoffs: await listHistoryCutoffs(executor),
