@@ -5,7 +5,12 @@ import { getCabinetItem } from '@/entities/cabinet-item'
 import { getDoseKey, listDoseSnoozes } from '@/entities/dose-record'
 import { getOccurrenceKey, listOccurrences, listReminders } from '@/entities/dose-reminder'
 import { ReminderPlanError } from '@/features/edit-reminder'
-import { deleteReminder, finishReminder, pauseReminder, resumeReminder } from '@/features/manage-reminder'
+import {
+  deleteReminder,
+  finishReminder,
+  pauseReminder,
+  resumeReminder,
+} from '@/features/manage-reminder'
 import { recordDose } from '@/features/record-dose'
 import { chooseCalendar } from '@/features/sync-calendar/model/calendarChoice'
 import { listAlertKeys } from '@/features/sync-notifications/model/alert'
@@ -43,11 +48,17 @@ const scheduleArbitrary = fc
   )
   .map(([fields, recurrence]) => ({ ...fields, ...recurrence }))
 
-const createStateAction = changeState => [fc.constant(null), ({ app }, _value, id) => id && changeState(app.services, id)]
+const createStateAction = changeState => [
+  fc.constant(null),
+  ({ app }, _value, id) => id && changeState(app.services, id),
+]
 
 /** Each action has an arbitrary for its value, and a function that also gets a reminder's id. */
 const ACTIONS = {
-  add: [scheduleArbitrary, (fixture, schedule) => fixture.addReminder({ ...schedule, useCalendar: true })],
+  add: [
+    scheduleArbitrary,
+    (fixture, schedule) => fixture.addReminder({ ...schedule, useCalendar: true }),
+  ],
   edit: [scheduleArbitrary, (fixture, schedule, id) => id && fixture.editReminder(id, schedule)],
   pause: createStateAction(pauseReminder),
   resume: createStateAction(resumeReminder),
@@ -56,7 +67,8 @@ const ACTIONS = {
   rename: [fc.constantFrom('Alfa', 'Gamma'), (fixture, name) => fixture.editItem('a', { name })],
   pressAction: [
     fc.constantFrom('take', 'skip', 'snooze'),
-    async (fixture, actionId) => (await fixture.listDisplayed()).length > 0 && fixture.pressAction(actionId),
+    async (fixture, actionId) =>
+      (await fixture.listDisplayed()).length > 0 && fixture.pressAction(actionId),
   ],
   answerNextDose: [
     fc.constantFrom('taken', 'cleared'),
@@ -65,7 +77,10 @@ const ACTIONS = {
       await recordDose(app.services, { occurrences, status })
     },
   ],
-  dismissAll: [fc.constant(null), ({ app }) => app.device.store.setState({ displayedNotifications: [] })],
+  dismissAll: [
+    fc.constant(null),
+    ({ app }) => app.device.store.setState({ displayedNotifications: [] }),
+  ],
   chooseCalendar: [
     fc.constantFrom(CALENDAR_IDS.local, CALENDAR_IDS.synced),
     ({ app }, calendarId) => chooseCalendar(app.services, calendarId),
@@ -94,7 +109,9 @@ async function listExpectedDoses({ services: { database, clock } }) {
   const getDate = offsetMs => toIsoDateTime(timestamp + offsetMs).slice(0, 10)
   const { name } = await getCabinetItem(database, 'a')
   return (await listReminders(database))
-    .flatMap(reminder => listOccurrences(reminder, getDate(-DAY_MS), getDate(COMPARED_PERIOD_MS + DAY_MS)))
+    .flatMap(reminder =>
+      listOccurrences(reminder, getDate(-DAY_MS), getDate(COMPARED_PERIOD_MS + DAY_MS)),
+    )
     .map(dose => ({
       ...dose,
       start: moment.tz(`${dose.date}T${dose.time}`, clock.getTimeZone()).toISOString(),
@@ -111,7 +128,9 @@ async function assertDeviceMatches({ app, calendar, notifier, listRecords }) {
 
   const events = calendar.listOccurrences(toIsoDateTime(timestamp + 1), periodEnd)
   expect(events.map(({ start, title }) => `${start} ${title}`).sort()).toEqual(
-    doses.map(({ start, text, personName }) => `${start} ${text}${personName ? ' · Mum' : ''}`).sort(),
+    doses
+      .map(({ start, text, personName }) => `${start} ${text}${personName ? ' · Mum' : ''}`)
+      .sort(),
   )
 
   const pending = await notifier.listPendingNotifications()
@@ -126,7 +145,9 @@ async function assertDeviceMatches({ app, calendar, notifier, listRecords }) {
   const pendingLines = pending
     .filter(({ id, fireAt }) => id.startsWith('dose/') && fireAt < comparedEnd)
     .flatMap(notification =>
-      listAlertKeys(notification).map((key, index) => `${notification.fireAt} ${key} ${notification.body.split('\n')[index]}`),
+      listAlertKeys(notification).map(
+        (key, index) => `${notification.fireAt} ${key} ${notification.body.split('\n')[index]}`,
+      ),
     )
   const expectedLines = doses
     .filter(dose => dose.start < comparedEnd && !handledKeys.includes(getOccurrenceKey(dose)))
@@ -154,16 +175,21 @@ test.each(STARTS.map((start, index) => [...start, SEED + index]))(
   'in %s from %s on %s, notifications and events match the doses after any actions',
   async (timeZone, now, platform, seed) => {
     const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 30, size: 'max' })
-    const property = fc.asyncProperty(scheduleArbitrary, scheduleArbitrary, stepsArbitrary, async (firstSchedule, secondSchedule, steps) => {
-      const fixture = await createSyncFixture({ timeZone, now, platform })
-      await fixture.editItem('a', { packCount: 99 })
-      await fixture.addCalendarReminder(firstSchedule)
-      await fixture.addCalendarReminder(secondSchedule)
-      for (const step of steps) {
-        await runStep(fixture, step)
-        await assertDeviceMatches(fixture)
-      }
-    })
+    const property = fc.asyncProperty(
+      scheduleArbitrary,
+      scheduleArbitrary,
+      stepsArbitrary,
+      async (firstSchedule, secondSchedule, steps) => {
+        const fixture = await createSyncFixture({ timeZone, now, platform })
+        await fixture.editItem('a', { packCount: 99 })
+        await fixture.addCalendarReminder(firstSchedule)
+        await fixture.addCalendarReminder(secondSchedule)
+        for (const step of steps) {
+          await runStep(fixture, step)
+          await assertDeviceMatches(fixture)
+        }
+      },
+    )
     await fc.assert(property, { seed, numRuns: RUN_COUNT })
   },
 )
