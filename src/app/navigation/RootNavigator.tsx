@@ -2,8 +2,10 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { AddMedicineScreen } from '@/screens/add-medicine'
 import { AlertSettingsScreen } from '@/screens/alert-settings'
+import { BackupScreen } from '@/screens/backup'
 import { BuyListScreen } from '@/screens/buy-list'
 import { CalendarSettingsScreen } from '@/screens/calendar-settings'
+import { DeleteDataScreen } from '@/screens/delete-data'
 import { ExpirySettingsScreen } from '@/screens/expiry-settings'
 import { ItemDetailScreen } from '@/screens/item-detail'
 import { ItemEditorScreen } from '@/screens/item-editor'
@@ -51,7 +53,9 @@ export function RootNavigator() {
           <Stack.Screen name="CalendarSettings" component={CalendarSettingsScreen} />
 
           <Stack.Screen name="ExpirySettings" component={ExpirySettingsScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
         </Stack.Navigator>
       </OverlayHost>
     </NavigationContainer>

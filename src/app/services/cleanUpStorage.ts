@@ -1,4 +1,5 @@
 import { deleteOrphanPhotos } from '@/entities/cabinet-item'
+import { finishInterruptedWipe } from '@/features/delete-data'
 import { deleteInterruptedImport } from '@/features/download-catalog'
 import { deletePartialDocuments } from '@/features/open-leaflet'
 import type { AppServices } from '@/shared/services'
@@ -9,6 +10,7 @@ const CLEANUP_STEPS: ((services: AppServices) => Promise<void>)[] = [
   deleteOrphanPhotos,
   deleteInterruptedImport,
   deletePartialDocuments,
+  finishInterruptedWipe,
 ]
 
 export async function cleanUpStorage(services: AppServices): Promise<void> {

@@ -1,5 +1,5 @@
 export * from './api/cabinetItemRepository'
-export { deleteOrphanPhotos, deleteUnusedPhotos, PHOTO_DIRECTORY } from './api/itemPhotos'
+export { deleteOrphanPhotos, deleteUnusedPhotos } from './api/itemPhotos'
 export * from './model/amount'
 export * from './model/cabinetItem'
 export * from './model/cabinetStore'

@@ -1,5 +1,6 @@
 export * from './appDatabase'
 export * from './changes'
+export * from './clearTables'
 export * from './executeTransaction'
 export * from './openDatabase'
 export * from './table'

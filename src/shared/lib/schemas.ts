@@ -5,6 +5,10 @@ import { parseQuantity } from './quantity'
 /** Excludes the separators of composite keys. */
 export const IdSchema = v.pipe(v.string(), v.regex(/^[^/\n]+$/))
 
+export const RequiredTextSchema = v.pipe(v.string(), v.nonEmpty())
+
+export const CountSchema = v.pipe(v.number(), v.integer(), v.minValue(0))
+
 export const IsoDateSchema = v.pipe(v.string(), v.check(isIsoDate))
 
 export const IsoDateTimeSchema = v.pipe(v.string(), v.isoTimestamp())

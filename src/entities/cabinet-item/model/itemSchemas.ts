@@ -1,6 +1,15 @@
 import * as v from 'valibot'
-import { HUNDREDTHS_PER_UNIT } from '@/shared/lib/quantity'
-import { createIntegerSchema } from '@/shared/lib/schemas'
+import { normalizeGtin } from '@/entities/catalog-product'
+import { HUNDREDTHS_PER_UNIT, UNITS } from '@/shared/lib/quantity'
+import {
+  CountSchema,
+  createIntegerSchema,
+  IdSchema,
+  IsoDateSchema,
+  IsoDateTimeSchema,
+  RequiredTextSchema,
+} from '@/shared/lib/schemas'
+import type { CabinetItem } from './cabinetItem'
 
 export const MAX_NAME_LENGTH = 120
 export const MAX_PACK_COUNT = 99
@@ -61,4 +70,46 @@ export const DaysAfterOpeningSchema = createIntegerSchema(
   1,
   MAX_DAYS_AFTER_OPENING,
   'cabinet.validation.daysAfterOpening',
+)
+
+/** A whole item, as a backup holds it. */
+export const ItemWithoutPhotoSchema: v.GenericSchema<
+  unknown,
+  Omit<CabinetItem, 'photoPath'>
+> = v.pipe(
+  v.object({
+    id: IdSchema,
+    catalogProductId: v.nullable(IdSchema),
+    gtin: v.nullable(v.pipe(v.string(), v.transform(normalizeGtin), v.string())),
+    name: ItemNameSchema,
+    strength: v.nullable(ProductTextSchema),
+    form: ItemFormSchema,
+    manufacturer: v.nullable(ProductTextSchema),
+    activeSubstances: v.array(ProductTextSchema),
+    medicineKey: RequiredTextSchema,
+    expiryDate: IsoDateSchema,
+    packCount: PackCountSchema,
+    batch: v.nullable(BatchSchema),
+    dosageNote: v.nullable(DosageNoteSchema),
+    unit: v.nullable(v.picklist(UNITS)),
+    unitsPerPack: v.nullable(UnitsPerPackSchema),
+    usedUnitCount: CountSchema,
+    countedAt: IsoDateTimeSchema,
+    countVersion: CountSchema,
+    openedDate: v.nullable(IsoDateSchema),
+    daysAfterOpening: v.nullable(DaysAfterOpeningSchema),
+    createdAt: IsoDateTimeSchema,
+    updatedAt: IsoDateTimeSchema,
+  }),
+  v.forward(
+    v.check(({ unit, unitsPerPack }) => unitsPerPack === null || unit !== null),
+    ['unit'],
+  ),
+  v.forward(
+    v.check(
+      ({ packCount, unitsPerPack, usedUnitCount }) =>
+        usedUnitCount === 0 || (packCount > 0 && usedUnitCount < (unitsPerPack ?? 0)),
+    ),
+    ['usedUnitCount'],
+  ),
 )

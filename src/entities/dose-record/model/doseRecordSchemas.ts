@@ -1,15 +1,20 @@
 import * as v from 'valibot'
 import { DoseQuantitySchema, DoseTextSchema, PersonNameSchema } from '@/entities/dose-reminder'
 import { UNITS } from '@/shared/lib/quantity'
-import { IdSchema, IsoDateSchema, IsoDateTimeSchema, TimeOfDaySchema } from '@/shared/lib/schemas'
+import {
+  CountSchema,
+  IdSchema,
+  IsoDateSchema,
+  IsoDateTimeSchema,
+  RequiredTextSchema,
+  TimeOfDaySchema,
+} from '@/shared/lib/schemas'
 import { DOSE_RECORD_STATUSES, type DoseRecord, type HistoryCutoff } from './doseRecord'
-
-const RequiredTextSchema = v.pipe(v.string(), v.nonEmpty())
 
 const StockDeductionSchema = v.object({
   itemId: IdSchema,
   quantity: DoseQuantitySchema,
-  countVersion: v.pipe(v.number(), v.integer(), v.minValue(0)),
+  countVersion: CountSchema,
 })
 
 export const DoseRecordSchema: v.GenericSchema<unknown, DoseRecord> = v.pipe(

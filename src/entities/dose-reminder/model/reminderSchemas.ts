@@ -116,8 +116,14 @@ export const ReminderScheduleSchema: v.GenericSchema<ReminderSchedule> = v.pipe(
     }, 'reminders.validation.doseConflict'),
     ['doseText'],
   ),
-  v.check(({ scheduleKind, intervalDays }) => scheduleKind === 'interval' || intervalDays === 1),
-  v.check(({ endDate, doseCount }) => endDate === null || doseCount === null),
+  v.forward(
+    v.check(({ scheduleKind, intervalDays }) => scheduleKind === 'interval' || intervalDays === 1),
+    ['intervalDays'],
+  ),
+  v.forward(
+    v.check(({ endDate, doseCount }) => endDate === null || doseCount === null),
+    ['doseCount'],
+  ),
 )
 
 const RevisionSchema = v.intersect([

@@ -2,6 +2,7 @@ import * as v from 'valibot'
 import type { CabinetItem } from '@/entities/cabinet-item'
 import { compareMedicineKeys, compareSubstances, isSameBaseName } from '@/entities/catalog-product'
 import type { IsoDateTime } from '@/shared/lib/date'
+import { IdSchema, IsoDateTimeSchema, RequiredTextSchema } from '@/shared/lib/schemas'
 
 export const MAX_PURCHASE_NAME_LENGTH = 200
 
@@ -23,6 +24,14 @@ export interface PurchaseEntry {
   dismissedShortageId: string | null
   createdAt: IsoDateTime
 }
+
+export const PurchaseEntrySchema: v.GenericSchema<unknown, PurchaseEntry> = v.object({
+  id: IdSchema,
+  name: PurchaseNameSchema,
+  medicineKey: v.nullable(RequiredTextSchema),
+  dismissedShortageId: v.nullable(RequiredTextSchema),
+  createdAt: IsoDateTimeSchema,
+})
 
 /** A typed line must give the item's name or its substances, and no number that it lacks. */
 export function isFulfilledBy(

@@ -5,13 +5,14 @@ import {
   InvalidReportError,
 } from '@/entities/catalog-product'
 import { isIsoDate } from '@/shared/lib/date'
+import { DOWNLOAD_DIRECTORY } from '@/shared/lib/directories'
 import { getCurrentTime } from '@/shared/lib/zonedTime'
 import { DownloadError } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
 import { runTask, type StoreDefinition, type TaskState } from '@/shared/store'
 import { importReport } from './importReport'
 
-const REPORT_DIRECTORY = 'downloads/report'
+const REPORT_DIRECTORY = `${DOWNLOAD_DIRECTORY}/report`
 const REPORT_PATH = `${REPORT_DIRECTORY}/report.csv`
 
 /** Scales the progress of a response without Content-Length. */

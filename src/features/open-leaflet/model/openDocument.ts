@@ -7,12 +7,13 @@ import {
   type ProductReference,
 } from '@/entities/catalog-product'
 import { toIsoDateTime } from '@/shared/lib/date'
+import { DOWNLOAD_DIRECTORY, LEAFLET_DIRECTORY } from '@/shared/lib/directories'
 import { createUuid } from '@/shared/lib/uuid'
 import { DownloadError, type DownloadRequest } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
 import { findLeafletFile, upsertLeafletFile } from '../api/leafletFileRepository'
 
-const TEMPORARY_DIRECTORY = 'downloads/leaflets'
+const TEMPORARY_DIRECTORY = `${DOWNLOAD_DIRECTORY}/leaflets`
 
 /** Some documents have an XMP block before the PDF header, which viewers refuse. */
 const HEADER_SEARCH_BYTES = 8192
@@ -64,7 +65,7 @@ async function downloadDocument(
     const file = {
       productId,
       kind,
-      localPath: `leaflets/${productId}-${kind}.pdf`,
+      localPath: `${LEAFLET_DIRECTORY}/${productId}-${kind}.pdf`,
       sizeBytes: download.sizeBytes - headerOffset,
       downloadedAt: toIsoDateTime(clock.getTimestamp()),
     }

@@ -11,4 +11,6 @@ export const SETTINGS_SCHEMA = [
     daysBefore INTEGER NOT NULL UNIQUE CHECK (daysBefore BETWEEN 0 AND 365),
     enabled INTEGER NOT NULL
   ) STRICT`,
+  // Has a row from the commit that deletes all data until the files and notifications are gone too.
+  'CREATE TABLE pendingWipe (id INTEGER PRIMARY KEY CHECK (id = 1)) STRICT',
 ]

@@ -1,0 +1,2 @@
+export * from './ui/ExportCard'
+export * from './ui/RestoreCard'
