@@ -13,6 +13,8 @@ module.exports = {
       ...baseConfig,
       displayName: platform,
       haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+      // The entry point that Metro uses. The CommonJS build loads every module of React Native.
+      moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
       setupFilesAfterEnv: ['<rootDir>/test/contract/setup.ts'],
       testMatch: ['<rootDir>/test/contract/*.test.{ts,tsx}'],
     })),

@@ -1,0 +1,50 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
+import { AppRegistry, StyleSheet } from 'react-native'
+import { name as appName } from '../../app.json'
+import { createNodeSqliteEngine } from '../helpers/nodeSqliteEngine'
+import { phone } from './nativeModules/phone'
+import { sqliteFile } from './nativeModules/sqlite'
+
+const WAIT_OPTIONS = { timeout: 50_000 }
+
+/** A new step ignores touches for a moment, to absorb a double tap. */
+function isTouchBlocked({ parent }) {
+  if (!parent) return false
+  return (
+    StyleSheet.flatten(parent.props.style)?.pointerEvents === 'box-only' || isTouchBlocked(parent)
+  )
+}
+
+async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name }, WAIT_OPTIONS)
+  await waitFor(() => expect(isTouchBlocked(control)).toBe(false), WAIT_OPTIONS)
+  await act(async () => {
+    fireEvent.press(control)
+  })
+}
+
+test('index.js starts the app on the adapters, and a medicine can be added', async () => {
+  sqliteFile.engine = await createNodeSqliteEngine()
+  // The bottom sheet warns on each render, because the test renderer has no native views.
+  jest.spyOn(console, 'warn').mockImplementation()
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent')
+  require('../../index')
+  const [[componentName, getComponent]] = registerComponent.mock.calls
+  const Root = getComponent()
+  const expiryYear = new Date().getFullYear() + 2
+  render(<Root />)
+
+  await pressControl('button', 'Add manually')
+  await pressControl('button', 'Skip')
+  fireEvent.changeText(await screen.findByLabelText('Name', {}, WAIT_OPTIONS), 'Węgiel leczniczy')
+  await pressControl('button', /^Form/)
+  await pressControl('radio', /^Tablet/)
+  fireEvent.changeText(screen.getByLabelText('Expiry date'), `05/${expiryYear}`)
+  await pressControl('button', 'Save')
+
+  await screen.findByRole('button', { name: 'Węgiel leczniczy' }, WAIT_OPTIONS)
+  const { rows } = await sqliteFile.engine.execute('SELECT name, expiryDate FROM cabinetItems', [])
+  expect(rows).toEqual([['Węgiel leczniczy', `${expiryYear}-05-31`]])
+  expect(componentName).toBe(appName)
+  expect(phone.device.systemUi.store.getState().isSplashScreenVisible).toBe(false)
+}, 180_000)
