@@ -24,14 +24,14 @@ export const FORM_GROUPS = Object.keys(FORM_GROUP_PROPERTIES) as readonly FormGr
 
 /** The first match applies, so the route of administration precedes the physical form. */
 const FORM_PATTERNS: readonly [FormGroup, RegExp][] = [
-  ['other', /^gaz|radio|implant|dializ|hemofiltr|do tkanek|pecherz|prob /],
+  ['other', /^gaz|radio|implant|dializ|hemofiltr|do tkanek|pecherz|prob |^zel.*dojelit/],
   ['injection', /wstrzyk|infuzj|strzykaw|dozyln|parenteraln/],
   ['inhaler', /inhalac(?!ji parowej)|nebuliz|wziewn/],
+  ['drops', /^krople|kropli do oczu/],
   ['tablet', /^(tablet|drazet|pastyl|lamelk|liofilizat)/],
   ['capsule', /^kapsul/],
   ['suppository', /^(czop|globul)/],
   ['patch', /plaster|transdermaln/],
-  ['drops', /^krople/],
   ['spray', /aerozol/],
   ['topical', /^(masc|krem|zel|pasta(?! doustna)|pian|szampon|lakier|puder|sztyft)|zelu$/],
   ['topical', /^(?!.*doustn).*(na skore|do kapieli)/],

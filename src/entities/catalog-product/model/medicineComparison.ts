@@ -1,5 +1,6 @@
 import { getFormGroup, isFormGroup } from './formGroup'
 import { parseMedicineKey } from './medicineKey'
+import { normalizeStrength } from './strength'
 import { listSubstanceKeys } from './substanceKey'
 
 interface Medicine {
@@ -78,5 +79,19 @@ function reorderAmounts(strength: string, source: Medicine, target: Medicine): s
 }
 
 function isKnownToDiffer(value: string, otherValue: string): boolean {
-  return value !== '' && otherValue !== '' && value !== otherValue
+  return (
+    value !== '' &&
+    otherValue !== '' &&
+    value !== otherValue &&
+    !canAbbreviate(value, otherValue) &&
+    !canAbbreviate(otherValue, value)
+  )
+}
+
+/** True when `typedValue` is `strength` without its unit: `500` for 500 mg, 500 mcg or 500 IU. */
+function canAbbreviate(typedValue: string, strength: string): boolean {
+  return (
+    /^[\d.]+$/.test(typedValue) &&
+    ['mg', 'mcg', 'g', 'iu'].some(unit => normalizeStrength(typedValue + unit) === strength)
+  )
 }

@@ -1,4 +1,4 @@
-import { compact, uniqBy } from 'es-toolkit'
+import { compact, memoize, uniqBy } from 'es-toolkit'
 import { normalizeText } from '@/shared/lib/text'
 import { getFormGroup } from './formGroup'
 import { normalizeWords } from './medicineName'
@@ -12,16 +12,37 @@ interface MedicineIdentity {
 }
 
 const SINGLE_DOSE_PATTERN = /^\d+ (amp|strzyk|sasz|minims)|jednodawk|saszet|nebuliz/
-const CONCENTRATION_PATTERN = /\/[\d., ]*(ml|g)\b|%/
+const CONCENTRATION_PATTERN = /\/[\d., ]*(m?l|g)\b|%/
 const CONTENT_PATTERN = /\d[\d ]{0,8}([.,]\d+)? ?(ml|mg|mcg|g|j\.m)\b/
 const DILUTION_PATTERN = /\b\d+ ?(ch|dh|m?k)$/
+
+/** Importers word one form differently. Routes and kinds of release are never merged. */
+const FORM_REPLACEMENTS: readonly [RegExp, string][] = [
+  [/\b(tabletk|kapsulk|pastylk|globulk)a\b/, '$1i'],
+  [/ (powlekan|drazowan)[ae]\b/, ' powlekane'],
+  [/ dopochwowa\b/, ' dopochwowe'],
+  [/ (tward[ae]|miekk(a|ie)|elastyczne|do stosowania|w saszetce)\b/g, ''],
+  [/^plyn na skore/, 'roztwor na skore'],
+  [
+    /^((?:krople|aerozol) .*) roztwor$|^(czopki) doodbytnicze|^(system transdermalny) plaster/,
+    '$1$2$3',
+  ],
+  [/ (i|lub|\/ do) infuzji/, ' / do infuzji'],
+]
+
+const normalizeForm = memoize((form: string) =>
+  FORM_REPLACEMENTS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    normalizeWords(form),
+  ),
+)
 
 /** Equal for all packs that are stock of one medicine, whatever their size. */
 export function getMedicineKey(medicine: MedicineIdentity): string {
   return [
     normalizeWords(medicine.name),
     normalizeStrength(medicine.strength ?? '').replace(/\|/g, '/'),
-    normalizeWords(medicine.form),
+    normalizeForm(medicine.form),
     normalizeStrength(getDoseVariant(medicine)),
   ].join('|')
 }
@@ -43,12 +64,14 @@ export function getDoseVariant({ strength, form, packDescription }: MedicineIden
   if (dilution) return dilution[0].toUpperCase()
 
   const strengthText = normalizeText(strength ?? '')
-  const isSingleDose =
-    getFormGroup(form) === 'injection' || SINGLE_DOSE_PATTERN.test(`${container} ${form}`)
-  if (!isSingleDose || !CONCENTRATION_PATTERN.test(strengthText)) return ''
+  const isInjection = getFormGroup(form) === 'injection'
+  const isDoseSetByContent = CONCENTRATION_PATTERN.test(strengthText)
+    ? isInjection || SINGLE_DOSE_PATTERN.test(`${container} ${form}`)
+    : isInjection && !/\d/.test(strengthText) && / \d+ ml/.test(container)
+  if (!isDoseSetByContent) return ''
   // `40 mg/0,4 ml` states the content too, and some pack descriptions omit or contradict it.
   const [, divisor = ''] = strengthText.split('/')
-  const contents = [container, divisor.replace(/\(.*/, '')].map(
+  const contents = [container, divisor.replace(/\(.*|^ ?1 ?ml/, '')].map(
     text => CONTENT_PATTERN.exec(text)?.[0],
   )
   return uniqBy(compact(contents), normalizeStrength).join('; ')

@@ -16,6 +16,7 @@ describe('parsePackAmount', () => {
     ['30 poj. 0,4 ml', 'Krople do oczu', 30, 'piece'],
     ['1 strzykawka 5 ml ¦ 1 butelka 240 ml', 'Roztwór doustny', 240, 'ml'],
     ['1 butelka 150 ml 1 strzykawka', 'Syrop', 150, 'ml'],
+    ['8 poj. 100 mcg', 'Aerozol do nosa', 8, 'piece'],
     ['1 tuba 30 g', 'Maść', 30, 'g'],
     ['10 amp.-strzyk. 0,2 ml', 'Roztwór do wstrzykiwań', 10, 'piece'],
     ['5 fiol. proszku ¦ 5 amp. 2 ml rozp.', 'Proszek do wstrzykiwań', 5, 'piece'],

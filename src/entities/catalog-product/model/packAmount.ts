@@ -98,5 +98,7 @@ function parseMeasuredPart(part: string, form: string): Amount | undefined {
   if (amounts[0] && isCount(amounts[0])) return amounts[0]
 
   const isSingleDose = /jedno?dawk|nebuliz| 0,\d+ ml/.test(`${part} ${form}`)
-  return isSingleDose && containers.count > 1 ? containers : (findAmount('ml') ?? findAmount('g'))
+  const content = findAmount('ml') ?? findAmount('g')
+  const isCounted = isSingleDose || (!content && /^\d+ (poj|fiol)/.test(part))
+  return isCounted && containers.count > 1 ? containers : content
 }

@@ -77,6 +77,13 @@ describe('getStockVerdict', () => {
     expect(checkStock([{ ...MANUAL, ...fields }]).kind).toBe(kind)
   })
 
+  it.each([
+    ['500', ''],
+    ['250', 'Different strength'],
+  ])('compares the strength "%s", typed without a unit, with 500 mg', (strength, note) => {
+    expect(checkStock([{ ...MANUAL, strength }]).rows).toEqual([['Febrinol', note]])
+  })
+
   it('sums the usable packs and states their earliest expiry', () => {
     const ownedItems = [EXPIRED, { expiryDate: '2027-05-31', usedUnitCount: 2200 }, {}]
     expect(checkStock(ownedItems).details).toEqual([
