@@ -23,8 +23,8 @@ const entries = [
     openedDate: '2028-02-01',
     daysAfterOpening: 28,
   },
-  { name: 'Maść', strength: '20 mg/g', form: 'Maść' },
-  { name: 'Żel', strength: null, form: 'Żel' },
+  { name: 'Maść', strength: '20 mg/g', form: 'Maść', activeSubstances: ['Zinci oxidum'] },
+  { name: 'Żel', strength: null, form: 'Żel', activeSubstances: ['Acidum ascorbicum'] },
 ].map(fields => createSearchEntry(buildCabinetItem(fields)))
 
 function searchNames(query) {
@@ -44,6 +44,9 @@ test.each([
   ['metformin', 'Metformax'],
   ['ksylometazolina', 'Otrivin'],
   ['xylometazoline', 'Otrivin'],
+  ['cynk', 'Maść'],
+  ['tlenek cynku', 'Maść'],
+  ['żel witamina C', 'Żel'],
 ])('the query %s finds the Latin substance', (query, expectedName) => {
   expect(searchNames(query)).toEqual([expectedName])
 })

@@ -4,7 +4,9 @@ import {
   FORM_GROUPS,
   getFormLabel,
   getSearchStem,
+  getStemText,
   isFormGroup,
+  listStemTokens,
 } from '@/entities/catalog-product'
 import { parseMonthYear } from '@/shared/lib/monthYear'
 import { normalizeText } from '@/shared/lib/text'
@@ -32,7 +34,7 @@ export function createSearchEntry(item: CabinetItem): SearchEntry {
     item,
     // Without the space after a number, both `500mg` and `500 mg` find it.
     text: [names, details].join('|').replace(/(\d) (?=[a-z])/g, '$1'),
-    foldedText: foldSpelling(names),
+    foldedText: foldSpelling(names) + item.activeSubstances.map(getStemText).join(''),
     expiryText: [item.expiryDate, getEffectiveExpiryDate(item)].join('|'),
   }
 }
@@ -46,12 +48,17 @@ export function searchItems(
   const words = normalizeSearchText(query)
     .split(/[ ,;]+/)
     .filter(Boolean)
-  return words
-    .reduce((matches, word) => matches.filter(createWordMatcher(word, t)), entries)
+  return listStemTokens(words)
+    .map((stemToken, index) => createWordMatcher(words[index]!, stemToken, t))
+    .reduce((matches, isMatch) => matches.filter(isMatch), entries)
     .map(entry => entry.item)
 }
 
-function createWordMatcher(word: string, t: TFunction): (entry: SearchEntry) => boolean {
+function createWordMatcher(
+  word: string,
+  stemToken: string,
+  t: TFunction,
+): (entry: SearchEntry) => boolean {
   const stem = word.length >= MIN_STEMMED_WORD_LENGTH ? getSearchStem(word) : null
   const dateFragment = getDateFragment(word, t)
   // A manual item stores the id of its form group, and shows the label in the current language.
@@ -61,6 +68,7 @@ function createWordMatcher(word: string, t: TFunction): (entry: SearchEntry) => 
   return ({ item, text, foldedText, expiryText }) =>
     text.includes(word) ||
     (stem !== null && foldedText.includes(stem)) ||
+    foldedText.includes(stemToken) ||
     (dateFragment !== null && expiryText.includes(dateFragment)) ||
     formGroups.includes(item.form)
 }

@@ -4,6 +4,7 @@ import type { SqlExecutor, SqlValue } from '@/shared/ports'
 import { findPack, type CatalogPack, type CatalogProduct } from '../model/catalogProduct'
 import { toSearchText } from '../model/searchTerms'
 import { foldSpelling } from '../model/spelling'
+import { getStemText } from '../model/substanceKey'
 
 type ProductRow = ReturnType<typeof toProductRow>
 
@@ -51,7 +52,9 @@ export function toProductRow({ packs, ...product }: CatalogProduct) {
     // Each word follows a space, so that a query can ask for the start of a word.
     searchText: ` ${searchName} ${toSearchText(`${substances} ${product.strength} ${product.form}`)}`,
     // Only the words of substances follow a space here.
-    foldedText: foldSpelling(`${searchName.replace(/ /g, '-')} ${substances}`),
+    foldedText:
+      foldSpelling(`${searchName.replace(/ /g, '-')} ${substances}`) +
+      product.activeSubstances.map(getStemText).join(''),
   }
 }
 

@@ -2,6 +2,7 @@ import type { SqlExecutor } from '@/shared/ports'
 import type { CatalogProduct } from '../model/catalogProduct'
 import { listQueryWords, MIN_QUERY_LENGTH } from '../model/searchTerms'
 import { foldSpelling, getSearchStem } from '../model/spelling'
+import { getStemText, listStemTokens } from '../model/substanceKey'
 import { selectProducts } from './productRepository'
 
 /** Folding merges letters, and a shorter stem occurs in too many unrelated names. */
@@ -11,7 +12,7 @@ function createWordCondition(word: string) {
   const stem = getSearchStem(word)
   const isNumber = /^\d/.test(word)
   if (!isNumber && stem.length >= MIN_STEM_LENGTH) {
-    return { sql: '(instr(searchText, ?) OR instr(foldedText, ?))', parameters: [word, stem] }
+    return { sql: 'instr(searchText, ?) OR instr(foldedText, ?)', parameters: [word, stem] }
   }
   const mustStartWord = isNumber || word.length < MIN_QUERY_LENGTH
   return { sql: 'instr(searchText, ?)', parameters: [mustStartWord ? ` ${word}` : word] }
@@ -19,9 +20,10 @@ function createWordCondition(word: string) {
 
 function createFilter(words: readonly string[]) {
   const conditions = words.map(createWordCondition)
+  const stemTokens = listStemTokens(words)
   return {
-    sql: conditions.map(condition => condition.sql).join(' AND ') || 'FALSE',
-    parameters: conditions.flatMap(condition => condition.parameters),
+    sql: conditions.map(({ sql }) => `(${sql} OR instr(foldedText, ?))`).join(' AND ') || 'FALSE',
+    parameters: conditions.flatMap(({ parameters }, index) => [...parameters, stemTokens[index]!]),
   }
 }
 
@@ -46,7 +48,8 @@ export function searchProducts(
        CASE
          WHEN instr(searchName, ?) = 1 THEN 0
          WHEN instr(' ' || searchName, ?) OR instr(foldedText, ?) = 1 THEN 1
-         WHEN instr(foldedText, ?) THEN min(json_array_length(activeSubstances), 2) + 1
+         WHEN instr(foldedText, ?) OR instr(foldedText, ?)
+           THEN min(json_array_length(activeSubstances), 2) + 1
          ELSE 4
        END,
        instr(searchText || ' ', ?) = 0,
@@ -58,6 +61,7 @@ export function searchProducts(
       ` ${leadingWord}`,
       leadingStem,
       ` ${leadingStem}`,
+      listStemTokens(words)[words.indexOf(leadingWord)] ?? '',
       ` ${words.at(-1)} `,
       limit,
       offset,
@@ -77,13 +81,16 @@ export async function searchSubstanceNames(
      WHERE ${filter.sql} GROUP BY value ORDER BY count(*) DESC, value LIMIT 200`,
     filter.parameters,
   )
+  const stemTokens = listStemTokens(words)
   // The rows also hold the other substances of each matching combination.
   return rows
     .map(row => row.value)
     .filter(name =>
       words.every(
-        word =>
-          name.toLowerCase().includes(word) || foldSpelling(name).includes(getSearchStem(word)),
+        (word, index) =>
+          name.toLowerCase().includes(word) ||
+          foldSpelling(name).includes(getSearchStem(word)) ||
+          getStemText(name).includes(stemTokens[index]!),
       ),
     )
 }

@@ -124,3 +124,15 @@ test('searchSubstanceNames omits the other substances of a combination', async (
     'Diclofenacum kalicum',
   ])
 })
+
+test.each([
+  ['witamina C', 'Grypolen Max', 'Acidum ascorbicum'],
+  ['wit. D3', 'Solvita D3', 'Cholecalciferolum'],
+  ['aspiryna', 'Kardisal', 'Acidum acetylsalicylicum'],
+  ['diklofenak potasowy', 'Artrodelm Rapid', 'Diclofenacum kalicum'],
+])('the offline catalog answers "%s" with %s and suggests %s', async (query, name, substance) => {
+  await downloadCatalog(app.services)
+
+  expect(await listResultNames(query)).toEqual([name])
+  expect(await searchSubstanceNames(app.database, query)).toEqual([substance])
+})

@@ -4,6 +4,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   kwas: 'akid',
   ae: 'e',
   oe: 'e',
+  cou: 'ku',
   ch: 'k',
   ph: 'f',
   qu: 'kv',

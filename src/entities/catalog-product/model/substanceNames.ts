@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit'
 
-/** Common names that describe a kind of product, such as `Produkt złożony` (compound product). */
+/** Names that describe a kind of product or a solvent, such as `Produkt złożony` (compound product). */
 const PLACEHOLDER_PATTERN =
-  /^(produkt|preparat|homeopatyczny|mieszank|species|zestaw|aminokwasy|roztwór|(wyciągi |pojedyncze )?alerg|[-.\s]*$)/i
+  /^(produkt|preparat|homeopatyczny|mieszank|species|zestaw|aminokwasy|roztwór|krople|ekstrahent|szczepionka wieloważna|(wyciągi |pojedyncze )?alerg|[-.\s]*$)/i
 
 const AMOUNT_PATTERN =
   /(^|\s)\d[\d.,\s-]{0,20}(%|(mg|g|mcg|µg|ml|mmol|j|iu|i\.u|[mgk]bq|mln|cz|mikrogram\S*)(?![a-z])).*/i
