@@ -1,5 +1,10 @@
 import { debounce } from 'es-toolkit'
-import { DownloadError, type AppDependencies, type DownloadRequest } from '@/shared/ports'
+import {
+  assertSuccessStatus,
+  DownloadError,
+  type AppDependencies,
+  type DownloadRequest,
+} from '@/shared/ports'
 
 /** Reads a whole 2xx body within the request's limits, or rejects with `DownloadError`. */
 export async function downloadBytes(
@@ -24,14 +29,19 @@ export async function downloadBytes(
   signal?.addEventListener('abort', cancelDownload)
   try {
     restartIdleTimer()
-    const response = await fetch(url, { headers, credentials: 'omit', signal: controller.signal })
-    if (!response.ok || !response.body) {
-      throw new DownloadError('http-status', `Received status ${response.status} from ${url}`)
-    }
+    // A browser hides the status and Location of a redirect, so the preview cannot follow one.
+    const response = await fetch(url, {
+      headers,
+      credentials: 'omit',
+      redirect: 'manual',
+      signal: controller.signal,
+    })
+    const responseHeaders = Object.fromEntries(response.headers)
+    assertSuccessStatus(response.status, responseHeaders)
     const totalBytes = Number(response.headers.get('content-length')) || null
     assertWithinLimit(totalBytes ?? 0)
 
-    const reader = response.body.getReader()
+    const reader = response.body!.getReader()
     const chunks = []
     let receivedBytes = 0
     for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
@@ -44,7 +54,7 @@ export async function downloadBytes(
       controller.signal.throwIfAborted()
     }
     const bytes = new Uint8Array(await new Blob(chunks).arrayBuffer())
-    return { bytes, headers: Object.fromEntries(response.headers) }
+    return { bytes, headers: responseHeaders }
   } catch (error) {
     const cause: unknown = controller.signal.reason ?? error
     controller.abort()

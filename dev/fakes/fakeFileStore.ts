@@ -54,7 +54,6 @@ export class FakeFileStore implements FileStore {
   }
 
   async downloadFile(request: DownloadRequest) {
-    await this.deletePath(request.path)
     const { bytes, headers } = await downloadBytes(this.fetch, request)
     await this.backend.writeFile(request.path, bytes)
     return { sizeBytes: bytes.length, headers }

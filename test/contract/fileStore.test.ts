@@ -1,4 +1,4 @@
-import { once } from 'node:events'
+import { EventEmitter, once } from 'node:events'
 import { readFileSync } from 'node:fs'
 import { createServer } from 'node:http'
 import { setImmediate as flushMicrotasks } from 'node:timers/promises'
@@ -16,6 +16,10 @@ let fileStore
 beforeAll(async () => {
   await once(server.listen(0, '127.0.0.1'), 'listening')
   origin = `http://127.0.0.1:${server.address().port}`
+})
+
+afterEach(() => {
+  jest.useRealTimers()
 })
 
 afterAll(() => {
@@ -81,6 +85,43 @@ describe.each(IMPLEMENTATIONS)('FileStore $name', ({ isFake }) => {
       expect(listSandboxFiles()).toEqual([])
     },
   )
+
+  test('downloadFile reports a redirect without following it and keeps the file', async () => {
+    const sendRedirect = jest.fn(response =>
+      response.writeHead(302, { Location: '/moved' }).end('moved'),
+    )
+    await writeFile('report.csv', 'previous')
+
+    await expect(downloadFile('report.csv', sendRedirect)).rejects.toMatchObject({
+      reason: 'http-status',
+      location: '/moved',
+    })
+    expect(sendRedirect).toHaveBeenCalledTimes(1)
+    expect(await readText('report.csv')).toBe('previous')
+  })
+
+  test('downloadFile counts idleTimeoutMs from the last chunk, then disconnects', async () => {
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] })
+    const events = new EventEmitter()
+    const onFailure = jest.fn()
+    const result = downloadFile('report.csv', response => events.emit('request', response), {
+      idleTimeoutMs: 150_000,
+      onProgress: ({ receivedBytes }) => events.emit(`received ${receivedBytes}`),
+    }).catch(onFailure)
+    const [response] = await once(events, 'request')
+    const connectionClosing = once(response, 'close')
+
+    for (const byteCount of [1, 2]) {
+      response.write('x')
+      await once(events, `received ${byteCount}`)
+      await jest.advanceTimersByTimeAsync(90_000)
+    }
+    expect(onFailure).not.toHaveBeenCalled()
+
+    await jest.advanceTimersByTimeAsync(61_000)
+    await Promise.all([result, connectionClosing])
+    expect(onFailure.mock.lastCall).toMatchObject([{ reason: 'timeout' }])
+  })
 
   test('downloadFile closes the connection when signal is aborted', async () => {
     const controller = new AbortController()

@@ -1,6 +1,11 @@
 import { delay, mapKeys } from 'es-toolkit'
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util'
-import { DownloadError, type DownloadRequest, type DownloadResult } from '@/shared/ports'
+import {
+  assertSuccessStatus,
+  DownloadError,
+  type DownloadRequest,
+  type DownloadResult,
+} from '@/shared/ports'
 import { CONSTANT_HEADERS } from '../http'
 import { resolveStorePath, runWithStagingFile } from './directories'
 import { getFileSize, moveFile } from './fileSystem'
@@ -48,28 +53,28 @@ async function monitorDownload(task: DownloadTask, stagingPath: string, request:
 
 export function downloadFile(request: DownloadRequest): Promise<DownloadResult> {
   return runWithStagingFile(async stagingPath => {
-    const task = BlobUtil.config({ path: stagingPath }).fetch('GET', request.url, {
-      ...request.headers,
-      ...CONSTANT_HEADERS,
-    })
+    const task = BlobUtil.config({ path: stagingPath, followRedirect: false }).fetch(
+      'GET',
+      request.url,
+      {
+        ...request.headers,
+        ...CONSTANT_HEADERS,
+      },
+    )
     const result = await monitorDownload(task, stagingPath, request).catch((error: unknown) => {
       task.cancel()
       throw error
     })
 
-    const { status, headers = {}, receivedBytes, totalBytes } = result
-    if (status < 200 || status > 299) {
-      throw new DownloadError('http-status', `status must be 2xx, received ${status}`)
-    }
+    const { status, receivedBytes, totalBytes } = result
+    const headers = mapKeys<Record<string, string>, string>(result.headers ?? {}, (_value, name) =>
+      name.toLowerCase(),
+    )
+    assertSuccessStatus(status, headers)
     if (receivedBytes < (totalBytes ?? 0)) {
       throw new DownloadError('network', `Wrote ${receivedBytes} of ${totalBytes} bytes`)
     }
     await moveFile(stagingPath, resolveStorePath(request.path))
-    return {
-      sizeBytes: receivedBytes,
-      headers: mapKeys<Record<string, string>, string>(headers, (_value, name) =>
-        name.toLowerCase(),
-      ),
-    }
+    return { sizeBytes: receivedBytes, headers }
   })
 }

@@ -33,6 +33,23 @@ export class DownloadError extends Error {
   }
 }
 
+export class RedirectError extends DownloadError {
+  /** The value of the Location header. */
+  readonly location: string
+
+  constructor(location: string) {
+    super('http-status', `The response redirects to ${location}`)
+    this.location = location
+  }
+}
+
+export function assertSuccessStatus(status: number, { location }: DownloadResult['headers']): void {
+  if (status >= 300 && status <= 399 && location) throw new RedirectError(location)
+  if (status < 200 || status > 299) {
+    throw new DownloadError('http-status', `status must be 2xx, received ${status}`)
+  }
+}
+
 /**
  * Files in the app's private data directory. Paths are relative to it, because the iOS container
  * moves on update. Methods that write create parent directories and replace an existing file.
@@ -50,7 +67,10 @@ export interface FileStore {
     path: string,
     onChunk: (text: string, readBytes: number) => Promise<void>,
   ): Promise<void>
-  /** Rejects with `DownloadError`, leaving no file, unless a whole 2xx body was written. */
+  /**
+   * Rejects with `DownloadError`, leaving `path` unchanged, unless a whole 2xx body was written.
+   * It follows no redirect: the caller decides from the `RedirectError`.
+   */
   downloadFile(request: DownloadRequest): Promise<DownloadResult>
   /** Copies the bytes from `startOffset` to the end of the source. */
   sliceFile(sourcePath: string, destinationPath: string, startOffset: number): Promise<void>

@@ -11,11 +11,17 @@ export const blobUtilNetwork = {
   enableProgressReport() {},
   cancelRequest: taskId => requestsByTaskId.get(taskId).destroy(),
 
-  fetchBlob({ path }, taskId, method, url, headers, _body, callback) {
+  fetchBlob(options, taskId, method, url, headers, body, callback) {
+    const { path, followRedirect = true } = options
     const completeTask = once(callback)
     const failTask = error => completeTask(error.message)
     const request = http.request(url, { method, headers }, response => {
       const status = response.statusCode
+      const { location } = response.headers
+      if (location && followRedirect) {
+        const nextUrl = new URL(location, url)
+        return blobUtilNetwork.fetchBlob(options, taskId, method, nextUrl, headers, body, callback)
+      }
       const total = Number(response.headers['content-length'] ?? -1)
       const descriptor = fs.openSync(path, 'w')
       let written = 0

@@ -2,6 +2,7 @@ import { toIsoDateTime } from '@/shared/lib/date'
 import type { AppDependencies, DownloadRequest, DownloadResult } from '@/shared/ports'
 import type { CatalogProduct, DocumentKind } from '../model/catalogProduct'
 import { getRegisterTerms } from '../model/searchTerms'
+import { downloadFromRegister } from './registerDownload'
 import { isVeterinary, LEAFLET_SOURCES } from './registerFields'
 import { RegisterError, REQUEST_TIMEOUT_MS, requestJson, runWithTimeout } from './registerRequest'
 import {
@@ -108,13 +109,16 @@ export function createCatalogApi({
   }
 
   function downloadFile(url: string, maxBytes: number, options: DownloadOptions) {
-    return fileStore.downloadFile({
-      ...options,
-      url,
-      maxBytes,
-      headers: { Accept: '*/*' },
-      idleTimeoutMs: REQUEST_TIMEOUT_MS,
-    })
+    return downloadFromRegister(
+      { registerOrigin, fileStore },
+      {
+        ...options,
+        url,
+        maxBytes,
+        headers: { Accept: '*/*' },
+        idleTimeoutMs: REQUEST_TIMEOUT_MS,
+      },
+    )
   }
 
   return {
