@@ -1,9 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
-import { AppState } from 'react-native'
+import { AppRegistry, AppState } from 'react-native'
 import { getLocales, getTimeZone } from 'react-native-localize'
 import type { AppLifecycle, Clock, Connectivity, DeviceLocale, FlagStore } from '@/shared/ports'
 import { logError } from './logError'
+
+/** Started by TimeChangeReceiver.kt. */
+const TIME_CHANGE_TASK_NAME = 'TimeChange'
 
 export const clock: Clock = { getTimestamp: () => Date.now(), getTimeZone }
 
@@ -17,6 +20,15 @@ export const lifecycle: AppLifecycle = {
       if (state === 'active') listener().catch(logError)
     })
     return () => subscription.remove()
+  },
+
+  subscribeToTimeChange(listener) {
+    // A headless task cannot be unregistered.
+    let isSubscribed = true
+    AppRegistry.registerHeadlessTask(TIME_CHANGE_TASK_NAME, () => async () => {
+      if (isSubscribed) await listener().catch(logError)
+    })
+    return () => (isSubscribed = false)
   },
 }
 

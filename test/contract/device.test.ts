@@ -1,8 +1,9 @@
 import { setImmediate as flushMicrotasks } from 'node:timers/promises'
 import { DeviceEventEmitter, Linking } from 'react-native'
+import { readProjectFile } from '../native-projects/projectFiles'
 import { describePlatform, getAdapters, IMPLEMENTATIONS } from './implementations'
 import { RNCNetInfo } from './nativeModules/device'
-import { phone, setAppState } from './nativeModules/phone'
+import { phone, runHeadlessTask, setAppState } from './nativeModules/phone'
 
 const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Unexpected request'))
 
@@ -31,6 +32,20 @@ describe.each(IMPLEMENTATIONS)('the $name', ({ getPorts, isFake }) => {
     reopenApp()
 
     expect(listener).toHaveBeenCalledTimes(1)
+  })
+
+  describePlatform('android', 'AppLifecycle', () => {
+    test('keeps the time change task running until the listener settles', async () => {
+      const [, taskName] = /TASK_NAME = "(\w+)"/.exec(
+        readProjectFile('android/app/src/main/java/app/doseshelf/TimeChangeReceiver.kt'),
+      )
+      const onHandled = jest.fn()
+      getPorts().lifecycle.subscribeToTimeChange(() => flushMicrotasks().then(onHandled))
+
+      await (isFake ? phone.device.lifecycle.broadcastTimeChange() : runHeadlessTask(taskName))
+
+      expect(onHandled).toHaveBeenCalledTimes(1)
+    })
   })
 
   test('Connectivity reports the state and each change without a probe request', async () => {

@@ -91,6 +91,17 @@ test("the manifest removes ML Kit's telemetry uploader", () => {
   })
 })
 
+test('a receiver is registered for changes of the clock and the time zone', () => {
+  expect(manifest.application.receiver).toMatchObject({
+    name: '.TimeChangeReceiver',
+    'intent-filter': {
+      action: ['TIME_SET', 'TIMEZONE_CHANGED'].map(name => ({
+        name: `android.intent.action.${name}`,
+      })),
+    },
+  })
+})
+
 test('the release build is not signed with the debug key', () => {
   expect(appGradle).not.toMatch(/signingConfigs\.debug|debug\.keystore/)
 })

@@ -2,6 +2,7 @@ import { settingsStore, updateSettings } from '@/entities/settings'
 import { NewerDatabaseError } from '@/shared/database'
 import { deviceStore } from '@/shared/store'
 import { createTestApp } from '../../../test/helpers'
+import { createDoseFixture } from '../../../test/helpers/doseFixture'
 
 const NOTIFICATION = {
   id: 'status',
@@ -47,6 +48,15 @@ describe('start', () => {
     await expect(app.restart()).rejects.toThrow('not a database')
 
     expect(app.process.portCalls.filter(call => !call.startsWith('database.'))).toEqual([])
+  })
+
+  test('cleans up storage only once per process', async () => {
+    const app = await createTestApp()
+
+    await app.services.start()
+    await app.waitUntilIdle()
+
+    expect(app.device.fileStore.cacheClearCount).toBe(1)
   })
 
   test('succeeds when cleaning up storage fails', async () => {
@@ -99,6 +109,17 @@ test('a changed zone, language and connectivity reach the running app', async ()
     now: { date: '2027-01-10', time: '22:00' },
   })
   expect(app.services.i18n.language).toBe('pl')
+})
+
+test('a zone change moves the pending doses while the app is closed', async () => {
+  const { app } = await createDoseFixture({ now: '2027-01-11T05:00' })
+  await app.restart({ isHeadless: true })
+
+  app.device.clock.setTimeZone('Europe/Athens')
+  await app.device.lifecycle.broadcastTimeChange()
+
+  const notifications = await app.device.notifier.listPendingNotifications()
+  expect(notifications.map(({ fireAt }) => fireAt).sort()[0]).toBe('2027-01-11T06:00:00.000Z')
 })
 
 test('a notification event that races start shares its migration', async () => {

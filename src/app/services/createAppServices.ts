@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit'
 import { createAppDatabase, hasChangedTopic, openDatabase, type ChangeSet } from '@/shared/database'
 import { createI18n, selectLanguage } from '@/shared/i18n'
 import { createCoalescingTask } from '@/shared/lib/coalescingTask'
@@ -26,6 +27,8 @@ export function createAppServices(dependencies: AppDependencies): RootServices {
   const stores = createStoreRegistry(connection, TABLE_STORES)
   let databaseOpening: Promise<void> | null = null
   let isStarted = false
+  // Android calls `start` again when it recreates the activity, possibly during a download.
+  const cleanUpStorageOnce = once(cleanUpStorage)
 
   const services: RootServices = {
     ...dependencies,
@@ -43,7 +46,7 @@ export function createAppServices(dependencies: AppDependencies): RootServices {
       isStarted = true
       await stores.refreshTableStores()
       services.reconcileDevice()
-      cleanUpStorage(services)
+      cleanUpStorageOnce(services)
     },
   }
   const reconcilers = createReconcilers(services)
@@ -81,6 +84,12 @@ export function createAppServices(dependencies: AppDependencies): RootServices {
     await stores.refreshTableStores().catch(logError)
     await services.reconcileDevice()
   })
+  dependencies.lifecycle.subscribeToTimeChange(async () => {
+    await ensureDatabaseOpen()
+    await refreshDeviceState()
+    await services.reconcileDevice()
+  })
+
   dependencies.notifier.subscribe(event => {
     const preparation = ensureDatabaseOpen().then(refreshDeviceState)
     return handleNotificationEvent(services, event, preparation).catch(logError)

@@ -12,6 +12,11 @@ export interface Clock {
 export interface AppLifecycle {
   /** The clock, zone, language and permissions may all have changed when `listener` runs. */
   subscribeToForeground(listener: () => Promise<void>): Unsubscribe
+  /**
+   * Android calls `listener` when the clock or zone is set, also with no UI mounted. iOS never does.
+   * Subscribe once per process.
+   */
+  subscribeToTimeChange(listener: () => Promise<void>): Unsubscribe
 }
 
 export interface Connectivity {

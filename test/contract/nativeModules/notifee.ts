@@ -1,13 +1,11 @@
-import { AppRegistry, DeviceEventEmitter, Platform } from 'react-native'
-import { eventEmitterMethods, getSystemSettings, phone } from './phone'
+import { DeviceEventEmitter, Platform } from 'react-native'
+import { eventEmitterMethods, getSystemSettings, phone, runHeadlessTask } from './phone'
 
 const isAndroid = Platform.OS === 'android'
 const EVENT_NAME = 'app.notifee.notification-event'
 const DISPLAYED_TYPE = 1
 const FIRST_EXACT_ALARM_TYPE = 2
 const AUTHORIZATION_STATUSES = { granted: 1, denied: 0, undetermined: isAndroid ? 0 : -1 }
-
-const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask')
 
 export function emitForegroundEvent(event) {
   DeviceEventEmitter.emit(EVENT_NAME, event)
@@ -16,8 +14,7 @@ export function emitForegroundEvent(event) {
 /** On Android it resolves when the headless task ends, after which the process may be killed. */
 export async function emitBackgroundEvent(event) {
   if (!isAndroid) return DeviceEventEmitter.emit(`${EVENT_NAME}-background`, event)
-  const [, createTask] = registerHeadlessTask.mock.calls.find(([name]) => name === EVENT_NAME)
-  await createTask()(event)
+  await runHeadlessTask(EVENT_NAME, event)
 }
 
 function canScheduleExactAlarms() {

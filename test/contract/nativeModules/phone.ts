@@ -1,4 +1,4 @@
-import { DeviceEventEmitter } from 'react-native'
+import { AppRegistry, DeviceEventEmitter } from 'react-native'
 
 /**
  * The state behind the native module stand-ins, which are written from the libraries' Java, Kotlin,
@@ -33,6 +33,13 @@ export function getSystemSettings() {
 
 export function setAppState(appState) {
   DeviceEventEmitter.emit('appStateDidChange', { app_state: appState })
+}
+
+const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask')
+
+export async function runHeadlessTask(taskName, data) {
+  const [, createTask] = registerHeadlessTask.mock.calls.findLast(([name]) => name === taskName)
+  await createTask()(data)
 }
 
 export const eventEmitterMethods = { addListener() {}, removeListeners() {} }
