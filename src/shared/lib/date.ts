@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit'
 import moment from 'moment'
 
 /** `YYYY-MM-DD`. Values compare correctly as strings. */
@@ -24,9 +25,9 @@ export function toEpochDay(date: IsoDate): number {
   return Date.parse(date) / DAY_MS
 }
 
-export function fromEpochDay(epochDay: number): IsoDate {
-  return toIsoDateTime(epochDay * DAY_MS).slice(0, 10)
-}
+export const fromEpochDay: (epochDay: number) => IsoDate = memoize((epochDay: number) =>
+  toIsoDateTime(epochDay * DAY_MS).slice(0, 10),
+)
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return fromEpochDay(toEpochDay(date) + dayCount)
