@@ -1,3 +1,3 @@
-export { deletePartialDocuments } from './model/openDocument'
+export { deletePartialDocuments, waitForDocuments } from './model/openDocument'
 export * from './ui/DocumentViewer'
 export * from './ui/ProductDocumentButtons'

@@ -116,6 +116,26 @@ test('a running import, refresh and leaflet download are cancelled', async () =>
   expect(await readStoredState(app)).toEqual(EMPTY_STATE)
 })
 
+test('a leaflet that is being moved into place is awaited and deleted', async () => {
+  const { app } = await createConnectedApp()
+  const { services } = app
+  let wipe
+  const fileStore = Object.create(services.fileStore, {
+    moveFile: {
+      async value(sourcePath, targetPath) {
+        wipe = deleteAllData(services)
+        await app.waitUntilIdle()
+        await app.device.files.writeFile(targetPath, new Uint8Array([1]))
+      },
+    },
+  })
+
+  await openDocument({ ...services, fileStore }, LEAFLET)
+
+  expect(await wipe).toMatchObject({ isComplete: true })
+  expect(await readStoredState(app)).toEqual(EMPTY_STATE)
+})
+
 test('a failed step is reported, and its retry at start keeps data entered since', async () => {
   const app = await createAppWithOneCourse()
   app.process.injectFault({ effect: 'fail-always', pattern: /deletePath/ })

@@ -28,4 +28,6 @@ export async function markWipeFinished(transaction: Transaction): Promise<void> 
 /** Rewrites the file without its free pages. Call it outside a transaction. */
 export async function vacuumDatabase(executor: SqlExecutor): Promise<void> {
   await executor.execute('VACUUM')
+  // In WAL mode, the old pages stay in the file and in its log until a checkpoint.
+  await executor.execute('PRAGMA wal_checkpoint(TRUNCATE)')
 }

@@ -40,8 +40,6 @@ async function finishWipe(services: AppServices): Promise<boolean> {
  */
 export async function wipeData(services: AppServices): Promise<{ isComplete: boolean }> {
   const { database, queryClient } = services
-  // Lookups and leaflet downloads are queries, and they write to the cache tables.
-  await queryClient.cancelQueries()
   await database.runTransaction(wipeTables)
   const isComplete = await finishWipe(services)
   queryClient.clear()

@@ -11,6 +11,7 @@ import { DOWNLOAD_DIRECTORY, LEAFLET_DIRECTORY } from '@/shared/lib/directories'
 import { createUuid } from '@/shared/lib/uuid'
 import { DownloadError, type DownloadRequest } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
+import type { StoreDefinition } from '@/shared/store'
 import { findLeafletFile, upsertLeafletFile } from '../api/leafletFileRepository'
 
 const TEMPORARY_DIRECTORY = `${DOWNLOAD_DIRECTORY}/leaflets`
@@ -35,6 +36,9 @@ export type DocumentResult =
     }
 
 type DownloadOptions = Pick<DownloadRequest, 'signal' | 'onProgress'>
+
+/** Resolves once every `loadDocument` call so far has ended. */
+const completionStore: StoreDefinition<Promise<unknown>> = { initialState: Promise.resolve() }
 
 async function downloadDocument(
   services: AppServices,
@@ -101,8 +105,12 @@ export async function openDocument(
   reference: DocumentReference,
   options: DownloadOptions = {},
 ): Promise<DocumentResult> {
+  const result = loadDocument(services, reference, options)
+  services.stores
+    .getStore(completionStore)
+    .setState(completion => Promise.allSettled([completion, result]), true)
   try {
-    return await loadDocument(services, reference, options)
+    return await result
   } catch (error) {
     if (error instanceof DownloadError && error.reason === 'too-large')
       return { status: 'failed', reason: 'tooLarge' }
@@ -112,6 +120,11 @@ export async function openDocument(
     services.logError(error)
     return { status: 'failed', reason: 'storage' }
   }
+}
+
+/** An aborted download can still write its file and its row until this resolves. */
+export async function waitForDocuments({ stores }: AppServices): Promise<void> {
+  await stores.getStore(completionStore).getState()
 }
 
 /** Deletes a file that the viewer refused, so that the next attempt downloads it again. */
