@@ -10,10 +10,10 @@ import { insertPurchaseEntries, listPurchaseEntries } from '@/entities/purchase-
 import { getSettings, updateSettings } from '@/entities/settings'
 import { clearTables, type Transaction } from '@/shared/database'
 import type { SqlExecutor } from '@/shared/ports'
-import type { BackupData, CollectionCounts } from '../model/backupData'
+import type { BackupData, CollectionCounts, RestoredData } from '../model/backupData'
 
+/** `doseSnoozes` remains: without its row, a snoozed dose would not alert again. */
 const REPLACED_TABLES = [
-  'doseSnoozes',
   'historyCutoffs',
   'doseRecords',
   'doseReminders',
@@ -43,21 +43,15 @@ export async function countStoredCollections(executor: SqlExecutor): Promise<Col
   return counts!
 }
 
-/** An item that is already stored keeps its photo. Returns the photo paths from before the change. */
 export async function replaceStoredData(
   transaction: Transaction,
-  data: BackupData,
-): Promise<(string | null)[]> {
-  const storedItems = await listCabinetItems(transaction)
-  const photoPaths = new Map(storedItems.map(item => [item.id, item.photoPath]))
-  const items = data.items.map(item => ({ ...item, photoPath: photoPaths.get(item.id) ?? null }))
-
+  data: RestoredData,
+): Promise<void> {
   await clearTables(transaction, REPLACED_TABLES)
-  await upsertCabinetItems(transaction, items)
+  await upsertCabinetItems(transaction, data.items)
   await upsertReminders(transaction, data.reminders)
   await upsertDoseRecords(transaction, data.doseRecords)
   await upsertHistoryCutoffs(transaction, data.historyCutoffs)
   await insertPurchaseEntries(transaction, data.purchaseEntries)
   await updateSettings(transaction, { notifyTime: data.notifyTime, expiryRules: data.expiryRules })
-  return [...photoPaths.values()]
 }

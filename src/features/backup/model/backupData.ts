@@ -14,6 +14,10 @@ export interface BackupData extends Pick<Settings, 'notifyTime' | 'expiryRules'>
   purchaseEntries: PurchaseEntry[]
 }
 
+export interface RestoredData extends BackupData {
+  items: CabinetItem[]
+}
+
 export interface Backup {
   createdAt: IsoDateTime
   data: BackupData

@@ -1,40 +1,32 @@
-import { compact } from 'es-toolkit'
-import { deleteUnusedPhotos, listCabinetItems, type CabinetItem } from '@/entities/cabinet-item'
+import { deleteUnusedPhotos } from '@/entities/cabinet-item'
+import { deleteObsoleteSnoozes } from '@/entities/dose-record'
+import { getCurrentTime } from '@/shared/lib/zonedTime'
 import { requestNotificationPermission, type AppServices } from '@/shared/services'
-import { countStoredCollections, replaceStoredData } from '../api/backupRepository'
-import type { Backup, CollectionCounts } from './backupData'
+import { replaceStoredData } from '../api/backupRepository'
+import type { Backup } from './backupData'
+import { planRestore, type RestorePlan } from './restorePlan'
 
-export interface RestorePreview {
-  storedCounts: CollectionCounts
-  keptPhotoCount: number
-  deletedPhotoCount: number
-}
-
-function countPhotos(items: readonly CabinetItem[]): number {
-  return new Set(compact(items.map(item => item.photoPath))).size
-}
-
-export async function previewRestore(
-  { database }: AppServices,
-  { data }: Backup,
-): Promise<RestorePreview> {
-  const restoredIds = new Set(data.items.map(item => item.id))
-  const storedItems = await listCabinetItems(database)
-  const keptPhotoCount = countPhotos(storedItems.filter(item => restoredIds.has(item.id)))
-  return {
-    storedCounts: await countStoredCollections(database),
-    keptPhotoCount,
-    deletedPhotoCount: countPhotos(storedItems) - keptPhotoCount,
-  }
+export function previewRestore(
+  { database, clock }: AppServices,
+  backup: Backup,
+): Promise<RestorePlan> {
+  return database.runTransaction(transaction =>
+    planRestore(transaction, backup, getCurrentTime(clock)),
+  )
 }
 
 /** Changes nothing when it rejects. */
-export async function restoreBackup(services: AppServices, { data }: Backup): Promise<void> {
-  const { database, calendar } = services
-  const previousPhotoPaths = await database.runTransaction(transaction =>
-    replaceStoredData(transaction, data),
-  )
-  await deleteUnusedPhotos(services, previousPhotoPaths)
+export async function restoreBackup(services: AppServices, backup: Backup): Promise<void> {
+  const { database, calendar, clock } = services
+  const { data, deletedPhotoPaths } = await database.runTransaction(async transaction => {
+    const now = getCurrentTime(clock)
+    // Planned again, because a notification action can record a dose while the preview is shown.
+    const plan = await planRestore(transaction, backup, now)
+    await replaceStoredData(transaction, plan.data)
+    await deleteObsoleteSnoozes(transaction, now.timestamp)
+    return plan
+  })
+  await deleteUnusedPhotos(services, deletedPhotoPaths)
 
   // On a new phone, no other screen has asked for the permissions that the restored data needs.
   if (data.items.length > 0) await requestNotificationPermission(services)

@@ -3,23 +3,25 @@ import { useTranslation } from 'react-i18next'
 import { useFormatter } from '@/shared/i18n'
 import { toZonedTime } from '@/shared/lib/zonedTime'
 import { useCurrentTime } from '@/shared/services'
-import { Button, ButtonRow, Card, Column, Text } from '@/shared/ui'
+import { Banner, Button, ButtonRow, Card, Column, Text } from '@/shared/ui'
 import { COUNTED_COLLECTIONS, type Backup } from '../model/backupData'
-import type { RestorePreview } from '../model/restoreBackup'
+import type { RestorePlan } from '../model/restorePlan'
 
 interface RestoreConfirmationProps {
   backup: Backup
-  preview: RestorePreview
+  plan: RestorePlan
   onClose: (isConfirmed: boolean) => void
 }
 
-export function RestoreConfirmation({ backup, preview, onClose }: RestoreConfirmationProps) {
+export function RestoreConfirmation({ backup, plan, onClose }: RestoreConfirmationProps) {
   const { t } = useTranslation()
-  const { formatDate } = useFormatter()
+  const { formatDate, formatList } = useFormatter()
   const { date, time } = toZonedTime(Date.parse(backup.createdAt), useCurrentTime().timeZone)
-  const { storedCounts, keptPhotoCount, deletedPhotoCount } = preview
+  const { data, storedCounts, keptDoseCount, keptPhotoCount, changedReminderTitles } = plan
+  const deletedPhotoCount = plan.deletedPhotoPaths.length
   const hasStoredData = Object.values(storedCounts).some(count => count > 0)
   const consequences = compact([
+    keptDoseCount > 0 && t('settings.backup.restore.keptDoses', { count: keptDoseCount }),
     t('settings.backup.restore.alsoReplaced'),
     t('settings.backup.restore.noPhotos'),
     keptPhotoCount > 0 && t('settings.backup.restore.keptPhotos'),
@@ -32,6 +34,21 @@ export function RestoreConfirmation({ backup, preview, onClose }: RestoreConfirm
       <Text color="secondary">
         {t('settings.backup.restore.confirmMessage', { date: formatDate(date), time })}
       </Text>
+      {hasStoredData && changedReminderTitles.length > 0 && (
+        <Banner
+          icon="alert-outline"
+          {...t('settings.backup.restore.changedReminders', {
+            names: formatList(changedReminderTitles),
+            returnObjects: true,
+          })}
+        />
+      )}
+      {!hasStoredData && data.reminders.length > 0 && (
+        <Banner
+          icon="alert-outline"
+          {...t('settings.backup.restore.unknownDoses', { returnObjects: true })}
+        />
+      )}
       <Card>
         <Column>
           {COUNTED_COLLECTIONS.map(collection => (
@@ -40,7 +57,7 @@ export function RestoreConfirmation({ backup, preview, onClose }: RestoreConfirm
               <Text variant="detail" color="secondary">
                 {t('settings.backup.restore.counts', {
                   storedCount: storedCounts[collection],
-                  restoredCount: backup.data[collection].length,
+                  restoredCount: data[collection].length,
                 })}
               </Text>
             </Column>

@@ -36,11 +36,11 @@ export function useRestore() {
       })
       return
     }
-    const preview = await previewRestore(services, backup)
+    const plan = await previewRestore(services, backup)
     const isConfirmed = await showOverlay<boolean>({
       kind: 'dialog',
       title: t('settings.backup.restore.confirmTitle'),
-      render: close => <RestoreConfirmation backup={backup} preview={preview} onClose={close} />,
+      render: close => <RestoreConfirmation backup={backup} plan={plan} onClose={close} />,
     })
     if (isConfirmed) await applyBackup(backup)
   }, t('settings.backup.restore.readFailed'))
