@@ -67,6 +67,15 @@ describe('the CameraView adapter', () => {
     expect(phone.cameraSession.torchMode).toBe('off')
   })
 
+  test.each([
+    ['scan', 2],
+    ['photo', 1],
+  ])('starts the %s mode at zoom %d', async (mode, expectedZoom) => {
+    await renderCamera(getAdapters(), { mode })
+
+    expect(phone.cameraSession.zoom).toBe(expectedZoom)
+  })
+
   test('keeps scanning on a phone without a torch', async () => {
     phone.hasTorch = false
     const { onError } = await renderCamera(getAdapters(), { isTorchOn: true })

@@ -6,6 +6,9 @@ import { toFileUri } from '../files/fileSystem'
 import { logError } from '../logError'
 import { useScannerOutput } from './useScannerOutput'
 
+/** Many phones focus no closer than 15 to 20 cm, where an unzoomed DataMatrix is too small. */
+const SCAN_ZOOM = 2
+
 function subscribeToAppState(listener: () => void) {
   const subscription = AppState.addEventListener('change', listener)
   return () => subscription.remove()
@@ -44,6 +47,14 @@ export function CameraView({
       controller.setTorchMode(isTorchOn ? 'on' : 'off').catch(logError)
     }
   }, [isRunning, isTorchOn])
+
+  // The `zoom` prop cannot be combined with the zoom gesture.
+  useEffect(() => {
+    const controller = cameraRef.current?.controller
+    if (isRunning && mode === 'scan') {
+      controller?.setZoom(Math.min(SCAN_ZOOM, controller.maxZoom)).catch(logError)
+    }
+  }, [isRunning, mode])
 
   return (
     <Camera

@@ -11,6 +11,8 @@ function createSession() {
   }
   const controller = {
     device: { hasTorch: phone.hasTorch },
+    maxZoom: 8,
+    setZoom: async zoom => (session.zoom = zoom),
     configure: async () => {},
     dispose() {},
     async setTorchMode(torchMode) {
@@ -21,6 +23,7 @@ function createSession() {
   const session = {
     isRunning: false,
     torchMode: 'off',
+    zoom: 1,
     outputs: [],
     addOnStartedListener: createSubscriber('started'),
     addOnStoppedListener: createSubscriber('stopped'),
