@@ -32,7 +32,15 @@ const DEVICE_LIBRARIES = [
 ]
 
 const HERMES_MESSAGE = 'Hermes does not implement it.'
-const MISSING_GLOBALS = ['crypto', 'structuredClone', 'TextDecoder', 'Iterator']
+const MISSING_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'DOMException',
+  'Iterator',
+  'ReadableStream',
+  'structuredClone',
+  'TextDecoder',
+]
 const MISSING_PROPERTIES = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
@@ -115,6 +123,10 @@ module.exports = {
         'no-restricted-globals': [
           'error',
           ...MISSING_GLOBALS.map(name => ({ name, message: HERMES_MESSAGE })),
+          {
+            name: 'URL',
+            message: "React Native's URL validates nothing and can misread the host.",
+          },
         ],
         'no-restricted-properties': [
           'error',

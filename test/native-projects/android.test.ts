@@ -46,6 +46,7 @@ test('every XML file is well-formed and refers only to resources that exist', ()
   expect(definedResources).toEqual(expect.arrayContaining(usedResources))
 })
 
+// Notifee's core is a prebuilt archive, whose permissions docs/phone-build.md lists.
 test("the app's and the libraries' manifests request only permissions that the app uses", () => {
   const manifests = Object.keys(dependencies)
     .filter(name => readdirSync(resolveProjectPath('node_modules', name)).includes('android'))
@@ -100,6 +101,33 @@ test('a receiver is registered for changes of the clock and the time zone', () =
       })),
     },
   })
+})
+
+test('the HTTP client has no cookies and no cache', () => {
+  expect(readProjectFile(MAIN_DIRECTORY, 'java/app/doseshelf/MainApplication.kt')).toMatch(
+    /setOkHttpClientFactory {\s+\S+createClientBuilder\(\)\.cookieJar\(EmptyCookieJar\)/,
+  )
+})
+
+test("the Maven repository of Notifee's core lists a version", () => {
+  const [, directory] = /notifeeRepository = file\("(.+)"\)/.exec(
+    readProjectFile('android/build.gradle'),
+  )
+
+  expect(readProjectFile('android', directory, 'app/notifee/core/maven-metadata.xml')).toContain(
+    '<version>',
+  )
+})
+
+// Otherwise Notifee compiles, selects the legacy architecture, and delivers no event.
+test('the property that Notifee reads by reflection exists and is not minified', () => {
+  expect(
+    readProjectFile(
+      'node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react',
+      'defaults/DefaultNewArchitectureEntryPoint.kt',
+    ),
+  ).toMatch(/@JvmStatic\s+public val bridgelessEnabled/)
+  expect(appGradle).not.toContain('minifyEnabled')
 })
 
 test('the release build is not signed with the debug key', () => {

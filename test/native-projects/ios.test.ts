@@ -82,6 +82,14 @@ test('AppDelegate starts the app and has the window that the photo cropper reads
   expect(appDelegate).toContain('var window: UIWindow?')
 })
 
+test('the app has no cookies, no HTTP cache and no files in the Files app', () => {
+  const appDelegate = readProjectFile('ios/Doseshelf/AppDelegate.swift')
+
+  expect(appDelegate).toContain('cookieAcceptPolicy = .never')
+  expect(appDelegate).toContain('URLCache(memoryCapacity: 0, diskCapacity: 0')
+  expect(infoPlist).not.toHaveProperty('UIFileSharingEnabled')
+})
+
 test('the installed calendar library is patched to request full access', () => {
   expect(
     readProjectFile('node_modules/react-native-calendar-events/ios/RNCalendarEvents.m'),
