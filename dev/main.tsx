@@ -52,8 +52,11 @@ async function mountPreview() {
   // Another tab may have changed the device while this one waited.
   device.store.setState(loadDeviceStore().getState())
   persistDeviceStore(device.store)
+  // A phone has its fonts and SQLite installed. The app itself reports a failure to open.
+  await Promise.allSettled([database.open(), ...[...document.fonts].map(font => font.load())])
   await files.loadFiles()
   followBrowser(device)
+  performance.mark('mount')
   appRoot.render(<App services={services} />)
   createRoot(document.getElementById('panel')!).render(<DevicePanel device={device} />)
 }

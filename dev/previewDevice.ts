@@ -47,6 +47,7 @@ export function createPreviewDevice(
   return {
     scanCode: (payload: string) => camera.scanCode(payload),
     getQueryCount: () => database.statementCount,
+    getDeviceWriteCount: wrapWithIdleWait(() => notifier.writes.length + calendar.writes.length),
     waitUntilIdle: wrapWithIdleWait(noop),
 
     setOnline: wrapWithIdleWait((isOnline: boolean) => network.setOnline(isOnline)),
