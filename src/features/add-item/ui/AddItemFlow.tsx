@@ -1,20 +1,16 @@
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { usePhotoDraft } from '@/entities/cabinet-item'
 import type { AddMedicineParams } from '@/shared/navigation'
 import { Column, useDebouncedValue } from '@/shared/ui'
 import type { DraftSource, ItemDraft } from '../model/itemDraft'
-import { DetailsStep } from './DetailsStep'
+import { DraftSteps, type DraftStep } from './DraftSteps'
 import { LookupStep } from './LookupStep'
-import { PhotoStep } from './PhotoStep'
 import { ScanStep } from './ScanStep'
 
 const DOUBLE_TAP_INTERVAL_MS = 300
 
 type FlowState =
-  | { step: 'scan' }
-  | { step: 'lookup'; source: DraftSource }
-  | { step: 'photo' | 'details'; draft: ItemDraft }
+  { step: 'scan' } | { step: 'lookup'; source: DraftSource } | { step: DraftStep; draft: ItemDraft }
 
 interface AddItemFlowProps {
   params: AddMedicineParams
@@ -28,9 +24,11 @@ function getInitialState(params: AddMedicineParams): FlowState {
 
 export function AddItemFlow({ params, onFinish }: AddItemFlowProps) {
   const [state, setState] = useState(() => getInitialState(params))
-  const [hasPhotoStep, setHasPhotoStep] = useState(params.step !== 'details')
   const [lastPack, setLastPack] = useState<DraftSource>(params.step === 'details' ? params : {})
-  const [photoPath, setPhotoPath] = usePhotoDraft(null)
+  const [savedPack, setSavedPack] = useState<DraftSource | null>(null)
+  const hasPhotoStep = params.step !== 'details' && !savedPack
+  const returnToScan =
+    params.step === 'scan' || savedPack ? () => setState({ step: 'scan' }) : undefined
   // Save appears where Skip was, so the second half of a double tap must not reach a new step.
   const isStepNew = useDebouncedValue(state.step, DOUBLE_TAP_INTERVAL_MS) !== state.step
 
@@ -44,8 +42,7 @@ export function AddItemFlow({ params, onFinish }: AddItemFlowProps) {
   }
 
   function scanNextPack() {
-    setHasPhotoStep(false)
-    setPhotoPath(null)
+    setSavedPack(lastPack)
     setState({ step: 'scan' })
   }
 
@@ -55,25 +52,20 @@ export function AddItemFlow({ params, onFinish }: AddItemFlowProps) {
         return (
           <ScanStep
             previousPack={lastPack}
+            isPreviousPackSaved={lastPack === savedPack}
             onScanned={startLookup}
             onEnterManually={() => openDraft({})}
           />
         )
       case 'lookup':
-        return <LookupStep source={state.source} onDone={openDraft} />
-      case 'photo':
+        return <LookupStep source={state.source} onReturnToScan={returnToScan} onDone={openDraft} />
+      default:
         return (
-          <PhotoStep
-            draft={state.draft}
-            photoPath={photoPath}
-            onChange={setPhotoPath}
-            onDone={() => setState({ ...state, step: 'details' })}
-          />
-        )
-      case 'details':
-        return (
-          <DetailsStep
-            draft={{ ...state.draft, photoPath }}
+          <DraftSteps
+            {...state}
+            hasPhotoStep={hasPhotoStep}
+            onStepChange={step => setState({ ...state, step })}
+            onReturnToScan={returnToScan}
             onFinish={onFinish}
             onScanNext={scanNextPack}
           />

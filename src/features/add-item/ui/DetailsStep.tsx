@@ -1,7 +1,7 @@
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { applyItemDetails, ItemFormFields, useItemForm } from '@/entities/cabinet-item'
-import { Button, useAction, useDiscardGuard } from '@/shared/ui'
+import { applyItemDetails, ItemFormFields, type ItemForm } from '@/entities/cabinet-item'
+import { Button, useAction } from '@/shared/ui'
 import type { ItemDraft } from '../model/itemDraft'
 import { DraftSummary } from './DraftSummary'
 import { StepLayout } from './StepLayout'
@@ -9,25 +9,26 @@ import { useSaveNewItem } from './useSaveNewItem'
 
 interface DetailsStepProps {
   draft: ItemDraft
+  form: ItemForm
+  /** Precedes `onFinish` or `onScanNext`. */
+  onSaved: () => void
   onFinish: () => void
   onScanNext: () => void
 }
 
-export function DetailsStep({ draft, onFinish, onScanNext }: DetailsStepProps) {
+export function DetailsStep({ draft, form, onSaved, onFinish, onScanNext }: DetailsStepProps) {
   const { t } = useTranslation()
-  const form = useItemForm(draft)
   const saveNewItem = useSaveNewItem()
-  const allowLeaving = useDiscardGuard(form.formState.isDirty || !!draft.photoPath)
   // The buttons still respond during the transition that follows a save.
   const isSavedRef = useRef(false)
 
-  const [submitForm, isSaving] = useAction((onSaved: () => void) =>
+  const [submitForm, isSaving] = useAction((leaveStep: () => void) =>
     form.handleSubmit(async details => {
       if (isSavedRef.current) return
       if (!(await saveNewItem(applyItemDetails(draft, details)))) return
       isSavedRef.current = true
-      allowLeaving()
       onSaved()
+      leaveStep()
     })(),
   )
 

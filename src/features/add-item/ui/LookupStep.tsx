@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ProductChooser } from '@/entities/catalog-product'
 import { useServices } from '@/shared/services'
-import { Button, ErrorState, LoadingState, useToast } from '@/shared/ui'
+import { Button, ErrorState, LoadingState, useDiscardGuard, useToast } from '@/shared/ui'
 import {
   createManualDraft,
   createProductDraft,
@@ -16,14 +16,16 @@ import { StepLayout } from './StepLayout'
 
 interface LookupStepProps {
   source: DraftSource
+  onReturnToScan: (() => void) | undefined
   onDone: (draft: ItemDraft) => void
 }
 
 /** Leaving this step aborts the request, so a late answer cannot reach the form. */
-export function LookupStep({ source, onDone }: LookupStepProps) {
+export function LookupStep({ source, onReturnToScan, onDone }: LookupStepProps) {
   const { t } = useTranslation()
   const services = useServices()
   const showToast = useToast()
+  useDiscardGuard(false, onReturnToScan && { open: onReturnToScan })
   const { data, isError, refetch } = useQuery({
     queryKey: ['itemDraft', source],
     queryFn: ({ signal }) => lookUpDraft(services, source, signal),

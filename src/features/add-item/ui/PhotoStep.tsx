@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { PhotoField } from '@/entities/cabinet-item'
-import { Button, EmptyState, useDiscardGuard } from '@/shared/ui'
+import { Button, EmptyState } from '@/shared/ui'
 import type { ItemDraft } from '../model/itemDraft'
 import { DraftSummary } from './DraftSummary'
 import { StepLayout } from './StepLayout'
@@ -14,7 +14,6 @@ interface PhotoStepProps {
 
 export function PhotoStep({ draft, photoPath, onChange, onDone }: PhotoStepProps) {
   const { t } = useTranslation()
-  useDiscardGuard(photoPath !== null)
   return (
     <StepLayout
       step="photo"

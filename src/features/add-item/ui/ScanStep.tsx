@@ -8,17 +8,25 @@ import { canBeSameBox, type DraftSource } from '../model/itemDraft'
 import { StepLayout } from './StepLayout'
 
 interface ScanStepProps {
-  /** The pack that was saved last. It may still be in front of the camera. */
+  /** The pack that was scanned last. It may still be in front of the camera. */
   previousPack: DraftSource
+  /** False when the user went back instead of saving `previousPack`. */
+  isPreviousPackSaved: boolean
   onScanned: (pack: DraftSource) => void
   onEnterManually: () => void
 }
 
-export function ScanStep({ previousPack, onScanned, onEnterManually }: ScanStepProps) {
+export function ScanStep({
+  previousPack,
+  isPreviousPackSaved,
+  onScanned,
+  onEnterManually,
+}: ScanStepProps) {
   const { t } = useTranslation()
   const today = useToday()
   const [isUnrecognised, setIsUnrecognised] = useState(false)
   const [repeatedPack, setRepeatedPack] = useState<DraftSource | null>(null)
+  const variant = isPreviousPackSaved ? 'repeated' : 'abandoned'
 
   function handlePayload(payload: string) {
     const code = parsePackCode(payload, today)
@@ -46,10 +54,10 @@ export function ScanStep({ previousPack, onScanned, onEnterManually }: ScanStepP
           <Banner
             tone="primary"
             icon="check-circle-outline"
-            title={t('cabinet.add.repeated.title')}
-            message={t('cabinet.add.repeated.message')}
+            title={t(`cabinet.add.${variant}.title`)}
+            message={t(`cabinet.add.${variant}.message`)}
             action={{
-              label: t('cabinet.add.repeated.action'),
+              label: t(`cabinet.add.${variant}.action`),
               onPress: () => onScanned(repeatedPack),
             }}
           />

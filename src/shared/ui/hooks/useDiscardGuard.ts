@@ -3,18 +3,27 @@ import { useCallback, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDialog } from '../overlays/useDialog'
 
+/** Where Back leads in a screen that has several steps. */
+interface PreviousStep {
+  open: () => void
+  keepsInput?: boolean
+}
+
 /**
  * Asks before the screen is left with unsaved input. Returns `allowLeaving`; call it after a
  * successful save, before navigating.
  */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+export function useDiscardGuard(hasUnsavedInput: boolean, previousStep?: PreviousStep): () => void {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { confirmAction } = useDialog()
   const isLeavingAllowedRef = useRef(false)
 
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+  usePreventRemove(hasUnsavedInput || !!previousStep, async ({ data }) => {
+    const step = ['GO_BACK', 'POP'].includes(data.action.type) ? previousStep : undefined
     const canLeave =
+      !hasUnsavedInput ||
+      step?.keepsInput ||
       isLeavingAllowedRef.current ||
       (await confirmAction({
         title: t('common.discard.title'),
@@ -23,7 +32,9 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
         cancelLabel: t('common.discard.cancel'),
         isDestructive: true,
       }))
-    if (canLeave) navigation.dispatch(data.action)
+    if (!canLeave) return
+    if (step) step.open()
+    else navigation.dispatch(data.action)
   })
 
   return useCallback(() => {

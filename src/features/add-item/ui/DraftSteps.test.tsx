@@ -4,7 +4,7 @@ import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-
 import { AppProviders } from '@/app/root/AppProviders'
 import { listCabinetItems } from '@/entities/cabinet-item'
 import { createTestApp } from '../../../../test/helpers'
-import { DetailsStep } from './DetailsStep'
+import { DraftSteps } from './DraftSteps'
 
 afterEach(cleanup)
 
@@ -19,7 +19,8 @@ async function renderDetailsStep() {
         <Stack.Navigator>
           <Stack.Screen name="AddMedicine">
             {() => (
-              <DetailsStep
+              <DraftSteps
+                step="details"
                 draft={{ form: 'tablet', expiryDate: '2027-05-31' }}
                 onFinish={onFinish}
               />
