@@ -135,3 +135,26 @@ test.describe('without camera permission', () => {
     await expect(getVerdict(page, 'shared-substance')).toContainText('Checked: Dolvira Duo')
   })
 })
+
+test('withdraws a cached answer when the register has a second medicine for the code', async ({
+  page,
+  device,
+}) => {
+  await pressButton(page, 'Back')
+  await page.getByRole('tab', { name: 'Catalog' }).click()
+  await page.getByLabel('Name or active substance').fill('Nosalen')
+  await pressButton(page, /Nosalen/)
+  await expect(page.getByText(`GTIN ${FIXTURE_GTINS.sharedByTwoProducts}`)).toBeVisible()
+  await pressButton(page, 'Back')
+  await page.getByRole('tab', { name: 'Cabinet' }).click()
+  await pressButton(page, 'Do I have it?')
+
+  await device.setOnline(false)
+  await device.scanCode(FIXTURE_GTINS.sharedByTwoProducts)
+  await expect(getVerdict(page, 'not-owned')).toContainText('has not confirmed this code')
+
+  await device.setOnline(true)
+  await expect(page.getByText('Which medicine is this?')).toBeVisible()
+  await pressButton(page, /Okulatan/)
+  await expect(getVerdict(page, 'not-owned')).toContainText('Okulatan')
+})

@@ -1,4 +1,5 @@
 export { createCatalogApi } from './api/catalogApi'
+export * from './api/leafletFileRepository'
 export { getProduct, listProductsByIds, saveProducts } from './api/productRepository'
 export * from './api/productVersionRepository'
 export { RegisterError } from './api/registerRequest'
@@ -17,6 +18,7 @@ export {
   isDeviceOnline,
   loadProduct,
   lookUpGtin,
+  lookUpGtinInRegister,
   lookUpGtinLocally,
   type GtinLookup,
   type NotFoundReason,

@@ -27,7 +27,7 @@ type DownloadOptions = Pick<DownloadRequest, 'path' | 'signal' | 'onProgress'>
 /** No endpoint returns a product for its id alone, so it is searched for by code or by name. */
 interface ProductIdentity {
   id: string
-  name: string
+  name: string | null
   gtin: string | null
 }
 
@@ -45,6 +45,8 @@ interface CatalogApi {
   /** The current data of `product`; null when it has left the register. */
   getProduct(product: ProductIdentity, signal?: AbortSignal): Promise<CatalogProduct | null>
   getDetails(product: CatalogProduct, signal?: AbortSignal): Promise<CatalogProduct>
+  /** The size of the whole register, veterinary products included. */
+  countProducts(signal?: AbortSignal): Promise<number>
   /** Null when the register has no such document. The report's own links are sometimes wrong. */
   getDocumentUrl(product: CatalogProduct, kind: DocumentKind): string | null
   downloadLeaflet(url: string, options: DownloadOptions): Promise<DownloadResult>
@@ -99,7 +101,7 @@ export function createCatalogApi({
 
   async function findSearchResult({ id, name, gtin }: ProductIdentity, signal: AbortSignal) {
     const gtinMatch = gtin && (await searchByGtin(gtin, signal)).find(result => result.id === id)
-    if (gtinMatch) return gtinMatch
+    if (gtinMatch || !name) return gtinMatch
     for (let pageIndex = 0; pageIndex < MAX_NAME_PAGE_COUNT; pageIndex++) {
       const { products, hasNextPage } = await requestPage('name', name, pageIndex, signal)
       const nameMatch = products.find(result => result.id === id)
@@ -149,6 +151,12 @@ export function createCatalogApi({
 
     getDetails: (product, parentSignal) =>
       runWithTimeout(parentSignal, signal => requestDetails(product, signal)),
+
+    countProducts: parentSignal =>
+      runWithTimeout(parentSignal, async signal => {
+        const url = `${baseUrl}/search/public?page=0&size=1`
+        return (await requestJson(fetch, url, SearchResponseSchema, signal)).totalElements
+      }),
 
     getDocumentUrl({ id, leafletKind, hasCharacteristics }, kind) {
       const path =

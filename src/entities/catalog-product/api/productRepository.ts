@@ -79,7 +79,7 @@ export async function insertGtins(
   parameters: readonly SqlValue[],
 ): Promise<void> {
   await transaction.execute(
-    `INSERT OR IGNORE INTO ${gtinTable}
+    `INSERT OR IGNORE INTO ${gtinTable} (gtin, productId)
      SELECT pack.value ->> 0, product.id
      FROM (SELECT id, packs FROM ${source}) AS product, json_each(packs) AS pack`,
     parameters,
@@ -126,6 +126,19 @@ export function listProductsByGtin(executor: SqlExecutor, gtin: string): Promise
     'WHERE id IN (SELECT productId FROM catalogGtins WHERE gtin = ?) ORDER BY searchName',
     [gtin],
   )
+}
+
+/** True when no product outside the local catalog can have `gtin` too. */
+export async function isGtinVerified(executor: SqlExecutor, gtin: string): Promise<boolean> {
+  const rows = await executor.execute(
+    'SELECT 1 FROM offlineCatalog UNION SELECT 1 FROM catalogGtins WHERE gtin = ? AND isVerified',
+    [gtin],
+  )
+  return rows.length > 0
+}
+
+export async function markGtinVerified(transaction: Transaction, gtin: string): Promise<void> {
+  await transaction.execute('UPDATE catalogGtins SET isVerified = 1 WHERE gtin = ?', [gtin])
 }
 
 /** Only the report is known to mark deregistered packs and to list foreign ones. */

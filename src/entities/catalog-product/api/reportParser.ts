@@ -118,6 +118,7 @@ function createRecordParser(header: string[], fetchedAt: IsoDateTime) {
 export function createReportParser(fetchedAt: IsoDateTime) {
   let parseRecord: ReturnType<typeof createRecordParser> | undefined
   let remainder = ''
+  let recordCount = 0
 
   function parseText(chunk: string, isLastChunk: boolean): CatalogProduct[] {
     // `trimStart` removes a byte order mark, which would shift the cursors of the records.
@@ -138,14 +139,19 @@ export function createReportParser(fetchedAt: IsoDateTime) {
     return records.flatMap(({ data: cells, errors: [error] }) => {
       if (error) throw new InvalidReportError(`record must be valid CSV, received ${error.code}`)
       if (cells.every(cell => cell.trim() === '')) return []
-      if (parseRecord) return parseRecord(cells)
-      parseRecord = createRecordParser(cells, fetchedAt)
-      return []
+      if (!parseRecord) {
+        parseRecord = createRecordParser(cells, fetchedAt)
+        return []
+      }
+      recordCount++
+      return parseRecord(cells)
     })
   }
 
   return {
     parseChunk: (chunk: string) => parseText(chunk, false),
     parseRemainder: () => parseText('', true),
+    /** Includes the veterinary products. */
+    getRecordCount: () => recordCount,
   }
 }

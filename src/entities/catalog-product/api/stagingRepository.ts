@@ -18,6 +18,21 @@ export async function getOfflineCatalog(executor: SqlExecutor): Promise<OfflineC
   return row ?? null
 }
 
+/** The reports that were refused as incomplete since the last import. */
+export function listRefusedReports(executor: SqlExecutor): Promise<OfflineCatalog[]> {
+  return executor.execute<OfflineCatalog>('SELECT * FROM refusedReports')
+}
+
+export async function insertRefusedReport(
+  transaction: Transaction,
+  { reportDate, productCount }: OfflineCatalog,
+): Promise<void> {
+  await transaction.execute('INSERT OR REPLACE INTO refusedReports VALUES (?, ?)', [
+    reportDate,
+    productCount,
+  ])
+}
+
 export async function insertStagedProducts(
   transaction: Transaction,
   products: readonly CatalogProduct[],
@@ -89,5 +104,6 @@ export async function activateStagedCatalog(
     reportDate,
     productCount,
   ])
+  await transaction.execute('DELETE FROM refusedReports')
   transaction.markChanged('catalog')
 }

@@ -91,9 +91,10 @@ test('searchCatalog pages through the offline catalog', async () => {
 test('with the offline catalog, the register is asked only when nothing matches', async () => {
   await downloadCatalog(app.services)
   register.updateProduct('100136', { medicinalProductName: 'Novisal' })
+  register.requests.length = 0
 
   expect(await listResultNames('MASC')).toEqual(['Maść nagietkowa Łąkowa'])
-  expect(register.requests.map(request => request.endpoint)).toEqual(['report'])
+  expect(register.requests).toEqual([])
   await listResultNames('novisal')
   expect(register.requests.at(-1).endpoint).toBe('search')
 })

@@ -17,7 +17,7 @@ afterEach(() => jest.useRealTimers())
 const lookUpCode = (gtin = FIXTURE_GTINS.paracetamol, signal) =>
   lookUpGtin(app.services, gtin, signal)
 
-test('lookUpGtin returns the product from the register and caches all its packs', async () => {
+test('lookUpGtin returns the product from the register and asks only once', async () => {
   const lookup = await lookUpCode()
 
   expect(lookup).toMatchObject({
@@ -41,9 +41,7 @@ test('lookUpGtin returns the product from the register and caches all its packs'
     },
   })
   register.requests.length = 0
-  expect(await lookUpCode(FIXTURE_GTINS.paracetamolLargePack)).toMatchObject({
-    product: { id: '100123' },
-  })
+  expect(await lookUpCode()).toEqual(lookup)
   expect(register.requests).toEqual([])
 })
 
@@ -171,4 +169,38 @@ test('loadProduct adds the details of a search result, and a later search keeps 
 
   expect(product).toMatchObject({ hasDetails: true, packs: [{ description: '60 tabl.' }] })
   expect(products).toEqual([product])
+})
+
+describe('with a product that was cached without a lookup of its code', () => {
+  beforeEach(async () => {
+    for (const name of ['Nosalen', 'Paracetamol X']) {
+      const { products } = await searchCatalog(app.services, name)
+      await loadProduct(app.services, { productId: products[0].id })
+    }
+  })
+
+  test('lookUpGtin finds the other medicine that shares the code', async () => {
+    expect(await lookUpCode(FIXTURE_GTINS.sharedByTwoProducts)).toMatchObject({
+      kind: 'ambiguous',
+      products: [{ name: 'Nosalen' }, { name: 'Okulatan' }],
+    })
+  })
+
+  test.each([
+    ['offline', () => app.device.network.setOnline(false)],
+    ['without an answer', () => register.setFault({ kind: 'serverError' })],
+  ])('lookUpGtin has the user confirm it %s', async (_description, disconnectRegister) => {
+    disconnectRegister()
+
+    expect(await lookUpCode(FIXTURE_GTINS.sharedByTwoProducts)).toMatchObject({
+      kind: 'ambiguous',
+      products: [{ name: 'Nosalen' }],
+    })
+  })
+
+  test('lookUpGtin finds it after it has left the register', async () => {
+    register.removeProduct('100123')
+
+    expect(await lookUpCode()).toMatchObject({ kind: 'found', product: { id: '100123' } })
+  })
 })

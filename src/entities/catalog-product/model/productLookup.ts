@@ -1,8 +1,15 @@
+import { uniqBy } from 'es-toolkit'
 import type { SqlExecutor } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
 import { deviceStore } from '@/shared/store'
 import { createCatalogApi } from '../api/catalogApi'
-import { getProduct, listProductsByGtin, saveProducts } from '../api/productRepository'
+import {
+  getProduct,
+  isGtinVerified,
+  listProductsByGtin,
+  markGtinVerified,
+  saveProducts,
+} from '../api/productRepository'
 import { RegisterError } from '../api/registerRequest'
 import { findPack, type CatalogProduct } from './catalogProduct'
 
@@ -10,8 +17,17 @@ export type NotFoundReason = 'offline' | 'noAnswer' | 'notRegistered'
 
 type GtinMatch =
   | { kind: 'found'; product: CatalogProduct }
-  /** The user must choose among several products, or confirm one that does not list the code. */
+  /** The user must choose among several products, or confirm one that the register has not. */
   | { kind: 'ambiguous'; products: CatalogProduct[] }
+
+/**
+ * A cached product lists the code, but the register was never asked for it, and gives a few codes
+ * to two different medicines.
+ */
+interface UnverifiedMatch {
+  kind: 'unverified'
+  product: CatalogProduct
+}
 
 export type GtinLookup = GtinMatch | { kind: 'notFound'; reason: NotFoundReason }
 
@@ -45,13 +61,16 @@ export async function cacheProducts(
 export async function lookUpGtinLocally(
   executor: SqlExecutor,
   gtin: string,
-): Promise<GtinMatch | null> {
-  return selectMatch(gtin, await listProductsByGtin(executor, gtin))
+): Promise<GtinMatch | UnverifiedMatch | null> {
+  const match = selectMatch(gtin, await listProductsByGtin(executor, gtin))
+  return match?.kind === 'found' && !(await isGtinVerified(executor, gtin))
+    ? { ...match, kind: 'unverified' }
+    : match
 }
 
 /**
- * Asks the register only for a code that the local catalog lacks, and caches the answer. Rejects
- * when `signal` aborts or the database fails.
+ * Asks the register only for a code that the local catalog lacks or has not verified. Rejects when
+ * `signal` aborts or the database fails.
  */
 export async function lookUpGtin(
   services: AppServices,
@@ -59,12 +78,32 @@ export async function lookUpGtin(
   signal?: AbortSignal,
 ): Promise<GtinLookup> {
   const localMatch = await lookUpGtinLocally(services.database, gtin)
-  if (localMatch) return localMatch
+  if (localMatch && localMatch.kind !== 'unverified') return localMatch
+  const lookup = await lookUpGtinInRegister(services, gtin, signal)
+  return localMatch && lookup.kind === 'notFound'
+    ? { kind: 'ambiguous', products: [localMatch.product] }
+    : lookup
+}
+
+/** Caches the answer. A cached product that has left the register remains a candidate. */
+export async function lookUpGtinInRegister(
+  services: AppServices,
+  gtin: string,
+  signal?: AbortSignal,
+): Promise<GtinLookup> {
   if (!isDeviceOnline(services)) return { kind: 'notFound', reason: 'offline' }
   try {
     const candidates = await createCatalogApi(services).getByGtin(gtin, signal)
-    await cacheProducts(services, candidates)
-    return selectMatch(gtin, candidates) ?? { kind: 'notFound', reason: 'notRegistered' }
+    return await services.database.runTransaction<GtinLookup>(async transaction => {
+      await saveProducts(transaction, candidates)
+      const products = [...(await listProductsByGtin(transaction, gtin)), ...candidates]
+      const match = selectMatch(
+        gtin,
+        uniqBy(products, product => product.id),
+      )
+      if (match?.kind === 'found') await markGtinVerified(transaction, gtin)
+      return match ?? { kind: 'notFound', reason: 'notRegistered' }
+    })
   } catch (error) {
     if (signal?.aborted || !(error instanceof RegisterError)) throw error
     return { kind: 'notFound', reason: 'noAnswer' }

@@ -80,7 +80,7 @@ export async function lookUpDraft(
   source: DraftSource,
   signal?: AbortSignal,
 ): Promise<DraftLookup> {
-  const ownedItem = await findOwnedItem(services, source)
+  const ownedItem = await findOwnedItem(services, source, signal)
   if (ownedItem) {
     return {
       kind: 'found',
@@ -97,7 +97,12 @@ export async function lookUpDraft(
     : lookup
 }
 
-async function findOwnedItem({ database }: AppServices, { itemId, productId, gtin }: DraftSource) {
+async function findOwnedItem(
+  services: AppServices,
+  { itemId, productId, gtin }: DraftSource,
+  signal?: AbortSignal,
+) {
+  const { database } = services
   if (itemId) return getCabinetItem(database, itemId)
   if (!gtin) return undefined
   const items = await listCabinetItemsByGtin(database, gtin)
@@ -107,6 +112,7 @@ async function findOwnedItem({ database }: AppServices, { itemId, productId, gti
   )
   if (!latestItem || productId) return latestItem
   // Owning one of several medicines that share a code does not identify this pack.
-  const match = await lookUpGtinLocally(database, gtin)
+  const match =
+    (await lookUpGtinLocally(database, gtin)) && (await lookUpGtin(services, gtin, signal))
   return match?.kind === 'ambiguous' && match.products.length > 1 ? undefined : latestItem
 }

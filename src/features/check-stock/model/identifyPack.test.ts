@@ -34,6 +34,7 @@ describe('identifyPack', () => {
 
     expect(await identifyPack(app.services, FIXTURE_GTINS.paracetamolLargePack)).toMatchObject({
       subject: { name: 'Paracetamol X' },
+      isUnverified: true,
     })
   })
 

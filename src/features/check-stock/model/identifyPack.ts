@@ -1,6 +1,6 @@
 import { cabinetStore } from '@/entities/cabinet-item'
 import {
-  lookUpGtin,
+  lookUpGtinInRegister,
   lookUpGtinLocally,
   type CatalogProduct,
   type NotFoundReason,
@@ -11,7 +11,8 @@ import { createItemSubject, createProductSubject, type StockSubject } from './st
 export type UnidentifiedReason = NotFoundReason | 'unreadable' | 'rejected'
 
 export type Identification =
-  | { kind: 'identified'; subject: StockSubject }
+  /** `isUnverified` is set when the register may give the code to another medicine too. */
+  | { kind: 'identified'; subject: StockSubject; isUnverified?: boolean }
   | { kind: 'ambiguous'; products: CatalogProduct[] }
   | { kind: 'notFound'; reason: UnidentifiedReason }
 
@@ -22,11 +23,12 @@ export async function identifyPack(
   signal?: AbortSignal,
 ): Promise<Identification> {
   const [item] = services.stores.getStore(cabinetStore).getState().itemsByGtin.get(gtin) ?? []
-  const lookup = item
-    ? ((await lookUpGtinLocally(services.database, gtin)) ??
-      ({ kind: 'identified', subject: createItemSubject(item) } as const))
-    : await lookUpGtin(services, gtin, signal)
-  return lookup.kind === 'found'
-    ? { kind: 'identified', subject: createProductSubject(lookup.product, gtin) }
-    : lookup
+  const lookup =
+    (await lookUpGtinLocally(services.database, gtin)) ??
+    (item
+      ? ({ kind: 'identified', subject: createItemSubject(item) } as const)
+      : await lookUpGtinInRegister(services, gtin, signal))
+  if (!('product' in lookup)) return lookup
+  const subject = createProductSubject(lookup.product, gtin)
+  return { kind: 'identified', subject, isUnverified: lookup.kind === 'unverified' }
 }

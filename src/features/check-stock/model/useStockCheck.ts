@@ -2,7 +2,12 @@ import { skipToken, useQuery } from '@tanstack/react-query'
 import { debounce, isEqual } from 'es-toolkit'
 import { useEffect, useMemo, useState } from 'react'
 import { useCabinet } from '@/entities/cabinet-item'
-import { parsePackCode, useOfflineCatalog, type PackCode } from '@/entities/catalog-product'
+import {
+  lookUpGtinInRegister,
+  parsePackCode,
+  useOfflineCatalog,
+  type PackCode,
+} from '@/entities/catalog-product'
 import { useIsOnline, useServices, useToday } from '@/shared/services'
 import { identifyPack, type Identification } from './identifyPack'
 import { getStockIndex } from './stockIndex'
@@ -41,7 +46,18 @@ export function useStockCheck() {
     queryKey: ['packIdentification', gtin, sources],
     queryFn: gtin ? ({ signal }) => identifyPack(services, gtin, signal) : skipToken,
   })
-  const identification = selection.identification ?? lookup.data
+  // The cached answer is shown at once, and withdrawn if the register has a second medicine.
+  const isUnverified = lookup.data?.kind === 'identified' && !!lookup.data.isUnverified
+  const verification = useQuery({
+    queryKey: ['packVerification', gtin, sources],
+    queryFn:
+      gtin && isUnverified
+        ? ({ signal }) => lookUpGtinInRegister(services, gtin, signal)
+        : skipToken,
+  })
+  const identification =
+    selection.identification ??
+    (verification.data?.kind === 'ambiguous' ? verification.data : lookup.data)
   const subject = identification?.kind === 'identified' ? identification.subject : null
   const verdict = useMemo(
     () => subject && getStockVerdict(cabinet, subject, today),
@@ -83,6 +99,7 @@ export function useStockCheck() {
     isTyping,
     identification,
     verdict,
+    isUnverified: isUnverified && verification.data?.kind !== 'found',
     hasLookupFailed: lookup.isError,
     isLookingUp: lookup.isFetching,
     setQuery,

@@ -19,7 +19,10 @@ export function StockAnswer({ check }: { check: StockCheck }) {
   const { t } = useTranslation()
   const { code } = check.selection
   const { identification, verdict, resolveAmbiguity, retryLookup } = check
-  if (verdict) return <IdentifiedAnswer verdict={verdict} isScanned={!!code} />
+  if (verdict)
+    return (
+      <IdentifiedAnswer verdict={verdict} isScanned={!!code} isUnverified={check.isUnverified} />
+    )
   if (check.isLookingUp) return <LookupProgress />
   if (check.hasLookupFailed) return <ErrorState onRetry={retryLookup} />
   if (identification?.kind === 'notFound') {
@@ -51,7 +54,13 @@ function LookupProgress() {
   return isVisible && <LoadingState label={t('stock.check.lookingUp')} />
 }
 
-function IdentifiedAnswer({ verdict, isScanned }: { verdict: StockVerdict; isScanned: boolean }) {
+interface IdentifiedAnswerProps {
+  verdict: StockVerdict
+  isScanned: boolean
+  isUnverified: boolean
+}
+
+function IdentifiedAnswer({ verdict, isScanned, isUnverified }: IdentifiedAnswerProps) {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const { name, strength, form, medicineKey, activeSubstances } = verdict.subject
@@ -75,6 +84,7 @@ function IdentifiedAnswer({ verdict, isScanned }: { verdict: StockVerdict; isSca
           {detail}
         </Text>
       ))}
+      {isUnverified && <Text variant="detail">{t('stock.verdict.unverified')}</Text>}
     </VerdictCard>
   )
 }

@@ -40,11 +40,12 @@ async function expectNoLeftovers() {
 }
 
 test('after a download, current, deregistered and foreign codes resolve without a request', async () => {
+  register.requests.length = 0
   for (const packName of ['metformin', 'deregisteredPack', 'foreignPack', 'parallelImport']) {
     expect((await lookUpGtin(app.services, FIXTURE_GTINS[packName])).kind).toBe('found')
   }
 
-  expect(register.requests.map(request => request.endpoint)).toEqual(['report'])
+  expect(register.requests).toEqual([])
   expect(await getOfflineCatalog(app.database)).toEqual({
     reportDate: '2027-01-11',
     productCount: 39,
@@ -55,7 +56,7 @@ test('after a download, current, deregistered and foreign codes resolve without 
 test('an update removes the products that left the register, unless an item is linked to them', async () => {
   await app.runTransaction(upsertCabinetItems, [buildCabinetItem({ catalogProductId: '100123' })])
   const linkedProduct = await getProduct(app.database, '100123')
-  register.setFault({ kind: 'body', body: buildReport(rows => rows.slice(2)) })
+  register.setFault({ kind: 'body', body: buildReport(rows => rows.slice(2)) }, 'report')
 
   expect(await downloadCatalog(app.services)).toBe('ready')
 
@@ -84,6 +85,46 @@ test.each([
 
   expect(await readCatalog()).toEqual(previousCatalog)
   await expectNoLeftovers()
+})
+
+describe('a report that ends between two records', () => {
+  const SHORT_REPORT = { kind: 'body', body: buildReport(rows => rows.slice(0, 30)) }
+
+  test.each([
+    ['the register counts more products', 'report'],
+    ['nothing confirms its size', undefined],
+  ])('is refused as a first import, also on a retry, when %s', async (_description, endpoint) => {
+    ;({ app, register } = await createConnectedApp())
+    register.setFault(SHORT_REPORT, endpoint)
+
+    expect(await downloadCatalog(app.services)).toBe('invalidReport')
+    expect(await downloadCatalog(app.services)).toBe('invalidReport')
+
+    expect(await getOfflineCatalog(app.database)).toBeNull()
+    await expectNoLeftovers()
+  })
+
+  test('is accepted when the register has as few products', async () => {
+    register.setFault(SHORT_REPORT, 'report')
+    for (let id = 100153; id <= 100162; id++) register.removeProduct(String(id))
+
+    expect(await downloadCatalog(app.services)).toBe('ready')
+  })
+
+  test('is accepted when the report of another day had the same size', async () => {
+    register.setFault(SHORT_REPORT)
+    expect(await downloadCatalog(app.services)).toBe('invalidReport')
+    await app.advanceTo('2027-01-12T09:00')
+
+    expect(await downloadCatalog(app.services)).toBe('ready')
+  })
+})
+
+test('a first import with Content-Length succeeds while the JSON API is down', async () => {
+  ;({ app, register } = await createConnectedApp())
+  register.setFault({ kind: 'serverError' }, 'search')
+
+  expect(await downloadCatalog(app.services)).toBe('ready')
 })
 
 test.each([

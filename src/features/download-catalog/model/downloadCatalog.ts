@@ -62,6 +62,7 @@ async function replaceCatalog(
       path: REPORT_PATH,
       reportDate:
         parseReportDate(headers['content-disposition']) ?? getCurrentTime(services.clock).date,
+      hasContentLength: 'content-length' in headers,
       signal,
       onProgress: readBytes => setProgress({ phase: 'importing', fraction: readBytes / sizeBytes }),
     })

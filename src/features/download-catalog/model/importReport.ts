@@ -4,16 +4,15 @@ import {
   activateStagedCatalog,
   archiveProductVersions,
   createReportParser,
-  getOfflineCatalog,
   insertStagedGtins,
   insertStagedProducts,
-  InvalidReportError,
   stageCachedProducts,
   type CatalogProduct,
 } from '@/entities/catalog-product'
 import { toIsoDateTime, type IsoDate } from '@/shared/lib/date'
 import type { AppServices } from '@/shared/services'
 import { assertNotAborted } from '@/shared/store'
+import { assertReportComplete } from './assertReportComplete'
 
 /** A write by the user waits for at most one transaction of this many products. */
 const BATCH_SIZE = 500
@@ -21,24 +20,20 @@ const BATCH_SIZE = 500
 /** Larger, because codes arrive unordered and each transaction rewrites most of their index. */
 const GTIN_BATCH_SIZE = 4000
 
-/**
- * The register changes size by a few percent a year. A much smaller report was cut off between two
- * records, which the parser cannot detect.
- */
-const MIN_PRODUCT_COUNT_RATIO = 0.9
-
 interface ReportImport {
   path: string
   reportDate: IsoDate
+  hasContentLength: boolean
   signal: AbortSignal
   onProgress: (readBytes: number) => void
 }
 
 /** Fills the empty staging tables, then makes them the catalog in one transaction. */
 export async function importReport(
-  { database, fileStore, clock, stores }: AppServices,
-  { path, reportDate, signal, onProgress }: ReportImport,
+  services: AppServices,
+  { path, reportDate, hasContentLength, signal, onProgress }: ReportImport,
 ): Promise<void> {
+  const { database, fileStore, clock, stores } = services
   const startedAt = toIsoDateTime(clock.getTimestamp())
   const parser = createReportParser(startedAt)
   const pendingProducts: CatalogProduct[] = []
@@ -58,6 +53,12 @@ export async function importReport(
   })
   pendingProducts.push(...parser.parseRemainder())
   await stageBatch()
+  const recordCount = parser.getRecordCount()
+  await assertReportComplete(
+    services,
+    { reportDate, productCount, recordCount, hasContentLength },
+    signal,
+  )
   for (let offset = 0; offset < productCount; offset += GTIN_BATCH_SIZE) {
     await database.runTransaction(transaction =>
       insertStagedGtins(transaction, { limit: GTIN_BATCH_SIZE, offset }),
@@ -66,13 +67,6 @@ export async function importReport(
 
   await database.runTransaction(async transaction => {
     assertNotAborted(signal)
-    const previousCount = (await getOfflineCatalog(transaction))?.productCount ?? 1
-    const minCount = Math.ceil(previousCount * MIN_PRODUCT_COUNT_RATIO)
-    if (productCount < minCount) {
-      throw new InvalidReportError(
-        `productCount must be at least ${minCount}, received ${productCount}`,
-      )
-    }
     const { items } = stores.getStore(cabinetStore).getState()
     const linkedIds = compact(items.map(item => item.catalogProductId))
     await archiveProductVersions(transaction, linkedIds)

@@ -1,4 +1,5 @@
 import { lookUpGtin } from '@/entities/catalog-product'
+import { refreshCatalog } from '@/features/refresh-catalog/model/refreshCatalog'
 import { createConnectedApp } from '../../../../test/helpers'
 import { FIXTURE_GTINS } from '../../../../test/register'
 import { deletePartialDocuments, openDocument } from './openDocument'
@@ -33,6 +34,39 @@ test('a leaflet downloads with progress, and opens offline after a restart', asy
   expect(await openPackDocument('paracetamol', 'characteristics')).toEqual({
     status: 'failed',
     reason: 'offline',
+  })
+})
+
+describe('after a refresh', () => {
+  const REVISED_DOCUMENT = '%PDF-1.7 revised %%EOF'
+  let cachedText
+
+  beforeEach(async () => {
+    cachedText = await readFileText((await openPackDocument()).path)
+    await refreshCatalog(app.services)
+    register.setFault({ kind: 'body', body: REVISED_DOCUMENT }, 'document')
+  })
+
+  test('the next opening downloads the current document, and a later one does not', async () => {
+    expect(await readFileText((await openPackDocument()).path)).toBe(REVISED_DOCUMENT)
+    register.requests.length = 0
+
+    expect(await readFileText((await openPackDocument()).path)).toBe(REVISED_DOCUMENT)
+    expect(register.requests).toEqual([])
+  })
+
+  test.each([
+    ['offline', () => app.device.network.setOnline(false)],
+    ['after status 500', () => register.setFault({ kind: 'serverError' })],
+    ['after an error page', () => register.setFault({ kind: 'html' })],
+    ['after half a body', () => register.setFault({ kind: 'partial', ending: 'end' })],
+  ])('the cached copy opens %s, and is replaced later', async (_description, injectFault) => {
+    injectFault()
+    expect(await readFileText((await openPackDocument()).path)).toBe(cachedText)
+
+    app.device.network.setOnline(true)
+    register.setFault({ kind: 'body', body: REVISED_DOCUMENT }, 'document')
+    expect(await readFileText((await openPackDocument()).path)).toBe(REVISED_DOCUMENT)
   })
 })
 

@@ -1,18 +1,19 @@
 import {
   createCatalogApi,
+  findLeafletFile,
   isDeviceOnline,
   loadProduct,
   RegisterError,
+  upsertLeafletFile,
   type DocumentKind,
   type ProductReference,
 } from '@/entities/catalog-product'
 import { toIsoDateTime } from '@/shared/lib/date'
 import { DOWNLOAD_DIRECTORY, LEAFLET_DIRECTORY } from '@/shared/lib/directories'
 import { createUuid } from '@/shared/lib/uuid'
-import { DownloadError, type DownloadRequest } from '@/shared/ports'
+import { DownloadError, type DownloadRequest, type FileStore } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
 import type { StoreDefinition } from '@/shared/store'
-import { findLeafletFile, upsertLeafletFile } from '../api/leafletFileRepository'
 
 const TEMPORARY_DIRECTORY = `${DOWNLOAD_DIRECTORY}/leaflets`
 
@@ -40,6 +41,11 @@ type DownloadOptions = Pick<DownloadRequest, 'signal' | 'onProgress'>
 /** Resolves once every `loadDocument` call so far has ended. */
 const completionStore: StoreDefinition<Promise<unknown>> = { initialState: Promise.resolve() }
 
+/** Reads the bytes from `start` to `end` as Latin-1. */
+async function readText(fileStore: FileStore, path: string, start: number, end: number) {
+  return String.fromCharCode(...(await fileStore.readBytes(path, start, end - start)))
+}
+
 async function downloadDocument(
   services: AppServices,
   { productId, kind }: DocumentReference,
@@ -50,53 +56,78 @@ async function downloadDocument(
   const downloadPath = `${TEMPORARY_DIRECTORY}/${createUuid()}`
   const pdfPath = `${downloadPath}.pdf`
   try {
-    const download = await createCatalogApi(services).downloadLeaflet(url, {
+    const { sizeBytes } = await createCatalogApi(services).downloadLeaflet(url, {
       ...options,
       path: downloadPath,
     })
-    const firstBytes = await fileStore.readBytes(
-      downloadPath,
-      0,
-      Math.min(download.sizeBytes, HEADER_SEARCH_BYTES),
-    )
-    const prefix = String.fromCharCode(...firstBytes)
+    const searchLength = Math.min(sizeBytes, HEADER_SEARCH_BYTES)
+    const prefix = await readText(fileStore, downloadPath, 0, searchLength)
     if (WORD_SIGNATURES.some(signature => prefix.startsWith(signature)))
       return { status: 'unsupported' }
     const headerOffset = prefix.search(PDF_HEADER_PATTERN)
     if (headerOffset === -1) return { status: 'failed', reason: 'notDocument' }
 
+    // A response without Content-Length can end early, and must not replace a readable copy.
+    const localPath = `${LEAFLET_DIRECTORY}/${productId}-${kind}.pdf`
+    if ((await fileStore.getFileSize(localPath)) !== null) {
+      const suffix = await readText(fileStore, downloadPath, sizeBytes - searchLength, sizeBytes)
+      if (!suffix.includes('%%EOF')) return { status: 'failed', reason: 'damaged' }
+    }
+
     await fileStore.sliceFile(downloadPath, pdfPath, headerOffset)
     const file = {
       productId,
       kind,
-      localPath: `${LEAFLET_DIRECTORY}/${productId}-${kind}.pdf`,
-      sizeBytes: download.sizeBytes - headerOffset,
+      localPath,
+      sizeBytes: sizeBytes - headerOffset,
       downloadedAt: toIsoDateTime(clock.getTimestamp()),
     }
+    const saveRow = (isOutdated: 0 | 1) =>
+      database.runTransaction(transaction =>
+        upsertLeafletFile(transaction, { ...file, isOutdated }),
+      )
     // The row comes first: one without a file is downloaded again, while a file would be orphaned.
-    await database.runTransaction(transaction => upsertLeafletFile(transaction, file))
-    await fileStore.moveFile(pdfPath, file.localPath)
-    return { status: 'ready', path: file.localPath }
+    await saveRow(1)
+    await fileStore.moveFile(pdfPath, localPath)
+    await saveRow(0)
+    return { status: 'ready', path: localPath }
   } finally {
     for (const path of [downloadPath, pdfPath])
       await fileStore.deletePath(path).catch(services.logError)
   }
 }
 
+async function fetchDocument(
+  services: AppServices,
+  reference: DocumentReference,
+  options: DownloadOptions,
+): Promise<DocumentResult> {
+  const product = await loadProduct(services, reference, options.signal)
+  if (!product) return { status: 'unknownProduct' }
+  const url = createCatalogApi(services).getDocumentUrl(product, reference.kind)
+  if (!url) return { status: 'missing', isCentrallyAuthorised: product.procedureType === 'CEN' }
+  return downloadDocument(services, reference, url, options)
+}
+
+/** An outdated copy is returned whenever the current document cannot be had. */
 async function loadDocument(
   services: AppServices,
   reference: DocumentReference,
   options: DownloadOptions,
 ): Promise<DocumentResult> {
   const file = await findLeafletFile(services.database, reference.productId, reference.kind)
-  if (file && (await services.fileStore.getFileSize(file.localPath)) === file.sizeBytes) {
-    return { status: 'ready', path: file.localPath }
+  const sizeBytes = file && (await services.fileStore.getFileSize(file.localPath))
+  if (!sizeBytes) return fetchDocument(services, reference, options)
+  if ((file.isOutdated || sizeBytes !== file.sizeBytes) && isDeviceOnline(services)) {
+    await fetchDocument(services, reference, options).catch((error: unknown) => {
+      if (!isConnectionError(error)) services.logError(error)
+    })
   }
-  const product = await loadProduct(services, reference, options.signal)
-  if (!product) return { status: 'unknownProduct' }
-  const url = createCatalogApi(services).getDocumentUrl(product, reference.kind)
-  if (!url) return { status: 'missing', isCentrallyAuthorised: product.procedureType === 'CEN' }
-  return downloadDocument(services, reference, url, options)
+  return { status: 'ready', path: file.localPath }
+}
+
+function isConnectionError(error: unknown): boolean {
+  return error instanceof DownloadError || error instanceof RegisterError
 }
 
 /** Returns the cached PDF, or downloads it. Never rejects. */
@@ -114,7 +145,7 @@ export async function openDocument(
   } catch (error) {
     if (error instanceof DownloadError && error.reason === 'too-large')
       return { status: 'failed', reason: 'tooLarge' }
-    if (error instanceof DownloadError || error instanceof RegisterError) {
+    if (isConnectionError(error)) {
       return { status: 'failed', reason: isDeviceOnline(services) ? 'noAnswer' : 'offline' }
     }
     services.logError(error)

@@ -2,8 +2,11 @@ import { uniqBy } from 'es-toolkit'
 import type { CabinetItem } from '@/entities/cabinet-item'
 import {
   createCatalogApi,
+  getMedicineKey,
   getProduct,
+  isFormGroup,
   lookUpGtin,
+  parseMedicineKey,
   RegisterError,
   type CatalogProduct,
 } from '@/entities/catalog-product'
@@ -25,6 +28,13 @@ export function getRequestKey({ catalogProductId, gtin }: CabinetItem): string |
   return catalogProductId ?? gtin
 }
 
+/** Null for a name that the user typed, which must not leave the phone. */
+function getCatalogName(item: CabinetItem): string | null {
+  const { name, form } = parseMedicineKey(item.medicineKey)
+  const hasCatalogName = !isFormGroup(form) && parseMedicineKey(getMedicineKey(item)).name === name
+  return hasCatalogName ? item.name : null
+}
+
 async function fetchProduct(
   services: AppServices,
   item: CabinetItem,
@@ -40,11 +50,12 @@ async function fetchProduct(
   const activePack = cachedProduct?.packs.find(pack => !pack.isDeregistered)
   const identity = {
     id,
-    name: (cachedProduct ?? item).name,
+    name: cachedProduct?.name ?? getCatalogName(item),
     gtin: gtin ?? activePack?.gtin ?? null,
   }
   try {
-    return (await createCatalogApi(services).getProduct(identity, signal)) ?? 'removed'
+    const product = await createCatalogApi(services).getProduct(identity, signal)
+    return product ?? (identity.name ? 'removed' : 'unmatched')
   } catch (error) {
     if (error instanceof RegisterError) return 'failed'
     throw error

@@ -83,7 +83,7 @@ test('a refresh updates an item after a download has already replaced its produc
     'Podmiot odpowiedzialny': 'Nova Pharma',
   }
   register.setFault(
-    { kind: 'body', body: buildReport(([row]) => [{ ...row, ...rowChanges }]) },
+    { kind: 'body', body: buildReport(([row, ...rows]) => [{ ...row, ...rowChanges }, ...rows]) },
     'report',
   )
   register.updateProduct(PRODUCT_ID, PRODUCT_CHANGES)
@@ -100,14 +100,11 @@ test('a refresh updates an item after a download has already replaced its produc
 test('a refresh asks once per product, writes no unchanged item and keeps deregistered packs', async () => {
   await downloadCatalog(app.services)
   const items = [await addLinkedItem(), await addLinkedItem({}, FIXTURE_GTINS.deregisteredPack)]
+  register.requests.length = 0
 
   expect((await runRefresh()).message).toBe('Already up to date: Paracetamol X 500 mg')
 
-  expect(register.requests.map(request => request.endpoint)).toEqual([
-    'report',
-    'search',
-    'details',
-  ])
+  expect(register.requests.map(request => request.endpoint)).toEqual(['search', 'details'])
   expect(await Promise.all(items.map(reloadItem))).toEqual(items)
   expect((await getProduct(app.database, PRODUCT_ID)).packs).toHaveLength(3)
 })
@@ -126,11 +123,21 @@ test('a product that left the register keeps its cached data, and the result say
 })
 
 test('a restored item without a code or a cached product is found by its name', async () => {
-  await addItem({ catalogProductId: PRODUCT_ID, name: 'Paracetamol X' })
+  await addItem({ catalogProductId: PRODUCT_ID, name: 'Paracetamol X', form: 'Tabletki' })
 
   await runRefresh()
 
   expect(await getProduct(app.database, PRODUCT_ID)).toMatchObject({ hasDetails: true })
+})
+
+test.each([
+  ['renamed', { medicineKey: buildCabinetItem({ name: 'Paracetamol X' }).medicineKey }],
+  ['typed', { form: 'tablet' }],
+])('the name of a restored item that the user %s is never sent', async (_description, fields) => {
+  await addItem({ catalogProductId: PRODUCT_ID, name: 'Heart pills', strength: null, ...fields })
+
+  expect((await runRefresh()).message).toMatch(/^No certain match.*Heart pills$/)
+  expect(register.requests).toEqual([])
 })
 
 test('an item that was added offline is linked, and only its empty fields are filled', async () => {

@@ -3,6 +3,7 @@ import { listCabinetItems, upsertCabinetItems, type CabinetItem } from '@/entiti
 import {
   listProductsByIds,
   listProductVersions,
+  markLeafletFilesOutdated,
   saveProducts,
   type ProductVersion,
 } from '@/entities/catalog-product'
@@ -63,6 +64,7 @@ async function applyResults(
 ): Promise<RefreshedItem[]> {
   const fetchedProducts = [...results.values()].filter(result => typeof result === 'object')
   await saveProducts(transaction, fetchedProducts)
+  await markLeafletFilesOutdated(transaction)
   // The cache also holds the packs that only the report lists.
   const products = await listProductsByIds(
     transaction,

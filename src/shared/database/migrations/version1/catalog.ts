@@ -23,6 +23,7 @@ const PRODUCT_TABLE_DEFINITION = `(
 const GTIN_TABLE_DEFINITION = `(
     gtin TEXT NOT NULL,
     productId TEXT NOT NULL,
+    isVerified INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (gtin, productId)
   ) STRICT, WITHOUT ROWID`
 
@@ -43,12 +44,17 @@ export const CATALOG_SCHEMA = [
     reportDate TEXT NOT NULL,
     productCount INTEGER NOT NULL
   ) STRICT`,
+  `CREATE TABLE refusedReports (
+    reportDate TEXT PRIMARY KEY,
+    productCount INTEGER NOT NULL
+  ) STRICT`,
   `CREATE TABLE leafletFiles (
     productId TEXT NOT NULL,
     kind TEXT NOT NULL,
     localPath TEXT NOT NULL,
     sizeBytes INTEGER NOT NULL,
     downloadedAt TEXT NOT NULL,
+    isOutdated INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (productId, kind)
   ) STRICT`,
 ]
