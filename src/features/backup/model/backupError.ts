@@ -12,6 +12,7 @@ type BackupErrorReason =
   | 'invalidSchedule'
   | 'duplicateValue'
   | 'unknownReference'
+  | 'invalidDate'
   | 'ambiguousDate'
   | 'scientificNotation'
 

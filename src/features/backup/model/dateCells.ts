@@ -16,7 +16,7 @@ export const SAMPLE_DATE = '1999-12-31'
 
 const DATE_PATTERN = /^(\d{1,4})([-./])(\d\d?)\2(\d{1,4})(?:[ T]0?0:00(?::00)?)?$/
 const TIME_PATTERN = /^(\d\d?):(\d\d)(?::00)?\s?([ap]m)?$/i
-const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[-+]\d\d:\d\d)$/
+const INSTANT_PATTERN = /^(.{10})[T ](\d\d:\d\d:\d\d(?:\.\d{1,9})?) ?(?:Z|([-+]\d\d):?(\d\d))$/
 
 export function detectDateOrder(sampleDateCell: string): DateOrder {
   if (/^31[-/]12/.test(sampleDateCell)) return 'dayFirst'
@@ -53,7 +53,7 @@ export function decodeTime(cell: string): TimeOfDay | undefined {
 
 /** Returns the canonical form, because instants are compared as strings. */
 export function decodeInstant(cell: string): IsoDateTime | undefined {
-  const timestamp =
-    INSTANT_PATTERN.test(cell) && isIsoDate(cell.slice(0, 10)) ? Date.parse(cell) : NaN
+  const [, date = '', time, hours = '+00', minutes = '00'] = INSTANT_PATTERN.exec(cell) ?? []
+  const timestamp = isIsoDate(date) ? Date.parse(`${date}T${time}${hours}:${minutes}`) : NaN
   return Number.isNaN(timestamp) ? undefined : toIsoDateTime(timestamp)
 }

@@ -12,11 +12,14 @@ import {
   type ParsedRows,
   type RowType,
 } from './backupFormat'
+import { DATE_CODEC } from './cellCodecs'
 import { detectDateOrder, type DateOrder } from './dateCells'
 import { createNameLookup, isHeaderRow, parseHeader, type Header } from './parseHeader'
 
 /** The trimmed cells of a row, without the empty ones. */
 type Cells = Partial<Record<Column | 'type', string>>
+
+const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e[-+]\d+$/i
 
 const findRowType = createNameLookup(ROW_TYPES)
 
@@ -39,9 +42,10 @@ function readCells(
 
 function decodeCell(column: Column, cell: string, dateOrder: DateOrder): unknown {
   if (cell.includes('\ufffd')) throw new BackupError('notUtf8')
+  if (SCIENTIFIC_NOTATION_PATTERN.test(cell)) throw new BackupError('scientificNotation')
   const value = COLUMN_CODECS[column].decode(cell, dateOrder)
-  if (value === undefined) throw new BackupError('invalidValue')
-  return value
+  if (value !== undefined) return value
+  throw new BackupError(COLUMN_CODECS[column] === DATE_CODEC ? 'invalidDate' : 'invalidValue')
 }
 
 function decodeRow(type: RowType, cells: Cells, rowNumber: number, dateOrder: DateOrder) {

@@ -35,6 +35,8 @@ test.each([
   '1 mar',
   'MAR27',
   'lipiec 2027',
+  'Monday, May 3',
+  'May 3, 2027 8:00 PM',
   'TRUE',
   'Prawda',
 ])('encodeText marks %j as text', text => {
@@ -42,10 +44,14 @@ test.each([
   expect(decodeText(encodeText(text))).toBe(text)
 })
 
-test.each(['Żółcień', 'Glikoren 500', '500 mg', '1/2 tabletki', 'Rano, po jedzeniu'])(
-  'encodeText leaves %j unchanged',
-  text => expect(encodeText(text)).toBe(text),
-)
+test.each([
+  'Żółcień',
+  'Glikoren 500',
+  'Marelin 5 mg',
+  '500 mg',
+  '1/2 tabletki',
+  'Rano, po jedzeniu',
+])('encodeText leaves %j unchanged', text => expect(encodeText(text)).toBe(text))
 
 test('encodeText protects a formula that another delimiter would move to its own cell', () => {
   expect(encodeText('a;=1+1,"@b\n -c')).toBe("a;'=1+1,'\"@b\n' -c")

@@ -1,14 +1,13 @@
-import { BackupError } from './backupError'
-
 const AMOUNT_WITH_UNIT_PATTERN =
   /^\d[\d.,/ ]{0,12}(m[gl]|mcg|µg|g\b|iu\b|j\.m|tabl|[ck]aps|drop|krop)/i
 
-/** Text that starts with a letter and is still read as a boolean, a date or a price. */
-const CONVERTED_WORD_PATTERNS = [
-  /^(true|false|prawda|fałsz)$/i,
-  /^\p{L}{1,3}[-./ ]*\d[-\d.,/ ]*$/u,
-  /^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\p{L}*[-./ ]*\d[-\d.,/ ]*$/iu,
-  /^(sty|lut|kwi|maj|cze|lip|sie|wrz|paź|lis|gru)\p{L}*[-./ ]*\d[-\d.,/ ]*$/iu,
+/** A boolean, a price such as `PLN 5`, or a Roman month such as `IV-27`. */
+const CONVERTED_TEXT_PATTERN = /^(true|false|prawda|fałsz|\p{L}{1,3}[-./ ]*\d[-\d.,/ ]*)$/iu
+
+/** The starts of the English and Polish words that a date can hold. */
+const DATE_WORD_PATTERNS = [
+  /^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|mon|tue|wed|thu|fri|sat|sun|[ap]m$)/i,
+  /^(sty|lut|kwi|maj|cze|lip|sie|wrz|paź|lis|gru|pon|wt|śr|czw|pt|pią|sob|niedz|viii$)/i,
 ]
 
 // A spreadsheet that assumes another delimiter starts a new cell in the middle of the text.
@@ -19,12 +18,15 @@ const INNER_APOSTROPHE_PATTERN = /([,;\t\n])'/g
 const ESCAPED_CHARACTER_PATTERN = /(?![\t\n])[\p{Cc}\p{Cs}\ufffd]|\s$|\\(?=u[\da-f]{4})/gu
 const ESCAPE_SEQUENCE_PATTERN = /\\u([\da-f]{4})/g
 
-const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e[-+]\d+$/i
+function isDateLike(text: string): boolean {
+  const isDateWord = (word: string) => DATE_WORD_PATTERNS.some(pattern => pattern.test(word))
+  return /\d/.test(text) && text.match(/\p{L}+/gu)!.every(isDateWord)
+}
 
 /** False when a spreadsheet could run `text` as a formula or convert it to another type. */
 function isSpreadsheetSafe(text: string): boolean {
   return /^\p{L}/u.test(text)
-    ? !CONVERTED_WORD_PATTERNS.some(pattern => pattern.test(text))
+    ? !CONVERTED_TEXT_PATTERN.test(text) && !isDateLike(text)
     : AMOUNT_WITH_UNIT_PATTERN.test(text)
 }
 
@@ -40,7 +42,6 @@ export function encodeText(text: string): string {
 }
 
 export function decodeText(cell: string): string {
-  if (SCIENTIFIC_NOTATION_PATTERN.test(cell)) throw new BackupError('scientificNotation')
   const text = cell
     .replace(/\r\n?/g, '\n')
     .replace(ESCAPE_SEQUENCE_PATTERN, (_match, hex: string) =>
