@@ -1,3 +1,4 @@
+import { redateFutureChanges } from '@/features/correct-clock'
 import { reconcileCalendarEvents } from '@/features/sync-calendar'
 import { createNotificationReconciler } from '@/features/sync-notifications'
 import type { ChangeTopic } from '@/shared/database'
@@ -14,5 +15,9 @@ export const RECONCILED_TOPICS: readonly ChangeTopic[] = [
 
 /** Returns the reconcilers in the order in which they run. */
 export function createReconcilers(services: AppServices): (() => Promise<void>)[] {
-  return [createNotificationReconciler(services), () => reconcileCalendarEvents(services)]
+  return [
+    () => redateFutureChanges(services),
+    createNotificationReconciler(services),
+    () => reconcileCalendarEvents(services),
+  ]
 }

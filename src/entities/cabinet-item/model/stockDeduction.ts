@@ -29,8 +29,8 @@ export function deductStock(
   dose: TakenDose,
   now: IsoDateTime,
 ): { changedItems: CabinetItem[]; deductions: StockDeduction[] } {
-  // A dose that is taken now follows every stored event, also after the clock was set back.
-  const isAfterDose = (instant: IsoDateTime) => instant > dose.takenAt && now > dose.takenAt
+  // An instant after `now` was stored before the clock was set back, so it precedes the dose.
+  const isAfterDose = (instant: IsoDateTime) => dose.takenAt < instant && instant <= now
   const sourceItems = items
     .filter(item => item.unit === dose.unit && !isAfterDose(item.createdAt))
     .filter(item => getEffectiveExpiryDate(item) >= dose.date)

@@ -1,0 +1,1 @@
+export { redateFutureChanges } from './model/redateFutureChanges'
