@@ -3,13 +3,23 @@ import { DAY_MS } from '@/shared/lib/date'
 import { getCurrentTime, toZonedTime } from '@/shared/lib/zonedTime'
 import type { LocalNotification } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
+import type { StoreDefinition } from '@/shared/store'
 import { listAlertLog, pruneAlertLog, upsertAlertLog } from '../api/alertLogRepository'
 import { loadAlertSources } from '../api/alertSourceQueries'
-import { createLogEntries, inferDeliveries, selectRecentNotifications } from './alertLog'
+import {
+  CLOCK_TOLERANCE_MS,
+  createLogEntries,
+  inferDeliveries,
+  selectRecentNotifications,
+  type AlertLogEntry,
+} from './alertLog'
 import { alertStatusStore } from './alertStatus'
 import { applyPlan } from './applyPlan'
 import { planNotifications } from './notificationPlan'
 import { configureNotifier } from './statusNotices'
+
+/** The deliveries that this process could not log, as on a full disk. */
+const unloggedDeliveryStore: StoreDefinition<readonly AlertLogEntry[]> = { initialState: [] }
 
 /** Returns a function that makes the device's notifications match the database. */
 export function createNotificationReconciler(services: AppServices): () => Promise<void> {
@@ -40,7 +50,12 @@ export function createNotificationReconciler(services: AppServices): () => Promi
       log: await listAlertLog(transaction, now.timestamp),
     }))
     const deliveries = inferDeliveries(log, device, now.timestamp)
-    const plan = planNotifications({ sources, device, log: [...log, ...deliveries], now }, i18n)
+    const unloggedDeliveries = services.stores
+      .getStore(unloggedDeliveryStore)
+      .getState()
+      .filter(({ timestamp }) => timestamp <= now.timestamp + CLOCK_TOLERANCE_MS)
+    const knownEntries = [...log, ...deliveries, ...unloggedDeliveries]
+    const plan = planNotifications({ sources, device, log: knownEntries, now }, i18n)
 
     const { logEntries, unscheduledKeys, hasFailure } = await applyPlan(services, plan, {
       device: { pending, displayed },
@@ -70,11 +85,15 @@ export function createNotificationReconciler(services: AppServices): () => Promi
 }
 
 /** Call it for each notification event, which proves that the notification was displayed. */
-export function logDelivery(
-  { database, clock }: AppServices,
+export async function logDelivery(
+  { database, clock, stores }: AppServices,
   notification: LocalNotification,
 ): Promise<void> {
-  return database.runTransaction(transaction =>
-    upsertAlertLog(transaction, createLogEntries(notification, 'delivered', clock.getTimestamp())),
-  )
+  const entries = createLogEntries(notification, 'delivered', clock.getTimestamp())
+  try {
+    await database.runTransaction(transaction => upsertAlertLog(transaction, entries))
+  } catch (error) {
+    stores.getStore(unloggedDeliveryStore).setState(state => [...state, ...entries], true)
+    throw error
+  }
 }
