@@ -14,5 +14,7 @@ export async function deleteAllData(services: AppServices) {
     waitForDocuments(services),
   ])
   const { isComplete } = await wipeData(services)
-  return { isComplete, hasRemainingEvents: await hasCalendarEvents(services.database) }
+  // A rejection would tell the user that nothing was deleted.
+  const hasEvents = await hasCalendarEvents(services.database).catch(services.logError)
+  return { isComplete, hasRemainingEvents: hasEvents !== false }
 }
