@@ -17,9 +17,11 @@ type Listener = (event: unknown) => unknown
  * and its port calls never settle, so none of its `catch` or `finally` blocks runs.
  */
 export class AppProcess {
-  /** Such as `notifier.schedule` or `database.execute SELECT 1`. */
+  /** Such as `notifier.schedule`, `database.commit` or `database.execute SELECT 1`. */
   readonly portCalls: string[] = []
   isKilled = false
+  /** Awaited before and after each port call, so that a test can choose their interleaving. */
+  waitForTurn: (() => Promise<unknown>) | null = null
   private readonly killListeners: (() => void)[] = []
   private readonly killed = new Promise<void>(resolve => this.killListeners.push(resolve))
   private selectEffect: (portCall: string) => Fault['effect'] | null = () => null
@@ -63,7 +65,10 @@ export class AppProcess {
       database: this.interceptPort<Database>('database', {
         ...database,
         runTransaction: operation =>
-          database.runTransaction(executor => operation(this.interceptPort('database', executor))),
+          database.runTransaction(async executor => {
+            const result = await operation(this.interceptPort('database', executor))
+            return this.runCall('database.commit', async () => result)
+          }),
       }),
       notifier: this.interceptPort('notifier', dependencies.notifier),
       calendar: this.interceptPort('calendar', dependencies.calendar),
@@ -107,12 +112,14 @@ export class AppProcess {
 
   private runCall<Result>(portCall: string, callPort: () => Promise<Result>) {
     return this.runWhileAlive(async () => {
+      if (this.waitForTurn) await this.waitForTurn()
       this.portCalls.push(portCall)
       const effect = this.selectEffect(portCall)
       if (effect === 'fail' || effect === 'fail-always') throw new InjectedFaultError(portCall)
       if (effect === 'kill-before') this.kill()
       const result = await this.runWhileAlive(callPort)
       if (effect === 'kill-after') this.kill()
+      if (this.waitForTurn) await this.waitForTurn()
       return result
     })
   }

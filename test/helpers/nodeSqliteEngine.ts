@@ -12,14 +12,15 @@ export interface NodeSqliteEngine extends SqliteEngine {
   close(): void
   /** Every page of the file, free pages included. */
   exportBytes(): Buffer
+  /** Replaces the content of the file, which must be closed. */
+  importBytes(bytes: Uint8Array): void
 }
 
 /** A database file in sqlite-wasm's in-memory file system. */
-export async function createNodeSqliteEngine(initialBytes?: Uint8Array): Promise<NodeSqliteEngine> {
+export async function createNodeSqliteEngine(): Promise<NodeSqliteEngine> {
   const sqlite = await loadSqlite()
   const fileName = `/${randomUUID()}.sqlite`
   let connection: SqliteConnection | null = null
-  if (initialBytes) sqlite.capi.sqlite3_js_posix_create_file(fileName, new Uint8Array(initialBytes))
 
   function getConnection() {
     if (!connection) throw new Error('The database is not open')
@@ -43,5 +44,6 @@ export async function createNodeSqliteEngine(initialBytes?: Uint8Array): Promise
       connection = null
     },
     exportBytes: () => Buffer.from(sqlite.capi.sqlite3_js_db_export(getConnection())),
+    importBytes: bytes => sqlite.capi.sqlite3_js_posix_create_file(fileName, new Uint8Array(bytes)),
   }
 }

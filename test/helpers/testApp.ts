@@ -3,7 +3,7 @@ import type { Transaction } from '@/shared/database'
 import type { StoreDefinition } from '@/shared/store'
 import type { TimeInput } from '../../dev/fakes/fakeClock'
 import { FakeDatabase } from '../../dev/fakes/fakeDatabase'
-import { AppProcess, InjectedFaultError } from './appProcess'
+import { AppProcess, InjectedFaultError, type Fault } from './appProcess'
 import { createNodeSqliteEngine, type NodeSqliteEngine } from './nodeSqliteEngine'
 import { rejectNestedCalls } from './rejectNestedCalls'
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from './testDevice'
@@ -11,6 +11,8 @@ import { createTestDevice, type TestDevice, type TestDeviceOptions } from './tes
 interface LaunchOptions {
   /** Skips `start` and stays in the background, as when Android runs a notification handler. */
   isHeadless?: boolean
+  /** Applies from the first port call of the launch. */
+  fault?: Fault
 }
 
 export interface TestAppOptions extends TestDeviceOptions, LaunchOptions {
@@ -41,11 +43,12 @@ export class TestApp {
   }
 
   /** Kills the running process, if any, and launches another on the same device state. */
-  async restart({ isHeadless = false }: LaunchOptions = {}): Promise<void> {
+  async restart({ isHeadless = false, fault }: LaunchOptions = {}): Promise<void> {
     const { device, engine } = this
     this.process?.kill()
     const process = new AppProcess(engine.close)
     this.process = process
+    if (fault) process.injectFault(fault)
     this.database = new FakeDatabase({
       open: () => process.runWhileAlive(engine.open),
       execute: (sql, parameters) => process.runWhileAlive(() => engine.execute(sql, parameters)),
@@ -103,17 +106,39 @@ export class TestApp {
   exportDatabaseBytes(): Buffer {
     return this.engine.exportBytes()
   }
+
+  /** Returns a function that kills the process and resets the device to its present state. */
+  async createSnapshot(): Promise<() => Promise<void>> {
+    const { store, files, notifier, backupFiles } = this.device
+    const databaseBytes = this.exportDatabaseBytes()
+    const deviceState = store.getState()
+    const alertCount = notifier.alerts.length
+    const sharedFileCount = backupFiles.sharedFiles.length
+    const fileEntries = await Promise.all(
+      files.listPaths().map(async path => [path, await files.readFile(path)] as const),
+    )
+
+    return async () => {
+      this.process.kill()
+      this.engine.importBytes(databaseBytes)
+      store.setState(deviceState, true)
+      notifier.alerts.length = alertCount
+      backupFiles.sharedFiles.length = sharedFileCount
+      for (const path of files.listPaths()) await files.deleteFile(path)
+      for (const [path, bytes] of fileEntries) await files.writeFile(path, bytes)
+    }
+  }
 }
 
 export async function createTestApp({
   isHeadless,
+  fault,
   databaseBytes,
   ...deviceOptions
 }: TestAppOptions = {}): Promise<TestApp> {
-  const app = new TestApp(
-    createTestDevice(deviceOptions),
-    await createNodeSqliteEngine(databaseBytes),
-  )
-  await app.restart({ isHeadless })
+  const engine = await createNodeSqliteEngine()
+  if (databaseBytes) engine.importBytes(databaseBytes)
+  const app = new TestApp(createTestDevice(deviceOptions), engine)
+  await app.restart({ isHeadless, fault })
   return app
 }
