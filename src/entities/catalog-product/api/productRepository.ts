@@ -42,6 +42,8 @@ export const PRODUCTS_TABLE: Table<ProductRow> = {
 export function toProductRow({ packs, ...product }: CatalogProduct) {
   const substances = product.activeSubstances.join(' ')
   const searchName = toSearchText(product.name)
+  // Without its own hyphens, so that `nospa` finds `No-Spa`.
+  const joinedName = toSearchText(product.name.replace(/-/g, '')).replace(/ /g, '-')
   return {
     ...product,
     activeSubstances: JSON.stringify(product.activeSubstances),
@@ -53,7 +55,7 @@ export function toProductRow({ packs, ...product }: CatalogProduct) {
     searchText: ` ${searchName} ${toSearchText(`${substances} ${product.strength} ${product.form}`)}`,
     // Only the words of substances follow a space here.
     foldedText:
-      foldSpelling(`${searchName.replace(/ /g, '-')} ${substances}`) +
+      foldSpelling(`${joinedName} ${substances}`) +
       product.activeSubstances.map(getStemText).join(''),
   }
 }

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/shared/ports'
 import type { CatalogProduct } from '../model/catalogProduct'
-import { listQueryWords, MIN_QUERY_LENGTH } from '../model/searchTerms'
+import { listQueryWords, MIN_QUERY_LENGTH, toSearchText } from '../model/searchTerms'
 import { foldSpelling, getSearchStem } from '../model/spelling'
 import { getStemText, listStemTokens } from '../model/substanceKey'
 import { selectProducts } from './productRepository'
@@ -88,8 +88,8 @@ export async function searchSubstanceNames(
     .filter(name =>
       words.every(
         (word, index) =>
-          name.toLowerCase().includes(word) ||
-          foldSpelling(name).includes(getSearchStem(word)) ||
+          ` ${toSearchText(name)}`.includes(` ${word}`) ||
+          (word.length >= MIN_QUERY_LENGTH && foldSpelling(name).includes(getSearchStem(word))) ||
           getStemText(name).includes(stemTokens[index]!),
       ),
     )

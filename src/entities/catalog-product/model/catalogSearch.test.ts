@@ -137,3 +137,16 @@ test.each([
   expect(await listResultNames(query)).toEqual([name])
   expect(await searchSubstanceNames(app.database, query)).toEqual([substance])
 })
+
+test('the offline catalog finds a hyphenated name, and suggests only the vitamin typed', async () => {
+  const changes = {
+    'Nazwa Produktu Leczniczego': 'Wi-Tal',
+    'Nazwa powszechnie stosowana': 'Natrii ascorbas + Thiamini hydrochloridum (vitaminum B1)',
+  }
+  const body = buildReport(([row, ...rows]) => [{ ...row, ...changes }, ...rows])
+  register.setFault({ kind: 'body', body }, 'report')
+  await downloadCatalog(app.services)
+
+  expect(await listResultNames('wital')).toEqual(['Wi-Tal'])
+  expect(await searchSubstanceNames(app.database, 'witamina C')).toEqual(['Acidum ascorbicum'])
+})

@@ -7,6 +7,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   cou: 'ku',
   ch: 'k',
   ph: 'f',
+  quin: 'kin',
   qu: 'kv',
   rh: 'r',
   th: 't',
@@ -34,8 +35,8 @@ export function foldSpelling(text: string): string {
     normalizeText(text)
       .replace(LETTER_PATTERN, letters => LETTER_REPLACEMENTS[letters]!)
       .replace(/([a-z])\1+/g, '$1')
-      // Polish joins a radical with `o`: `acetylocysteina`, `metyloprednizolon`.
-      .replace(/ilo(?!v)/g, 'il')
+      // Polish joins a radical with `o`: `acetylocysteina`, `bromoheksyna`.
+      .replace(/(il(?=o(?!v))|brom(?=oh))o/g, '$1')
   )
 }
 

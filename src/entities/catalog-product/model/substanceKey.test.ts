@@ -34,6 +34,9 @@ describe('compareSubstances', () => {
     ['Cholecalciferolum', 'wit. D3 2000'],
     ['Cyanocobalaminum', 'witamina B 12'],
     ['Ibuprofenum', 'Ibuprofen 400'],
+    ['Bromhexini hydrochloridum', 'bromoheksyna'],
+    ['Quinaprilum', 'chinapryl'],
+    ['Matricariae floris extractum', 'Chamomillae tinctura'],
     ['Acenocoumarolum', 'acenokumarol'],
     ['Natrii hydrogenocarbonas', 'Natrii hydrocarbonas'],
     ['Natrii hydrogenocarbonas', 'wodorowęglan sodu'],
@@ -89,6 +92,7 @@ describe('compareSubstances', () => {
   it.each([
     ['Ibuprofenum + Pseudoephedrini hydrochloridum', 'ibuprofen'],
     ['Ibuprofenum + Coffeinum', 'Paracetamolum + Coffeinum'],
+    ['Crataegi fructus et Valerianae radix', 'Valerianae tinctura'],
     ['Bromhexinum + Extractum compositum', 'Bromhexinum'],
   ])('finds that "%s" and "%s" share a substance', (first, second) => {
     expect(compareNames(first, second)).toBe('shared')
@@ -107,6 +111,21 @@ describe('listSubstanceNames', () => {
       'Cysteinum (+ Cystinum)',
       'Retinolum',
     ])
+  })
+
+  it('removes an amount that follows a slash', () => {
+    expect(
+      listSubstanceNames('Produkt złożony', 'Paracetamolum/500 mg + Coffeinum/0.5 mg/ml'),
+    ).toEqual(['Paracetamolum', 'Coffeinum'])
+  })
+
+  it('does not take a compound ointment for its first herb', () => {
+    expect(
+      listSubstanceNames(
+        'Tormentillae unguentum compositum',
+        'Tormentillae extractum + Zinci oxidum',
+      ),
+    ).toEqual(['Tormentillae extractum', 'Zinci oxidum'])
   })
 
   it('lists the herbs of a compound extract', () => {

@@ -2,13 +2,13 @@ import { uniq } from 'es-toolkit'
 
 /** Names that describe a kind of product or a solvent, such as `Produkt złożony` (compound product). */
 const PLACEHOLDER_PATTERN =
-  /^(produkt|preparat|homeopatyczny|mieszank|species|zestaw|aminokwasy|roztwór|krople|ekstrahent|szczepionka wieloważna|(wyciągi |pojedyncze )?alerg|[-.\s]*$)/i
+  /^(produkt|preparat|homeopatyczny|mieszank|species|zestaw|aminokwasy|roztwór|krople|guttae|suppositoria|\w+ unguentum compositum|ekstrahent|szczepionka wieloważna|(wyciągi |pojedyncze )?alerg|[-.\s]*$)/i
 
 const AMOUNT_PATTERN =
-  /(^|\s)\d[\d.,\s-]{0,20}(%|(mg|g|mcg|µg|ml|mmol|j|iu|i\.u|[mgk]bq|mln|cz|mikrogram\S*)(?![a-z])).*/i
+  /(^|[\s/])\d[\d.,\s-]{0,20}(%|(mg|g|mcg|µg|ml|mmol|j|iu|i\.u|[mgk]bq|mln|cz|mikrogram\S*)(?![a-z])).*/i
 
-/** A `+`, or a comma or semicolon before a capitalized name, outside parentheses. */
-const SEPARATOR_PATTERN = /(?: \+|\+(?= ?[A-Z])|[,;] (?=[A-Z][a-z]))(?![^()]*\))/
+/** A `+`, or a comma, semicolon or `et` before a capitalized name, outside parentheses. */
+const SEPARATOR_PATTERN = /(?: \+|\+(?= ?[A-Z])|(?:[,;]| et) (?=[A-Z][a-z]))(?![^()]*\))/
 
 /** Introduces the herbs of a compound extract: `Extractum compositum (1:5) ex:`. */
 const EXTRACT_PREFIX_PATTERN = /^.* ex\.?:/

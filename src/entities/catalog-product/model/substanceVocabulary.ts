@@ -63,7 +63,7 @@ export const DISTINCT_SALTS = ['benzathinum benzylpenicillinum', 'ornithinum asp
 
 /** Plants of which one species and one part are used, so that a name may omit either. */
 export const SINGLE_DRUG_PLANT_STEMS = createStemSet(
-  'cimicifuga ginkgo hedera hypericum sabal silybum valeriana',
+  'calendula cimicifuga ginkgo hedera hypericum matricaria sabal silybum valeriana',
 )
 
 /** The substances that users know as vitamins, by the designator after the word. */
@@ -93,6 +93,7 @@ export const TRIVIAL_NAMES: ReadonlyMap<string, string> = new Map([
   ['asa', 'acetylsalicylicum'],
   ['nitrogliceryna', 'glyceroli trinitras'],
   ['nitroglycerin', 'glyceroli trinitras'],
+  ['oleum camphoratum', 'camphora'],
   ['povidone iodine', 'povidonum iodinatum'],
   ['sol fizjologiczna', 'natrii chloridum'],
   ['woda utleniona', 'hydrogenii peroxidum'],
