@@ -114,6 +114,7 @@ test('restores an exported backup after a wipe', async ({ page, device }) => {
   await openSetting(page, 'Backup')
   await chooseBackup(page, content)
   await expect(page.getByText('0 now, 2 after restoring')).toBeVisible()
+  await expect(page.getByText("Later doses aren't in the backup")).toBeVisible()
   await pressButton(page, 'Replace and restore')
 
   await expect(page.getByText('Backup restored')).toBeVisible()
@@ -126,13 +127,17 @@ test('changes nothing when a backup is malformed or the restore is cancelled', a
   device,
 }) => {
   const content = await exportBackup(page)
-  await device.seedDatabase({ items: [{ name: 'Febrinol' }] })
+  await device.seedDatabase({
+    items: [{ id: 'febrinol', name: 'Febrinol' }],
+    reminders: [{ itemId: 'febrinol' }],
+  })
 
   await chooseBackup(page, content.replace('2029-05-31', '01/02/2029'))
   await expect(page.getByText('Row 4, column expiryDate: The date “01/02/2029”')).toBeVisible()
   await pressButton(page, 'Close')
   await chooseBackup(page, content)
   await expect(page.getByText('3 now, 2 after restoring')).toBeVisible()
+  await expect(page.getByText('Febrinol 500 mg: the reminders go back')).toBeVisible()
   await pressButton(page, 'Cancel')
 
   await pressButton(page, 'Back')

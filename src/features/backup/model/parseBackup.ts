@@ -87,7 +87,7 @@ function parseDoseRecords(rows: ParsedRows) {
   const listDeductions = createChildLookup(rows.doseGroup, rows.deduction)
   const recordRows = rows.dose.map(row => {
     const groupRow = getGroupRow(row, 'groupNumber')
-    return { ...groupRow, ...row, medicineName: row.name, deductions: listDeductions(groupRow) }
+    return { medicineName: row.name, deductions: listDeductions(groupRow), ...groupRow, ...row }
   })
   assertUnique(recordRows, 'date', 'reminderId', 'doseTimeId')
   return recordRows.map(row => parseEntity(DoseRecordSchema, row, getGroupRow(row, 'groupNumber')))

@@ -1,4 +1,4 @@
-import { compact, difference, isEqual, uniq } from 'es-toolkit'
+import { compact, difference, differenceBy, isEqual, uniq } from 'es-toolkit'
 import { getItemTitle, listCabinetItems, type CabinetItem } from '@/entities/cabinet-item'
 import { listDoseRecords } from '@/entities/dose-record'
 import { listReminders } from '@/entities/dose-reminder'
@@ -21,6 +21,8 @@ export interface RestorePlan {
   deletedPhotoPaths: string[]
   /** The medicines of the reminders that the restore adds, changes or deletes. */
   changedReminderTitles: string[]
+  /** Doses of a reminder that is not stored can have been recorded on another phone. */
+  hasAddedReminders: boolean
 }
 
 type ReminderSet = Pick<RestoredData, 'items' | 'reminders'>
@@ -86,5 +88,6 @@ export async function planRestore(
     keptPhotoCount: keptPhotoPaths.length,
     deletedPhotoPaths: difference(listPhotoPaths(stored.items), keptPhotoPaths),
     changedReminderTitles: listChangedReminderTitles(stored, data),
+    hasAddedReminders: differenceBy(data.reminders, stored.reminders, ({ id }) => id).length > 0,
   }
 }

@@ -21,8 +21,8 @@ export function RestoreConfirmation({ backup, plan, onClose }: RestoreConfirmati
   const deletedPhotoCount = plan.deletedPhotoPaths.length
   const hasStoredData = Object.values(storedCounts).some(count => count > 0)
   const consequences = compact([
-    keptDoseCount > 0 && t('settings.backup.restore.keptDoses', { count: keptDoseCount }),
     t('settings.backup.restore.alsoReplaced'),
+    keptDoseCount > 0 && t('settings.backup.restore.keptDoses', { count: keptDoseCount }),
     t('settings.backup.restore.noPhotos'),
     keptPhotoCount > 0 && t('settings.backup.restore.keptPhotos'),
     deletedPhotoCount > 0 &&
@@ -43,7 +43,7 @@ export function RestoreConfirmation({ backup, plan, onClose }: RestoreConfirmati
           })}
         />
       )}
-      {!hasStoredData && data.reminders.length > 0 && (
+      {plan.hasAddedReminders && (
         <Banner
           icon="alert-outline"
           {...t('settings.backup.restore.unknownDoses', { returnObjects: true })}
