@@ -1,5 +1,6 @@
 import { listCabinetItems } from '@/entities/cabinet-item'
 import {
+  findLeafletFile,
   getOfflineCatalog,
   listProductVersions,
   lookUpGtinLocally,
@@ -7,7 +8,6 @@ import {
 import { listDoseSnoozes } from '@/entities/dose-record'
 import { getSettings } from '@/entities/settings'
 import { loadBackupData } from '@/features/backup/api/backupRepository'
-import { findLeafletFile } from '@/features/open-leaflet/api/leafletFileRepository'
 import { listLinks } from '@/features/sync-calendar/api/calendarEventLinkRepository'
 import { listAlertLog } from '@/features/sync-notifications/api/alertLogRepository'
 import type { SqlExecutor } from '@/shared/ports'
