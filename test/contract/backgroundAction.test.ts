@@ -20,7 +20,8 @@ test('Taken on a cold start records one dose and schedules the next, with no UI'
     notification: toNotifeeNotification(displayedNotifications.at(-1), notificationLabels),
     pressAction: { id: 'take' },
   }
-  sqliteFile.engine = await createNodeSqliteEngine(app.exportDatabaseBytes())
+  sqliteFile.engine = await createNodeSqliteEngine()
+  sqliteFile.engine.importBytes(app.exportDatabaseBytes())
   jest.spyOn(Date, 'now').mockReturnValue(app.device.clock.getTimestamp())
   setAppState('background')
   const handleEvent = jest.fn()

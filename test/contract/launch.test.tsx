@@ -43,8 +43,11 @@ test('index.js starts the app on the adapters, and a medicine can be added', asy
   await pressControl('button', 'Save')
 
   await screen.findByRole('button', { name: 'Węgiel leczniczy' }, WAIT_OPTIONS)
+  await act(() => Root().props.services.reconcileDevice())
   const { rows } = await sqliteFile.engine.execute('SELECT name, expiryDate FROM cabinetItems', [])
   expect(rows).toEqual([['Węgiel leczniczy', `${expiryYear}-05-31`]])
+  // One expiry notice for each default rule.
+  expect(phone.triggers.size).toBe(2)
   expect(componentName).toBe(appName)
   expect(phone.device.systemUi.store.getState().isSplashScreenVisible).toBe(false)
 }, 180_000)
