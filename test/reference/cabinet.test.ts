@@ -1,4 +1,4 @@
-import { createCabinet, searchItems } from '@/entities/cabinet-item'
+import { searchItems } from '@/entities/cabinet-item/model/search'
 import { parsePackCode } from '@/entities/catalog-product'
 import { lookUpDraft } from '@/features/add-item/model/itemDraft'
 import { createI18n } from '@/shared/i18n'
@@ -40,8 +40,8 @@ test.each(['metformina', 'metformin'])(
       ...(await scanDraft('5909990126316')),
       expiryDate: '2028-08-31',
     })
-    expect(
-      searchItems(createCabinet([item]).searchEntries, query, createI18n('en').t),
-    ).toMatchObject([{ name: 'Metformax 500' }])
+    expect(searchItems([item], query, createI18n('en').t)).toMatchObject([
+      { name: 'Metformax 500' },
+    ])
   },
 )

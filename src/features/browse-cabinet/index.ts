@@ -1,4 +1,4 @@
 export { useCabinetView } from './model/useCabinetView'
-export { AlertCards } from './ui/AlertCards'
-export { FilterBar } from './ui/FilterBar'
+export { AlertCards, type AlertCardsProps } from './ui/AlertCards'
+export { FilterChips } from './ui/FilterChips'
 export { SwipeableItemRow, type ItemActions } from './ui/SwipeableItemRow'

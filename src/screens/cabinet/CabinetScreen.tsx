@@ -1,20 +1,16 @@
 import { useCallback, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCabinet, type CabinetItem } from '@/entities/cabinet-item'
-import { useBuyList } from '@/entities/purchase-entry'
 import {
-  AlertCards,
-  FilterBar,
+  FilterChips,
   SwipeableItemRow,
   useCabinetView,
   type ItemActions,
 } from '@/features/browse-cabinet'
 import { useItemRemoval } from '@/features/remove-item'
-import { LeftoverEventsBanner } from '@/features/sync-calendar'
-import { AlertBanner } from '@/features/sync-notifications'
 import type { TabScreenProps } from '@/shared/navigation'
-import { Button, Column, EmptyState, ListContent, TabLayout } from '@/shared/ui'
-import { StockCheckButton } from './StockCheckButton'
+import { Button, Column, EmptyState, ListContent, SearchField, TabLayout } from '@/shared/ui'
+import { CabinetSummary } from './CabinetSummary'
 
 const getItemId = (item: CabinetItem) => item.id
 
@@ -22,7 +18,6 @@ export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>) {
   const { t } = useTranslation()
   const view = useCabinetView()
   const hasItems = useCabinet().items.length > 0
-  const buyListLength = useBuyList().length
   const { confirmRemoval } = useItemRemoval()
 
   const actions = useMemo<ItemActions>(
@@ -46,17 +41,18 @@ export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>) {
 
   const header = (
     <Column>
-      <AlertBanner />
-      <LeftoverEventsBanner />
-      <StockCheckButton onPress={() => navigation.navigate('StockCheck')} />
-      {(hasItems || buyListLength > 0) && (
-        <AlertCards
-          view={view}
-          buyListLength={buyListLength}
-          onOpenBuyList={() => navigation.navigate('BuyList')}
-        />
+      <CabinetSummary onToggleStatus={view.toggleStatus} />
+      {hasItems && (
+        <Column gap="xs">
+          <SearchField
+            label={t('cabinet.search.label')}
+            placeholder={t('cabinet.search.placeholder')}
+            value={view.query}
+            onChangeText={view.setQuery}
+          />
+          <FilterChips options={view.options} onChange={view.changeOptions} />
+        </Column>
       )}
-      {hasItems && <FilterBar view={view} />}
       {view.options.status === 'expired' && view.items.length > 0 && (
         <Button
           label={t('cabinet.remove.expired', { count: view.items.length })}

@@ -1,8 +1,8 @@
 import { createI18n } from '@/shared/i18n'
 import { buildCabinetItem } from '../../../../test/helpers/buildCabinetItem'
-import { createSearchEntry, searchItems } from './search'
+import { searchItems } from './search'
 
-const entries = [
+const items = [
   {
     name: 'Apap',
     manufacturer: 'US Pharmacia',
@@ -25,10 +25,10 @@ const entries = [
   },
   { name: 'Maść', strength: '20 mg/g', form: 'Maść', activeSubstances: ['Zinci oxidum'] },
   { name: 'Żel', strength: null, form: 'Żel', activeSubstances: ['Acidum ascorbicum'] },
-].map(fields => createSearchEntry(buildCabinetItem(fields)))
+].map(buildCabinetItem)
 
 function searchNames(query) {
-  return searchItems(entries, query, createI18n('en').t).map(item => item.name)
+  return searchItems(items, query, createI18n('en').t).map(item => item.name)
 }
 
 test.each([

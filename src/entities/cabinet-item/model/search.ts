@@ -16,15 +16,23 @@ import { getEffectiveExpiryDate } from './expiry'
 /** A shorter word is matched only as typed: its other spellings occur in too many items. */
 const MIN_STEMMED_WORD_LENGTH = 4
 
-/** Built when an item is loaded, so that a keystroke costs only substring tests. */
-export interface SearchEntry {
+interface SearchEntry {
   item: CabinetItem
   text: string
   foldedText: string
   expiryText: string
 }
 
-export function createSearchEntry(item: CabinetItem): SearchEntry {
+const entriesByItem = new WeakMap<CabinetItem, SearchEntry>()
+
+/** Built once per item, so that a keystroke costs only substring tests. */
+export function getSearchEntry(item: CabinetItem): SearchEntry {
+  let entry = entriesByItem.get(item)
+  if (!entry) entriesByItem.set(item, (entry = createSearchEntry(item)))
+  return entry
+}
+
+function createSearchEntry(item: CabinetItem): SearchEntry {
   const names = normalizeSearchText([item.name, ...item.activeSubstances].join('|'))
   const formText = isFormGroup(item.form) ? null : item.form
   const details = normalizeSearchText(
@@ -39,18 +47,19 @@ export function createSearchEntry(item: CabinetItem): SearchEntry {
   }
 }
 
-/** Returns the items that match every word of `query`, in the order of `entries`. */
+/** Returns the items that match every word of `query`, in their order. */
 export function searchItems(
-  entries: readonly SearchEntry[],
+  items: readonly CabinetItem[],
   query: string,
   t: TFunction,
-): CabinetItem[] {
+): readonly CabinetItem[] {
   const words = normalizeSearchText(query)
     .split(/[ ,;]+/)
     .filter(Boolean)
+  if (words.length === 0) return items
   return listStemTokens(words)
     .map((stemToken, index) => createWordMatcher(words[index]!, stemToken, t))
-    .reduce((matches, isMatch) => matches.filter(isMatch), entries)
+    .reduce((matches, isMatch) => matches.filter(isMatch), items.map(getSearchEntry))
     .map(entry => entry.item)
 }
 

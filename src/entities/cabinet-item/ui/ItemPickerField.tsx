@@ -8,10 +8,11 @@ import { useFormatter } from '@/shared/i18n'
 import { useToday } from '@/shared/services'
 import { Button, PickerField, RadioRow, SearchField, Text, useOverlay } from '@/shared/ui'
 import type { CabinetItem } from '../model/cabinetItem'
-import { useCabinet, useCabinetSearch } from '../model/cabinetStore'
+import { useCabinet } from '../model/cabinetStore'
 import { isUsableItem } from '../model/expiry'
 import { describeStrengthAndForm } from '../model/itemText'
 import { getItemTitle } from '../model/itemTitle'
+import { useCabinetSearch } from '../model/searchHooks'
 
 /** With more medicines than this, the picker has a search field and a virtualized list. */
 const MAX_SHEET_OPTION_COUNT = 8

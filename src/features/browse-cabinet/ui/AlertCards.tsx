@@ -7,20 +7,20 @@ import {
   STATUS_TONES,
   useCabinet,
   useExpiryThresholds,
+  type ItemStatus,
 } from '@/entities/cabinet-item'
 import { SPACING, type Tone } from '@/shared/theme'
 import { Card, Row, Text, type LabelledAction } from '@/shared/ui'
-import type { CabinetView } from '../model/useCabinetView'
 
 const ALERT_STATUSES = ['expired', 'soon'] as const
 
-interface AlertCardsProps {
-  view: CabinetView
+export interface AlertCardsProps {
   buyListLength: number
+  onToggleStatus: (status: ItemStatus) => void
   onOpenBuyList: () => void
 }
 
-export function AlertCards({ view, buyListLength, onOpenBuyList }: AlertCardsProps) {
+export function AlertCards({ buyListLength, onToggleStatus, onOpenBuyList }: AlertCardsProps) {
   const { t } = useTranslation()
   const { items } = useCabinet()
   const thresholds = useExpiryThresholds()
@@ -36,9 +36,7 @@ export function AlertCards({ view, buyListLength, onOpenBuyList }: AlertCardsPro
           label={t(`cabinet.filters.statuses.${status}`)}
           count={counts[status] ?? 0}
           tone={STATUS_TONES[status]}
-          onPress={() =>
-            view.resetFilters({ status: view.options.status === status ? null : status })
-          }
+          onPress={() => onToggleStatus(status)}
         />
       ))}
       <AlertCard

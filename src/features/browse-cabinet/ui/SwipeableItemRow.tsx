@@ -1,12 +1,12 @@
-import { useRecyclingState } from '@shopify/flash-list'
-import { memo, useEffect, useRef } from 'react'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { Pressable } from 'react-native-gesture-handler'
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { GestureDetector } from 'react-native-gesture-handler'
+import Animated from 'react-native-reanimated'
 import { ItemSummary, type CabinetItem } from '@/entities/cabinet-item'
 import { createStyles } from '@/shared/theme'
 import { Button, Card, Divider, Icon, Row, Text, Touchable } from '@/shared/ui'
+import { useSwipe } from './useSwipe'
 
 const ACTION_WIDTH = 80
 
@@ -24,10 +24,12 @@ interface SwipeableItemRowProps {
 export const SwipeableItemRow = memo(({ item, actions }: SwipeableItemRowProps) => {
   const { t } = useTranslation()
   const styles = useStyles()
-  const swipeableRef = useRef<SwipeableMethods>(null)
-  // The list reuses a row for another item, which must not inherit the open state.
-  const [isSwiped, setIsSwiped] = useRecyclingState(false, [item.id])
-  useEffect(() => (isSwiped ? swipeableRef.current?.reset : undefined), [isSwiped])
+  const swipe = useSwipe(item.id, 2 * ACTION_WIDTH)
+
+  function handlePress() {
+    if (!swipe.isSwiped) actions.onOpen(item)
+    else if (!swipe.wasLastTouchDragged()) swipe.close()
+  }
 
   function renderSwipeActions() {
     const swipeActions = [
@@ -36,44 +38,37 @@ export const SwipeableItemRow = memo(({ item, actions }: SwipeableItemRowProps) 
     ] as const
     return (
       <View style={styles.actions}>
-        {isSwiped &&
-          swipeActions.map(({ name, icon, runAction }) => (
-            <Touchable
-              key={name}
-              onPress={() => {
-                swipeableRef.current?.close()
-                runAction(item)
-              }}
-              style={[styles.action, styles[name]]}
-            >
-              <Icon name={icon} color="onPrimary" />
-              <Text variant="detailStrong" color="onPrimary" maxFontSizeMultiplier={1.5}>
-                {t(`common.actions.${name}`)}
-              </Text>
-            </Touchable>
-          ))}
+        {swipeActions.map(({ name, icon, runAction }) => (
+          <Touchable
+            key={name}
+            onPress={() => {
+              swipe.close()
+              runAction(item)
+            }}
+            style={[styles.action, styles[name]]}
+          >
+            <Icon name={icon} color="onPrimary" />
+            <Text variant="detailStrong" color="onPrimary" maxFontSizeMultiplier={1.5}>
+              {t(`common.actions.${name}`)}
+            </Text>
+          </Touchable>
+        ))}
       </View>
     )
   }
 
   return (
     <Card style={styles.card}>
-      <Swipeable
-        ref={swipeableRef}
-        overshootRight={false}
-        renderRightActions={renderSwipeActions}
-        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-        onSwipeableClose={() => setIsSwiped(false)}
-        childrenContainerStyle={styles.foreground}
-      >
-        <Pressable
-          accessibilityRole="button"
-          onPress={() => actions.onOpen(item)}
-          style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
-        >
-          <ItemSummary item={item} />
-        </Pressable>
-      </Swipeable>
+      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+        <View collapsable={false}>
+          {swipe.isSwiped && renderSwipeActions()}
+          <Animated.View style={[styles.foreground, swipe.style]}>
+            <Touchable onPress={handlePress} style={styles.summary}>
+              <ItemSummary item={item} />
+            </Touchable>
+          </Animated.View>
+        </View>
+      </GestureDetector>
       {item.packCount === 0 && (
         <View style={styles.prompt}>
           <Divider />
@@ -98,9 +93,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   card: { padding: 0, overflow: 'hidden' },
   foreground: { backgroundColor: colors.surface },
   summary: { padding: spacing.card },
-  pressed: { opacity: 0.6 },
   prompt: { paddingHorizontal: spacing.card },
-  actions: { flexDirection: 'row', width: 2 * ACTION_WIDTH },
+  actions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   edit: { backgroundColor: colors.primary },
   delete: { backgroundColor: colors.danger },
