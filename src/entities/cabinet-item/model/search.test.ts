@@ -80,3 +80,9 @@ test('a manual item is found by the label of its form', () => {
 test.each(['apap metformax', '.*', '%'])('the query %s matches nothing', query => {
   expect(searchNames(query)).toEqual([])
 })
+
+test.each(['nospa', 'no-spa', 'no spa'])('the query %s finds a hyphenated name', query => {
+  const item = buildCabinetItem({ name: 'No-Spa' })
+
+  expect(searchItems([item], query, createI18n('en').t)).toEqual([item])
+})

@@ -42,7 +42,8 @@ function createSearchEntry(item: CabinetItem): SearchEntry {
     item,
     // Without the space after a number, both `500mg` and `500 mg` find it.
     text: [names, details].join('|').replace(/(\d) (?=[a-z])/g, '$1'),
-    foldedText: foldSpelling(names) + item.activeSubstances.map(getStemText).join(''),
+    foldedText:
+      foldSpelling(names.replace(/-/g, '')) + item.activeSubstances.map(getStemText).join(''),
     expiryText: [item.expiryDate, getEffectiveExpiryDate(item)].join('|'),
   }
 }

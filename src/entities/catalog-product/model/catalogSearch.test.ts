@@ -141,7 +141,7 @@ test.each([
 test('the offline catalog finds a hyphenated name, and suggests only the vitamin typed', async () => {
   const changes = {
     'Nazwa Produktu Leczniczego': 'Wi-Tal',
-    'Nazwa powszechnie stosowana': 'Natrii ascorbas + Thiamini hydrochloridum (vitaminum B1)',
+    'Nazwa powszechnie stosowana': 'Acidum ascorbicum + Thiamini hydrochloridum (vitaminum B1)',
   }
   const body = buildReport(([row, ...rows]) => [{ ...row, ...changes }, ...rows])
   register.setFault({ kind: 'body', body }, 'report')
