@@ -3,6 +3,7 @@ import { App, createAppServices } from '@/app'
 import { browserBackupFiles } from './browser/browserBackupFiles'
 import { createBrowserFileBackend } from './browser/browserFileBackend'
 import { createBrowserPhotoPicker } from './browser/browserPhotoPicker'
+import { emulateFontScale } from './browser/emulateFontScale'
 import { followBrowser } from './browser/followBrowser'
 import { holdLock } from './browser/holdLock'
 import { PdfView } from './browser/PdfView'
@@ -56,6 +57,7 @@ async function mountPreview() {
   await Promise.allSettled([database.open(), ...[...document.fonts].map(font => font.load())])
   await files.loadFiles()
   followBrowser(device)
+  emulateFontScale(device.store.getState().fontScale)
   performance.mark('mount')
   appRoot.render(<App services={services} />)
   createRoot(document.getElementById('panel')!).render(<DevicePanel device={device} />)

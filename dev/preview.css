@@ -58,6 +58,12 @@ body {
   visibility: hidden;
 }
 
+/* A browser's Tab key also reaches the screen under a dialog. */
+#root [aria-hidden='true']:has(~ * [aria-modal='true']),
+#root [role='dialog'][aria-hidden='true'] {
+  interactivity: inert;
+}
+
 /* Fields draw their own focus border. */
 #root :is(input, textarea, [tabindex='-1']) {
   outline: none;

@@ -26,6 +26,7 @@ export interface EventSeries extends RecurringEventRequest {
 export interface FakeDeviceState {
   platform: PlatformName
   languageCode: string
+  fontScale: number
   timeZone: string
   /** Null follows the host's clock. */
   fixedTimestamp: number | null
@@ -47,6 +48,7 @@ export const CALENDAR_IDS = { synced: '1', local: '2', readOnly: '3' } as const
 const INITIAL_STATE: FakeDeviceState = {
   platform: 'android',
   languageCode: 'en',
+  fontScale: 1,
   timeZone: 'Europe/Warsaw',
   fixedTimestamp: null,
   isOnline: true,

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand'
-import type { PermissionStatus, PlatformName } from '@/shared/ports'
-import type { PermissionName } from '../fakes/deviceState'
+import type { PermissionStatus } from '@/shared/ports'
+import type { FakeDeviceState, PermissionName } from '../fakes/deviceState'
 import { setPermissionStatus } from '../fakes/fakePermissionGate'
 import { CheckboxField, SelectField } from './fields'
 import { Section, type DeviceProps } from './Section'
@@ -18,7 +18,7 @@ const STATUS_LABELS: Record<PermissionStatus, string> = {
 }
 
 export function PhoneSection({ device }: DeviceProps) {
-  const { isOnline, languageCode, permissions, platform } = useStore(device.store)
+  const { fontScale, isOnline, languageCode, permissions, platform } = useStore(device.store)
   const { previewDevice } = window
 
   function changePermission(name: PermissionName, status: PermissionStatus) {
@@ -26,9 +26,9 @@ export function PhoneSection({ device }: DeviceProps) {
     device.lifecycle.enterForeground()
   }
 
-  function changePlatform(nextPlatform: PlatformName) {
-    device.store.setState({ platform: nextPlatform })
-    // The app reads the platform once, at launch.
+  /** For the settings that are read once, at launch. */
+  function relaunchApp(settings: Partial<FakeDeviceState>) {
+    device.store.setState(settings)
     location.reload()
   }
 
@@ -43,13 +43,19 @@ export function PhoneSection({ device }: DeviceProps) {
         label="Platform"
         value={platform}
         optionLabels={{ android: 'Android', ios: 'iOS' }}
-        onChange={changePlatform}
+        onChange={value => relaunchApp({ platform: value })}
       />
       <SelectField<string>
         label="Language"
         value={languageCode}
         optionLabels={{ en: 'English', pl: 'Polski' }}
         onChange={previewDevice.setLanguage}
+      />
+      <SelectField<string>
+        label="Text size"
+        value={String(fontScale)}
+        optionLabels={{ 1: '100%', 2: '200%' }}
+        onChange={value => relaunchApp({ fontScale: Number(value) })}
       />
       {PROMPTED_PERMISSIONS.map(([name, label]) => (
         <SelectField
