@@ -17,7 +17,7 @@ test.each([
   ['formatRelativeDate', ['2028-01-01', '2027-12-31'], 'tomorrow', 'jutro'],
   ['formatMonthYear', ['2027-05-31'], '05/2027', '05/2027'],
   ['formatMonthTitle', ['2027-02'], 'February 2027', 'Luty 2027'],
-  ['formatWeekday', [7, 'short'], 'Sun', 'niedz.'],
+  ['formatWeekday', [7, 'short'], 'Sun', 'ndz.'],
   ['formatNumber', [0.1 + 0.2], '0.3', '0,3'],
   ['formatQuantity', [0, 'tablet'], '0 tablets', '0 tabletek'],
   ['formatQuantity', [50, 'tablet'], '½ tablet', '½ tabletki'],

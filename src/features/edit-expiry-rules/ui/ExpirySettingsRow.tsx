@@ -16,7 +16,7 @@ export function ExpirySettingsRow() {
     if (largestDayCount === undefined) return t('settings.expiry.off')
     if (largestDayCount === 0) return t('settings.expiry.onExpiryDate')
     return t('settings.expiry.summary', {
-      count: largestDayCount,
+      count: dayCounts.at(-1)!,
       days: formatList(dayCounts.map(String)),
       time: notifyTime,
     })

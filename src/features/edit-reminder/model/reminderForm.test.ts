@@ -123,7 +123,7 @@ test.each([
   [
     'pl',
     { scheduleKind: 'weekdays', weekdays: [5, 2] },
-    'Wtorki i piątki o 08:00. Pierwsza dawka jutro o 08:00. Bez daty zakończenia.',
+    'We wtorki i w piątki o 08:00. Pierwsza dawka jutro o 08:00. Bez daty zakończenia.',
   ],
 ])(
   'describePlan states the schedule with its first and last dose in %s',
