@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import type { TabParamList } from '@/shared/navigation'
 import { createStyles } from '@/shared/theme'
 import { Icon, Text, Touchable } from '@/shared/ui'
@@ -12,13 +12,14 @@ const TABS = {
   Settings: { icon: 'cog-outline', labelKey: 'common.tabs.settings' },
 } as const
 
-/** Four labels fit a 320-point screen up to this scale. */
-const MAX_LABEL_FONT_SCALE = 1.3
+/** What the four Polish labels and the gaps between them need at font scale 1. */
+const LABELS_WIDTH = 290
 
 /** The library's bar has a fixed height and equal widths, which truncate Polish and large labels. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const maxLabelFontScale = Math.max(useWindowDimensions().width / LABELS_WIDTH, 1)
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -42,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               variant={isSelected ? 'captionStrong' : 'caption'}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              maxFontSizeMultiplier={maxLabelFontScale}
             >
               {t(labelKey)}
             </Text>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { createStyles } from '@/shared/theme'
-import { Column, Icon, Row, Text, Touchable } from '@/shared/ui'
+import { Column, Decoration, Icon, Row, Text, Touchable } from '@/shared/ui'
 
 export function StockCheckButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation()
@@ -13,7 +13,9 @@ export function StockCheckButton({ onPress }: { onPress: () => void }) {
       style={useStyles().button}
     >
       <Row gap="card">
-        <Icon name="barcode-scan" size={30} color="onPrimary" />
+        <Decoration>
+          <Icon name="barcode-scan" size={30} color="onPrimary" />
+        </Decoration>
         <Column gap="none" isFlexible>
           <Text variant="bodyStrong" color="onPrimary">
             {title}

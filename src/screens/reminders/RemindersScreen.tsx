@@ -6,9 +6,19 @@ import { CalendarWarning, LeftoverEventsBanner } from '@/features/sync-calendar'
 import { AlertBanner } from '@/features/sync-notifications'
 import { TodayDoses } from '@/features/view-day'
 import type { TabScreenProps } from '@/shared/navigation'
-import { FixedContent, SegmentedControl, TabLayout } from '@/shared/ui'
+import { Column, FixedContent, SegmentedControl, TabLayout } from '@/shared/ui'
 
 const SEGMENTS = ['today', 'medicines', 'history'] as const
+
+/** They scroll with each segment's list, because with large text they can fill the screen. */
+const BANNERS = (
+  <Column>
+    <AlertBanner />
+    <LeftoverEventsBanner />
+    {/* Adds a gap below the banners only when there are any. */}
+    <Column />
+  </Column>
+)
 
 export function RemindersScreen({ route, navigation }: TabScreenProps<'Reminders'>) {
   const { t } = useTranslation()
@@ -24,17 +34,17 @@ export function RemindersScreen({ route, navigation }: TabScreenProps<'Reminders
       }}
     >
       <FixedContent>
-        <AlertBanner />
-        <LeftoverEventsBanner />
         <SegmentedControl
           options={SEGMENTS.map(value => ({ value, label: t(`reminders.segments.${value}`) }))}
           value={segment}
           onChange={value => navigation.replaceParams({ segment: value })}
         />
       </FixedContent>
-      {segment === 'today' && <TodayDoses target={route.params} GroupCard={DoseGroupCard} />}
-      {segment === 'medicines' && <ReminderList Warning={CalendarWarning} />}
-      {segment === 'history' && <DoseHistory onSelectDose={editDose} />}
+      {segment === 'today' && (
+        <TodayDoses header={BANNERS} target={route.params} GroupCard={DoseGroupCard} />
+      )}
+      {segment === 'medicines' && <ReminderList header={BANNERS} Warning={CalendarWarning} />}
+      {segment === 'history' && <DoseHistory header={BANNERS} onSelectDose={editDose} />}
     </TabLayout>
   )
 }

@@ -1,19 +1,38 @@
 import { memoize } from 'es-toolkit'
-import { createContext, use, type PropsWithChildren } from 'react'
-import { StyleSheet, useColorScheme } from 'react-native'
+import { createContext, use, useMemo, type PropsWithChildren } from 'react'
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native'
 import { DARK_COLORS } from './dark'
 import { LIGHT_COLORS } from './light'
-import { RADIUS, SPACING } from './tokens'
+import { MAX_FONT_SCALE, RADIUS, SPACING } from './tokens'
 
-const LIGHT_THEME = { isDark: false, colors: LIGHT_COLORS, spacing: SPACING, radius: RADIUS }
-const DARK_THEME = { ...LIGHT_THEME, isDark: true, colors: DARK_COLORS }
+const DEFAULT_WINDOW_WIDTH = 390
+/** Below this `relativeWidth`, an icon beside a text breaks its longer words. */
+const MIN_WIDTH_FOR_ICONS = 250
 
-export type Theme = typeof LIGHT_THEME
+function createTheme(isDark: boolean, windowWidth: number, systemFontScale: number) {
+  const fontScale = Math.min(systemFontScale, MAX_FONT_SCALE)
+  const relativeWidth = windowWidth / fontScale
+  return {
+    isDark,
+    colors: isDark ? DARK_COLORS : LIGHT_COLORS,
+    spacing: SPACING,
+    radius: RADIUS,
+    fontScale,
+    /** The window's width divided by `fontScale`. */
+    relativeWidth,
+    /** Text needs the whole width, so decorative icons are left out. */
+    hasLargeText: relativeWidth < MIN_WIDTH_FOR_ICONS,
+  }
+}
 
-const ThemeContext = createContext(LIGHT_THEME)
+export type Theme = ReturnType<typeof createTheme>
+
+const ThemeContext = createContext(createTheme(false, DEFAULT_WINDOW_WIDTH, 1))
 
 export function ThemeProvider({ children }: PropsWithChildren) {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME
+  const isDark = useColorScheme() === 'dark'
+  const { width, fontScale } = useWindowDimensions()
+  const theme = useMemo(() => createTheme(isDark, width, fontScale), [isDark, width, fontScale])
   return <ThemeContext value={theme}>{children}</ThemeContext>
 }
 

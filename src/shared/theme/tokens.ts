@@ -6,6 +6,10 @@ export const RADIUS = { control: 8, card: 12, sheet: 20, round: 999 }
 
 export const MIN_TOUCH_SIZE = 44
 
+export const MAX_FONT_SCALE = 2
+/** For the parts of a screen that do not scroll, which would leave no room for its content. */
+export const MAX_BAR_FONT_SCALE = 1.5
+
 export const TRANSITION_MS = 200
 
 export const FLOATING_SHADOW = '0 3px 8px rgba(0, 0, 0, 0.25)'

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 import { useFormatter } from '@/shared/i18n'
-import { Card, Column, Row, Text } from '@/shared/ui'
+import { SPACING, useTheme } from '@/shared/theme'
+import { Card, Column, Decoration, Row, Text } from '@/shared/ui'
 import type { CabinetItem } from '../model/cabinetItem'
 import { getEffectiveExpiryDate, getItemStatus } from '../model/expiry'
 import { describeAmountLeft, describeStrengthAndForm } from '../model/itemText'
@@ -9,7 +9,7 @@ import { useExpiryThresholds } from '../model/useExpiryThresholds'
 import { ItemThumbnail } from './ItemThumbnail'
 import { StatusBadge } from './StatusBadge'
 
-/** Window width divided by font scale. Below it, a badge beside the text would break words. */
+/** Below this `relativeWidth`, a badge beside the text would break words. */
 const MIN_WIDTH_FOR_TRAILING_BADGE = 340
 
 interface ItemSummaryProps {
@@ -23,8 +23,7 @@ interface ItemSummaryProps {
 export function ItemSummary({ item, note, isAmountInUnits }: ItemSummaryProps) {
   const { t } = useTranslation()
   const formatter = useFormatter()
-  const { width, fontScale } = useWindowDimensions()
-  const hasTrailingBadge = width / fontScale >= MIN_WIDTH_FOR_TRAILING_BADGE
+  const hasTrailingBadge = useTheme().relativeWidth >= MIN_WIDTH_FOR_TRAILING_BADGE
   const badge = <StatusBadge status={getItemStatus(item, useExpiryThresholds())} />
 
   function describeStock() {
@@ -36,10 +35,12 @@ export function ItemSummary({ item, note, isAmountInUnits }: ItemSummaryProps) {
 
   return (
     <Row gap="card">
-      <ItemThumbnail item={item} />
+      <Decoration>
+        <ItemThumbnail item={item} />
+      </Decoration>
       <Column gap="none" align="flex-start" isFlexible>
         <Text variant="bodyStrong">{item.name}</Text>
-        <Text variant="detail" color="secondary" numberOfLines={2}>
+        <Text variant="detail" color="secondary">
           {describeStrengthAndForm(item, t)}
         </Text>
         <Row isWrapping gap="none">
@@ -51,7 +52,7 @@ export function ItemSummary({ item, note, isAmountInUnits }: ItemSummaryProps) {
             {note}
           </Text>
         )}
-        {!hasTrailingBadge && badge}
+        {!hasTrailingBadge && <Row style={{ marginTop: SPACING.xs }}>{badge}</Row>}
       </Column>
       {hasTrailingBadge && badge}
     </Row>

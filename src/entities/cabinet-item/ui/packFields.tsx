@@ -1,12 +1,12 @@
 import { clamp } from 'es-toolkit'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { getDefaultUnit } from '@/entities/catalog-product'
 import { useFormatter } from '@/shared/i18n'
 import type { IsoDate } from '@/shared/lib/date'
 import { UNITS } from '@/shared/lib/quantity'
 import { useToday } from '@/shared/services'
+import { createStyles } from '@/shared/theme'
 import {
   Column,
   FormMonthYearField,
@@ -91,6 +91,7 @@ export function PackCountField({ form: { control, setValue } }: { form: ItemForm
 
 export function PackSizeFields({ form: { control } }: { form: ItemForm }) {
   const { t } = useTranslation()
+  const styles = useStyles()
   const { formatUnit } = useFormatter()
   const { field } = useController({ control, name: 'unit' })
   const defaultUnit = getDefaultUnit(useWatch({ control, name: 'form' }))
@@ -119,4 +120,6 @@ export function PackSizeFields({ form: { control } }: { form: ItemForm }) {
   )
 }
 
-const styles = StyleSheet.create({ halfField: { flexGrow: 1, flexBasis: 140 } })
+const useStyles = createStyles(({ fontScale }) => ({
+  halfField: { flexGrow: 1, flexShrink: 1, flexBasis: 160 * fontScale },
+}))

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit'
 import type { ComponentProps } from 'react'
-import { Badge, Card, Column, Icon, IconTile, Row, Text } from '@/shared/ui'
+import { Badge, Card, Column, Decoration, Icon, IconTile, Row, Text } from '@/shared/ui'
 import type { CatalogProduct } from '../model/catalogProduct'
 import { getFormIcon } from '../model/formGroup'
 
@@ -14,7 +14,9 @@ export function ProductRow({ product, badge, onPress }: ProductRowProps) {
   return (
     <Card onPress={onPress}>
       <Row gap="card">
-        <IconTile icon={getFormIcon(product.form)} />
+        <Decoration>
+          <IconTile icon={getFormIcon(product.form)} />
+        </Decoration>
         <Column gap="xs" isFlexible>
           <Column gap="none">
             <Text variant="bodyStrong">{product.name}</Text>
@@ -31,7 +33,11 @@ export function ProductRow({ product, badge, onPress }: ProductRowProps) {
             </Row>
           )}
         </Column>
-        {onPress && <Icon name="chevron-right" color="secondary" />}
+        {onPress && (
+          <Decoration>
+            <Icon name="chevron-right" color="secondary" />
+          </Decoration>
+        )}
       </Row>
     </Card>
   )

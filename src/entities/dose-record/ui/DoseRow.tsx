@@ -1,11 +1,11 @@
 import { compact } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { describeDose } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
 import { useCurrentTime } from '@/shared/services'
-import { MIN_TOUCH_SIZE, SPACING, type Tone } from '@/shared/theme'
+import { MIN_TOUCH_SIZE, SPACING, useTheme, type Tone } from '@/shared/theme'
 import { Badge, Row, Text, Touchable } from '@/shared/ui'
 import type { DoseEntry } from '../model/doseEntry'
 import type { DoseStatus } from '../model/doseStatus'
@@ -49,7 +49,7 @@ export function DoseRow({
   onPress,
 }: DoseRowProps) {
   const { t, i18n } = useTranslation()
-  const { fontScale } = useWindowDimensions()
+  const { fontScale } = useTheme()
   const { medicineName, time, personName } = entry
   const doseText = describeDose(entry, useFormatter())
   const allNotes = entry.reminderId === null ? [t('doses.unscheduled.note'), ...notes] : notes

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { parsePackCode } from '@/entities/catalog-product'
 import { useToday } from '@/shared/services'
-import { Banner, Button, CameraPanel, Column, Text } from '@/shared/ui'
+import { Banner, Button, CameraPanel, Text, useAnnouncement } from '@/shared/ui'
 import { canBeSameBox, type DraftSource } from '../model/itemDraft'
 import { StepLayout } from './StepLayout'
 
@@ -27,6 +27,8 @@ export function ScanStep({
   const [isUnrecognised, setIsUnrecognised] = useState(false)
   const [repeatedPack, setRepeatedPack] = useState<DraftSource | null>(null)
   const variant = isPreviousPackSaved ? 'repeated' : 'abandoned'
+  useAnnouncement(repeatedPack && t(`cabinet.add.${variant}.title`))
+  useAnnouncement(isUnrecognised && t('cabinet.add.unrecognised.title'))
 
   function handlePayload(payload: string) {
     const code = parsePackCode(payload, today)
@@ -48,8 +50,7 @@ export function ScanStep({
         />
       }
     >
-      <CameraPanel mode="scan" onCodeScanned={handlePayload} style={styles.camera} />
-      <Column aria-live="polite">
+      <CameraPanel mode="scan" onCodeScanned={handlePayload} style={styles.camera}>
         {repeatedPack && (
           <Banner
             tone="primary"
@@ -74,7 +75,7 @@ export function ScanStep({
             {t('cabinet.add.scanHint')}
           </Text>
         )}
-      </Column>
+      </CameraPanel>
     </StepLayout>
   )
 }

@@ -1,7 +1,6 @@
 import { countBy } from 'es-toolkit'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import {
   getItemStatus,
   STATUS_TONES,
@@ -9,10 +8,12 @@ import {
   useExpiryThresholds,
   type ItemStatus,
 } from '@/entities/cabinet-item'
-import { SPACING, type Tone } from '@/shared/theme'
+import { createStyles, type Tone } from '@/shared/theme'
 import { Card, Row, Text, type LabelledAction } from '@/shared/ui'
 
 const ALERT_STATUSES = ['expired', 'soon'] as const
+/** Below this `relativeWidth`, each card takes a line of its own. */
+const MIN_WIDTH_FOR_COLUMNS = 280
 
 export interface AlertCardsProps {
   buyListLength: number
@@ -57,7 +58,12 @@ function AlertCard({
 }: LabelledAction & { count: number; tone: Tone }) {
   const activeTone = count > 0 ? tone : undefined
   return (
-    <Card aria-label={`${count} ${label}`} tone={activeTone} onPress={onPress} style={styles.card}>
+    <Card
+      aria-label={`${count} ${label}`}
+      tone={activeTone}
+      onPress={onPress}
+      style={useStyles().card}
+    >
       <Text variant="heading" color={activeTone ?? 'secondary'}>
         {count}
       </Text>
@@ -68,6 +74,11 @@ function AlertCard({
   )
 }
 
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, minWidth: '27%', paddingVertical: SPACING.sm },
-})
+const useStyles = createStyles(({ spacing, relativeWidth }) => ({
+  card: {
+    paddingVertical: spacing.sm,
+    ...(relativeWidth >= MIN_WIDTH_FOR_COLUMNS
+      ? { flex: 1, paddingRight: spacing.xs }
+      : { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: spacing.card }),
+  },
+}))

@@ -1,7 +1,15 @@
-import { useEffect, type PropsWithChildren } from 'react'
-import { AccessibilityInfo } from 'react-native'
+import type { PropsWithChildren } from 'react'
 import type { Tone } from '@/shared/theme'
-import { Card, Column, Icon, Row, Text, type IconName } from '@/shared/ui'
+import {
+  Card,
+  Column,
+  Decoration,
+  Icon,
+  Row,
+  Text,
+  useAnnouncement,
+  type IconName,
+} from '@/shared/ui'
 import type { VerdictKind } from '../model/stockVerdict'
 
 const APPEARANCES: Record<VerdictKind | 'unidentified', { tone: Tone; icon: IconName }> = {
@@ -23,17 +31,15 @@ interface VerdictCardProps extends PropsWithChildren {
 
 export function VerdictCard({ kind, headline, medicineName, children }: VerdictCardProps) {
   const { tone, icon } = APPEARANCES[kind]
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(
-      medicineName ? `${medicineName}. ${headline}` : headline,
-    )
-  }, [headline, medicineName])
+  useAnnouncement(medicineName ? `${medicineName}. ${headline}` : headline)
 
   return (
     <Card tone={tone} testID={`stock-verdict-${kind}`}>
       <Column>
         <Row gap="card">
-          <Icon name={icon} size={32} color={tone} />
+          <Decoration>
+            <Icon name={icon} size={32} color={tone} />
+          </Decoration>
           <Text role="heading" variant="heading" color={tone === 'secondary' ? 'text' : tone}>
             {headline}
           </Text>

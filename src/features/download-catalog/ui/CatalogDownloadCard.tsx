@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { Button, Card, Column, Icon, Row, Text } from '@/shared/ui'
+import { Button, Card, Column, Decoration, Icon, Row, Text } from '@/shared/ui'
 import { DownloadProgress } from './DownloadProgress'
 import { useCatalogDownload } from './useCatalogDownload'
 
@@ -19,7 +19,9 @@ export function CatalogDownloadCard() {
     <Card>
       <Column gap="card">
         <Row gap="card" align="flex-start">
-          <Icon name="cloud-download-outline" color="primary" />
+          <Decoration>
+            <Icon name="cloud-download-outline" color="primary" />
+          </Decoration>
           <Column gap="none" isFlexible>
             <Text variant="bodyStrong">
               {t(

@@ -1,8 +1,10 @@
+import { upperFirst } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { BuyLine, Shortage } from '@/entities/purchase-entry'
 import { useFormatter } from '@/shared/i18n'
 import { useServices, useToday } from '@/shared/services'
+import { createStyles } from '@/shared/theme'
 import { Card, Column, IconButton, Row, Text, useAction, useToast } from '@/shared/ui'
 import { dismissBuyLine, restoreBuyLine } from '../model/buyListActions'
 import { getLineName } from '../model/buyListText'
@@ -32,12 +34,12 @@ export function BuyLineRow({ line, notice, onAddToCabinet }: BuyLineRowProps) {
 
   return (
     <Card>
-      <Row gap="xs">
-        <Column gap="none" isFlexible>
+      <Row gap="xs" justify="flex-end" isWrapping>
+        <Column gap="none" style={useStyles().texts}>
           <Text variant="bodyStrong">{name}</Text>
           {details.length > 0 && (
             <Text variant="detail" color="secondary">
-              {details.join(', ')}
+              {upperFirst(details.join(', '))}
             </Text>
           )}
           {line.shortage && <ShortageReason reason={line.shortage.reason} />}
@@ -83,3 +85,7 @@ function ShortageReason({ reason }: Pick<Shortage, 'reason'>) {
     </Text>
   )
 }
+
+const useStyles = createStyles(({ hasLargeText }) => ({
+  texts: { flexGrow: 1, flexBasis: hasLargeText ? '100%' : 0 },
+}))

@@ -5,7 +5,7 @@ import { describeAmountLeft, type CabinetItem } from '@/entities/cabinet-item'
 import { useFormatter } from '@/shared/i18n'
 import { useServices } from '@/shared/services'
 import { SPACING } from '@/shared/theme'
-import { Column, Icon, Row, Stepper, useAction, useDialog } from '@/shared/ui'
+import { Column, Decoration, Icon, Row, Stepper, useAction, useDialog } from '@/shared/ui'
 import { getMaxPackCount } from '../model/amountForms'
 import { changePackCount } from '../model/editItem'
 
@@ -45,7 +45,9 @@ export function PackCountStepper({ item }: { item: CabinetItem }) {
 
   return (
     <Row gap="card" style={styles.row}>
-      <Icon name="package-variant-closed" color="primary" />
+      <Decoration>
+        <Icon name="package-variant-closed" color="primary" />
+      </Decoration>
       <Column isFlexible>
         <Stepper
           label={t('cabinet.fields.packCount')}

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { SCHEDULE_KINDS } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
 import { WEEKDAYS } from '@/shared/lib/date'
+import { useTheme } from '@/shared/theme'
 import {
-  Chip,
   Column,
   FieldError,
   FormTextField,
-  Row,
+  Grid,
+  GridCell,
   SectionHeader,
   SelectField,
 } from '@/shared/ui'
@@ -17,6 +18,7 @@ import { useReminderField, useReminderForm } from './formHooks'
 export function DayFields() {
   const { t } = useTranslation()
   const { formatWeekday } = useFormatter()
+  const weekdayWidth = useTheme().fontScale > 1 ? 'narrow' : 'short'
   const { control } = useReminderForm()
   const kindField = useReminderField('scheduleKind')
   const weekdaysField = useReminderField('weekdays')
@@ -34,18 +36,19 @@ export function DayFields() {
       />
       {kindField.value === 'weekdays' && (
         <Column gap="xs">
-          <Row isWrapping gap="xs">
-            {WEEKDAYS.map(weekday => (
-              <Chip
-                key={weekday}
+          <Grid
+            columnCount={WEEKDAYS.length}
+            cells={WEEKDAYS.map(weekday => (
+              <GridCell
                 role="checkbox"
-                label={upperFirst(formatWeekday(weekday, 'short'))}
-                aria-label={formatWeekday(weekday, 'long')}
+                text={upperFirst(formatWeekday(weekday, weekdayWidth))}
+                label={formatWeekday(weekday, 'long')}
+                isOutlined
                 isSelected={weekdaysField.value.includes(weekday)}
                 onPress={() => weekdaysField.onChange(xor(weekdaysField.value, [weekday]))}
               />
             ))}
-          </Row>
+          />
           <FieldError message={weekdaysField.error} />
         </Column>
       )}

@@ -1,11 +1,10 @@
 import { union } from 'es-toolkit'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import { MAX_DOSE_TIME_COUNT } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
 import type { TimeOfDay } from '@/shared/lib/date'
-import { SPACING } from '@/shared/theme'
+import { createStyles } from '@/shared/theme'
 import {
   Button,
   Chip,
@@ -23,6 +22,7 @@ import { useReminderField, useReminderForm } from './formHooks'
 
 export function TimeFields() {
   const { t } = useTranslation()
+  const styles = useStyles()
   const { formatUnit } = useFormatter()
   const { pickTime } = usePickers()
   const { control, setValue, trigger, formState } = useReminderForm()
@@ -105,9 +105,9 @@ export function TimeFields() {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing, fontScale }) => ({
   presets: { rowGap: 0 },
-  field: { flexGrow: 1, flexBasis: 100 },
+  field: { flexGrow: 1, flexBasis: 100 * fontScale },
   removeButton: { height: 56 },
-  addButton: { alignSelf: 'flex-start', marginVertical: -SPACING.sm },
-})
+  addButton: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
+}))

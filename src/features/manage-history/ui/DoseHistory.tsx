@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit'
-import { useMemo, useState } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { DoseEntry, DoseFilter } from '@/entities/dose-record'
 import { Button, EmptyState, ErrorState, ListContent, LoadingState } from '@/shared/ui'
@@ -7,7 +7,12 @@ import { useHistory } from '../model/useHistory'
 import { HistoryRow } from './HistoryRow'
 import { HistoryToolbar } from './HistoryToolbar'
 
-export function DoseHistory({ onSelectDose }: { onSelectDose: (entry: DoseEntry) => void }) {
+interface DoseHistoryProps {
+  header: ReactElement
+  onSelectDose: (entry: DoseEntry) => void
+}
+
+export function DoseHistory({ header, onSelectDose }: DoseHistoryProps) {
   const { t } = useTranslation()
   const [filter, setFilter] = useState<DoseFilter>({})
   const { entries, isComplete, isError, loadMore, refetch } = useHistory(filter)
@@ -42,6 +47,8 @@ export function DoseHistory({ onSelectDose }: { onSelectDose: (entry: DoseEntry)
         data={entries}
         keyExtractor={entry => entry.key}
         ItemSeparatorComponent={null}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={null}
         ListFooterComponent={renderFooter()}
         onEndReached={loadMore}
         renderItem={({ item: entry }) => (

@@ -1,6 +1,7 @@
 import { upperFirst } from 'es-toolkit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import {
   getDayStatuses,
   useDoseEntries,
@@ -13,9 +14,15 @@ import {
   type DoseReminder,
 } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
-import { getLastDayOfMonth, getMonth, type IsoDate, type IsoMonth } from '@/shared/lib/date'
+import {
+  getLastDayOfMonth,
+  getMonth,
+  WEEKDAYS,
+  type IsoDate,
+  type IsoMonth,
+} from '@/shared/lib/date'
 import { useToday } from '@/shared/services'
-import type { Tone } from '@/shared/theme'
+import { MIN_TOUCH_SIZE, SPACING, type Tone } from '@/shared/theme'
 import {
   Card,
   Column,
@@ -89,7 +96,7 @@ export function DoseMonthGrid({ reminder, onSelectDose }: DoseMonthGridProps) {
 
   if (isError) return <ErrorState onRetry={refetch} />
   return (
-    <Card>
+    <Card style={styles.card}>
       <Column>
         <MonthPager {...monthRange} onChange={setSelectedMonth} />
         {counts.count > 0 && (
@@ -125,3 +132,12 @@ function getMonthRange(reminder: DoseReminder, preferredMonth: IsoMonth) {
   const month = maxMonth && preferredMonth > maxMonth ? maxMonth : preferredMonth
   return { minMonth, maxMonth, month: month < minMonth ? minMonth : month }
 }
+
+const styles = StyleSheet.create({
+  // On the narrowest phones the card widens with its grid.
+  card: {
+    width: '100%',
+    minWidth: WEEKDAYS.length * MIN_TOUCH_SIZE + SPACING.xs,
+    alignSelf: 'center',
+  },
+})

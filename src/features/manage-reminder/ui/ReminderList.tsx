@@ -1,4 +1,4 @@
-import { useMemo, type ComponentType } from 'react'
+import { useMemo, type ComponentType, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { getItemTitle, ItemThumbnail, useCabinet } from '@/entities/cabinet-item'
@@ -7,11 +7,11 @@ import { useReminders, type DayContext, type DoseReminder } from '@/entities/dos
 import { useFormatter } from '@/shared/i18n'
 import { SPACING } from '@/shared/theme'
 import {
+  Decoration,
   EmptyState,
   ListCard,
   ListContent,
   Row,
-  ScrollContent,
   SectionHeader,
   Text,
 } from '@/shared/ui'
@@ -21,12 +21,13 @@ import { ReminderRow } from './ReminderRow'
 const FINISHED_HEADER = 'finishedHeader'
 
 interface ReminderListProps {
+  header: ReactElement
   /** Rendered under the status of each reminder. */
   Warning: ComponentType<{ reminder: DoseReminder }>
 }
 
 /** All reminders grouped by medicine, followed by the finished courses. */
-export function ReminderList({ Warning }: ReminderListProps) {
+export function ReminderList({ header, Warning }: ReminderListProps) {
   const { t } = useTranslation()
   const formatter = useFormatter()
   const reminders = useReminders()
@@ -44,20 +45,18 @@ export function ReminderList({ Warning }: ReminderListProps) {
     return [...currentGroups, FINISHED_HEADER, ...finishedGroups]
   }, [reminders, itemsById, context.now, formatter])
 
-  if (rows.length === 0) {
-    return (
-      <ScrollContent>
+  return (
+    <ListContent
+      data={rows}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={null}
+      ListEmptyComponent={
         <EmptyState
           icon="bell-outline"
           title={t('reminders.list.emptyTitle')}
           message={t('reminders.list.emptyMessage')}
         />
-      </ScrollContent>
-    )
-  }
-  return (
-    <ListContent
-      data={rows}
+      }
       keyExtractor={row => (row === FINISHED_HEADER ? row : row.reminders[0]!.id)}
       getItemType={row => (row === FINISHED_HEADER ? row : 'group')}
       renderItem={({ item: row }) =>
@@ -76,12 +75,14 @@ function ReminderGroupCard({
   reminders,
   context,
   Warning,
-}: ReminderGroup & ReminderListProps & { context: DayContext }) {
+}: ReminderGroup & Pick<ReminderListProps, 'Warning'> & { context: DayContext }) {
   const title = getItemTitle(item)
   return (
     <ListCard>
       <Row gap="card" style={styles.header}>
-        <ItemThumbnail item={item} size={32} />
+        <Decoration>
+          <ItemThumbnail item={item} size={32} />
+        </Decoration>
         <Text role="heading" variant="bodyStrong">
           {title}
         </Text>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
 import {
   describeDosage,
   describeReminderStatus,
@@ -12,7 +11,7 @@ import {
   type DoseReminder,
 } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
-import { SPACING } from '@/shared/theme'
+import { createStyles } from '@/shared/theme'
 import { Button, Row, Switch, Text, Touchable } from '@/shared/ui'
 import { STATUS_APPEARANCES } from './statusAppearances'
 import { useReminderActions } from './useReminderActions'
@@ -26,6 +25,7 @@ interface ReminderRowProps {
 
 export function ReminderRow({ reminder, medicineTitle, context, warning }: ReminderRowProps) {
   const { t, i18n } = useTranslation()
+  const styles = useStyles()
   const navigation = useNavigation()
   const { setEnabled, openEditor } = useReminderActions(reminder)
   const schedule = getSchedule(reminder)
@@ -34,7 +34,7 @@ export function ReminderRow({ reminder, medicineTitle, context, warning }: Remin
   const name = `${medicineTitle}, ${dosage}`
 
   return (
-    <Row>
+    <Row justify="flex-end" isWrapping style={styles.row}>
       <Touchable
         onPress={() => navigation.navigate('ReminderDetail', { reminderId: reminder.id })}
         style={styles.summary}
@@ -54,7 +54,6 @@ export function ReminderRow({ reminder, medicineTitle, context, warning }: Remin
           aria-label={t('reminders.actions.restartNamed', { name })}
           variant="text"
           onPress={() => openEditor('restart')}
-          style={styles.restartButton}
         />
       ) : (
         <Switch
@@ -67,7 +66,8 @@ export function ReminderRow({ reminder, medicineTitle, context, warning }: Remin
   )
 }
 
-const styles = StyleSheet.create({
-  summary: { flex: 1, paddingVertical: SPACING.sm },
-  restartButton: { maxWidth: '40%' },
-})
+const useStyles = createStyles(({ spacing, fontScale }) => ({
+  row: { rowGap: spacing.none },
+  // A control that leaves less than `flexBasis` moves to its own line.
+  summary: { flexGrow: 1, flexBasis: 130 * fontScale, paddingVertical: spacing.sm },
+}))

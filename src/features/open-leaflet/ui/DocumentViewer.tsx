@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native'
 import { useProduct } from '@/entities/catalog-product'
 import type { DownloadProgress } from '@/shared/ports'
 import { useServices } from '@/shared/services'
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme'
 import { FixedContent, ScrollContent, Text } from '@/shared/ui'
 import { discardDamagedDocument, openDocument, type DocumentReference } from '../model/openDocument'
 import { DocumentStatus } from './DocumentStatus'
@@ -48,7 +49,7 @@ export function DocumentViewer({ reference }: { reference: DocumentReference }) 
   return (
     <>
       <FixedContent>
-        <Text variant="caption" color="secondary" numberOfLines={2}>
+        <Text variant="caption" color="secondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {compact([product?.name, pageText]).join(' · ')}
         </Text>
       </FixedContent>

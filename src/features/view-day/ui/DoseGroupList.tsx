@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { useMemo, useRef, type ComponentType } from 'react'
+import { useMemo, useRef, type ComponentType, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { type DoseEntry, type DoseGroup, type DoseGroupCardProps } from '@/entities/dose-record'
 import type { IsoDate } from '@/shared/lib/date'
@@ -17,6 +17,7 @@ export interface DoseGroupListProps extends Pick<DoseGroupCardProps, 'forecasts'
   /** The doses of at least `date` and the day before it. */
   entries: readonly DoseEntry[]
   highlightedDoseTimeIds: readonly string[] | undefined
+  header: ReactElement
   GroupCard: ComponentType<DoseGroupCardProps>
 }
 
@@ -27,6 +28,7 @@ export function DoseGroupList({
   entries,
   forecasts,
   highlightedDoseTimeIds,
+  header,
   GroupCard,
 }: DoseGroupListProps) {
   const now = useCurrentTime()
@@ -44,11 +46,13 @@ export function DoseGroupList({
     )
 
   /** Scrolls to the highlighted or else the first due dose, unless that would hide the notice. */
-  function revealCurrentGroup() {
+  async function revealCurrentGroup() {
     const list = listRef.current
     const index = groups.findIndex(highlightedDoseTimeIds ? isHighlighted : hasDueDose)
     if (list && !hasZoneChanged && index > 0 && index >= list.computeVisibleIndices().endIndex) {
-      list.scrollToIndex({ index })
+      await list.scrollToIndex({ index })
+      // The first call stops short when the cards are taller than the list estimated.
+      await listRef.current?.scrollToIndex({ index })
     }
   }
 
@@ -59,7 +63,13 @@ export function DoseGroupList({
         data={groups}
         keyExtractor={group => group.key}
         onLoad={revealCurrentGroup}
-        ListHeaderComponent={hasZoneChanged ? TimeZoneNotice : null}
+        ListHeaderComponent={
+          <>
+            {header}
+            {hasZoneChanged && <TimeZoneNotice />}
+          </>
+        }
+        ListHeaderComponentStyle={null}
         ListEmptyComponent={<EmptyDay date={date} />}
         renderItem={({ item: group }) => (
           <GroupCard

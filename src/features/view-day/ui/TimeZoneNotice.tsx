@@ -1,6 +1,6 @@
 import { compact, uniq, uniqBy } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import {
   describeTakenAt,
   getMedicineSnapshot,
@@ -9,7 +9,8 @@ import {
 } from '@/entities/dose-record'
 import { getCurrentRevision, getReminderStatus } from '@/entities/dose-reminder'
 import { useCurrentTime, useServices } from '@/shared/services'
-import { Button, Card, Column, Icon, Row, Text, useAction } from '@/shared/ui'
+import { SPACING } from '@/shared/theme'
+import { Button, Card, Column, Decoration, Icon, Row, Text, useAction } from '@/shared/ui'
 import { acknowledgeTimeZone } from '../model/timeZoneChange'
 
 export function TimeZoneNotice() {
@@ -31,10 +32,12 @@ export function TimeZoneNotice() {
   if (treatments.length === 0 || !records) return null
 
   return (
-    <Card tone="warning">
+    <Card tone="warning" style={styles.card}>
       <Column>
         <Row>
-          <Icon name="earth" size={22} color="warning" />
+          <Decoration>
+            <Icon name="earth" size={22} color="warning" />
+          </Decoration>
           <Text role="heading" variant="bodyStrong" color="warning">
             {t('doses.timeZone.title')}
           </Text>
@@ -64,3 +67,5 @@ export function TimeZoneNotice() {
     </Card>
   )
 }
+
+const styles = StyleSheet.create({ card: { marginBottom: SPACING.sm } })

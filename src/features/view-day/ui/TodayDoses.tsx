@@ -11,12 +11,12 @@ import { WeekStrip } from './WeekStrip'
 /** A dose mentions its stock when that runs out within this many days. */
 const LOW_STOCK_DAYS = 7
 
-interface TodayDosesProps extends Pick<DoseGroupListProps, 'GroupCard'> {
+interface TodayDosesProps extends Pick<DoseGroupListProps, 'header' | 'GroupCard'> {
   /** The day to open, and the doses to scroll to and highlight. */
   target: DayTarget | undefined
 }
 
-export function TodayDoses({ target, GroupCard }: TodayDosesProps) {
+export function TodayDoses({ target, ...listProps }: TodayDosesProps) {
   const { timeZone } = useCurrentTime()
   const { date, doseTimeIds, selectDate } = useSelectedDay(target)
   const weekDates = listWeekDates(date)
@@ -37,7 +37,7 @@ export function TodayDoses({ target, GroupCard }: TodayDosesProps) {
         entries={entries}
         forecasts={forecasts}
         highlightedDoseTimeIds={doseTimeIds}
-        GroupCard={GroupCard}
+        {...listProps}
       />
     )
   }

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { getDayStatuses, type DayStatus, type DoseEntry } from '@/entities/dose-record'
 import { useFormatter } from '@/shared/i18n'
-import { getWeekday, type IsoDate } from '@/shared/lib/date'
+import { getWeekday, WEEKDAYS, type IsoDate } from '@/shared/lib/date'
 import { useToday } from '@/shared/services'
 import { createStyles, type Tone } from '@/shared/theme'
-import { Icon, Row, Text, Touchable, type IconName } from '@/shared/ui'
+import { Grid, Icon, Text, Touchable, type IconName } from '@/shared/ui'
 import { listWeekDates } from '../model/dayGroups'
 
 const ICON_SIZE = 16
@@ -34,8 +34,11 @@ export function WeekStrip({ selectedDate, entries, onSelect }: WeekStripProps) {
   const statuses = getDayStatuses(entries)
 
   return (
-    <Row role="radiogroup" aria-label={t('doses.today.week')} gap="none">
-      {listWeekDates(selectedDate).map(date => {
+    <Grid
+      role="radiogroup"
+      aria-label={t('doses.today.week')}
+      columnCount={WEEKDAYS.length}
+      cells={listWeekDates(selectedDate).map(date => {
         const status = statuses[date]
         const icon = status && STATUS_ICONS[status]
         const isSelected = date === selectedDate
@@ -49,13 +52,7 @@ export function WeekStrip({ selectedDate, entries, onSelect }: WeekStripProps) {
             onPress={() => onSelect(date)}
             style={[styles.day, date === today && styles.today, isSelected && styles.selected]}
           >
-            <Text
-              variant="caption"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
+            <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {formatWeekday(getWeekday(date), 'short')}
             </Text>
             <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -69,13 +66,12 @@ export function WeekStrip({ selectedDate, entries, onSelect }: WeekStripProps) {
           </Touchable>
         )
       })}
-    </Row>
+    />
   )
 }
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
   day: {
-    flex: 1,
     alignItems: 'center',
     paddingVertical: spacing.xs + 2,
     borderRadius: radius.card,

@@ -1,12 +1,17 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useServices } from '@/shared/services'
 import { Banner } from '../feedback/Banner'
 import { usePermission } from '../hooks/usePermission'
 import { Viewfinder, type ViewfinderProps } from './Viewfinder'
 
+interface CameraPanelProps extends Omit<ViewfinderProps, 'hasPermission' | 'onError'> {
+  /** Follows the viewfinder, and is left out with it. */
+  children?: ReactNode
+}
+
 /** The viewfinder, or the reason why there is none. It asks for permission when first shown. */
-export function CameraPanel(props: Omit<ViewfinderProps, 'hasPermission' | 'onError'>) {
+export function CameraPanel({ children, ...props }: CameraPanelProps) {
   const { t } = useTranslation()
   const { camera, systemUi, logError } = useServices()
   const { status, requestPermission } = usePermission(camera)
@@ -46,13 +51,16 @@ export function CameraPanel(props: Omit<ViewfinderProps, 'hasPermission' | 'onEr
     )
   }
   return (
-    <Viewfinder
-      {...props}
-      hasPermission={status === 'granted'}
-      onError={error => {
-        logError(error)
-        setHasFailed(true)
-      }}
-    />
+    <>
+      <Viewfinder
+        {...props}
+        hasPermission={status === 'granted'}
+        onError={error => {
+          logError(error)
+          setHasFailed(true)
+        }}
+      />
+      {children}
+    </>
   )
 }

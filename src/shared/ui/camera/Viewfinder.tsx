@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { CameraViewProps } from '@/shared/ports'
 import { useServices } from '@/shared/services'
-import { createStyles, MIN_TOUCH_SIZE, SPACING } from '@/shared/theme'
+import { createStyles, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '@/shared/theme'
 import { IconButton } from '../controls/IconButton'
 import { useTopOverlay } from '../overlays/overlayStore'
 import { Text } from '../primitives/Text'
@@ -64,6 +64,7 @@ export function Viewfinder({
             color="onInverse"
             isCentered
             aria-live="polite"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.hint}
           >
             {t(

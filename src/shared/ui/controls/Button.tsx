@@ -1,6 +1,7 @@
 import { createContext, use, type PropsWithChildren } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
-import { createStyles, MIN_TOUCH_SIZE, type ForegroundColor } from '@/shared/theme'
+import { createStyles, MAX_FONT_SCALE, MIN_TOUCH_SIZE, type ForegroundColor } from '@/shared/theme'
+import { Decoration } from '../primitives/Decoration'
 import { Row } from '../primitives/Flex'
 import { Icon, type IconName } from '../primitives/Icon'
 import { Spinner } from '../primitives/Spinner'
@@ -34,6 +35,8 @@ interface ButtonProps extends LabelledAction {
 
 const IsInButtonRowContext = createContext(false)
 
+export const MaxLabelFontScaleContext = createContext(MAX_FONT_SCALE)
+
 export function Button({
   label,
   onPress,
@@ -55,11 +58,16 @@ export function Button({
       style={[styles.button, styles[variant], isInButtonRow && styles.growing, style]}
     >
       <View style={[styles.content, isLoading && styles.hidden]}>
-        {icon && <Icon name={icon} size={20} color={color} />}
+        {icon && (
+          <Decoration>
+            <Icon name={icon} size={20} color={color} />
+          </Decoration>
+        )}
         <Text
           variant={variant === 'text' && !isInButtonRow ? 'detailStrong' : 'bodyStrong'}
           color={color}
           isCentered
+          maxFontSizeMultiplier={use(MaxLabelFontScaleContext)}
         >
           {label}
         </Text>
@@ -88,8 +96,7 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radius.control,
   },
   growing: { flexGrow: 1, minWidth: '30%' },
@@ -103,7 +110,7 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
   spinner: { position: 'absolute', inset: 0, justifyContent: 'center' },
   primary: { backgroundColor: colors.primary },
   outline: { borderWidth: 1, borderColor: colors.primary, backgroundColor: colors.surface },
-  text: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.sm },
+  text: { minHeight: MIN_TOUCH_SIZE },
   danger: { backgroundColor: colors.danger },
   dangerOutline: { borderWidth: 1, borderColor: colors.danger, backgroundColor: colors.surface },
 }))

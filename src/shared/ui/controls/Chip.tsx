@@ -10,27 +10,17 @@ interface ChipProps extends LabelledAction {
   trailingIcon?: IconName
   isSelected?: boolean
   isDisabled?: boolean
-  /** Screen readers report `isSelected` for `radio` and `checkbox`. */
-  role?: 'button' | 'radio' | 'checkbox'
   'aria-label'?: string
 }
 
-export function Chip({
-  label,
-  icon,
-  trailingIcon,
-  isSelected = false,
-  role = 'button',
-  ...props
-}: ChipProps) {
+export function Chip({ label, icon, trailingIcon, isSelected = false, ...props }: ChipProps) {
   const styles = useStyles()
   const color = isSelected ? 'onPrimary' : 'text'
   return (
     <Touchable
       {...props}
-      role={role}
       aria-label={props['aria-label'] ?? label}
-      aria-checked={role === 'button' ? undefined : isSelected}
+      accessibilityState={{ selected: isSelected }}
       style={styles.touchTarget}
     >
       <Row

@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import { createStyles, MIN_TOUCH_SIZE } from '@/shared/theme'
+import { createStyles, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE } from '@/shared/theme'
 import { Text } from '../primitives/Text'
 import { Touchable } from '../primitives/Touchable'
 
@@ -15,8 +15,6 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles()
-  // Segments have equal widths until a label needs more, and then they wrap.
-  const minWidth = `${Math.floor(90 / options.length)}%` as const
   return (
     <View role="tablist" style={styles.control}>
       {options.map(option => {
@@ -27,10 +25,15 @@ export function SegmentedControl<Value>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.touchTarget, { minWidth }]}
+            style={styles.touchTarget}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="detailStrong" color={isSelected ? 'onPrimary' : 'text'} isCentered>
+              <Text
+                variant="detailStrong"
+                color={isSelected ? 'onPrimary' : 'text'}
+                isCentered
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </View>
@@ -41,20 +44,25 @@ export function SegmentedControl<Value>({
   )
 }
 
-const useStyles = createStyles(({ colors, spacing, radius }) => ({
+const useStyles = createStyles(({ colors, spacing, radius, fontScale }) => ({
   control: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     borderWidth: 1,
     borderRadius: radius.card,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  touchTarget: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', padding: 3 },
+  touchTarget: {
+    flexGrow: 1,
+    // Enlarged labels fit only when each segment starts from the width of its own.
+    flexBasis: fontScale > 1 ? 'auto' : 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 3,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },
   selected: { backgroundColor: colors.primary },

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native'
 import { MIN_TOUCH_SIZE, SPACING, type Tone } from '@/shared/theme'
 import type { LabelledAction } from '../controls/Button'
 import { Card } from '../primitives/Card'
+import { Decoration } from '../primitives/Decoration'
 import { Column, Row } from '../primitives/Flex'
 import { Icon, type IconName } from '../primitives/Icon'
 import { Text } from '../primitives/Text'
@@ -25,7 +26,9 @@ export function Banner({
   return (
     <Card tone={tone}>
       <Row gap="card" align="flex-start">
-        <Icon name={icon} size={22} color={tone} />
+        <Decoration>
+          <Icon name={icon} size={22} color={tone} />
+        </Decoration>
         <Column gap="none" isFlexible>
           <Text variant="bodyStrong" color={tone}>
             {title}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { createStyles } from '@/shared/theme'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { Column, Row } from '../primitives/Flex'
 import { Text } from '../primitives/Text'
 
@@ -12,6 +13,12 @@ interface StepIndicatorProps {
 export function StepIndicator({ labels, currentIndex }: StepIndicatorProps) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const stepText = t('common.step', {
+    number: currentIndex + 1,
+    total: labels.length,
+    label: labels[currentIndex]!,
+  })
+  useAnnouncement(stepText)
   return (
     <Column>
       <Row gap="xs">
@@ -19,12 +26,8 @@ export function StepIndicator({ labels, currentIndex }: StepIndicatorProps) {
           <View key={label} style={[styles.step, index <= currentIndex && styles.reached]} />
         ))}
       </Row>
-      <Text variant="detailStrong" color="secondary" aria-live="polite">
-        {t('common.step', {
-          number: currentIndex + 1,
-          total: labels.length,
-          label: labels[currentIndex]!,
-        })}
+      <Text variant="detailStrong" color="secondary">
+        {stepText}
       </Text>
     </Column>
   )

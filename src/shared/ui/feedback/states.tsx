@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { SPACING, type Tone } from '@/shared/theme'
+import { createStyles, type Tone } from '@/shared/theme'
 import { Button } from '../controls/Button'
+import { Decoration } from '../primitives/Decoration'
 import { Column } from '../primitives/Flex'
 import type { IconName } from '../primitives/Icon'
 import { IconTile } from '../primitives/IconTile'
@@ -19,9 +19,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps) {
+  const styles = useStyles()
   return (
     <Column gap="md" style={styles.state}>
-      <IconTile icon={icon} tone={tone} size={80} isRound />
+      <Decoration>
+        <IconTile icon={icon} tone={tone} size={80} isRound />
+      </Decoration>
       <Column style={styles.block}>
         <Text role="heading" variant="heading" isCentered>
           {title}
@@ -60,7 +63,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
 export function LoadingState({ label }: { label?: string }) {
   const { t } = useTranslation()
   return (
-    <Column gap="md" role="status" style={styles.state}>
+    <Column gap="md" role="status" style={useStyles().state}>
       <Spinner size="large" />
       <Text color="secondary" isCentered>
         {label ?? t('common.loading')}
@@ -69,13 +72,13 @@ export function LoadingState({ label }: { label?: string }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing, hasLargeText }) => ({
   state: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xl,
+    paddingHorizontal: hasLargeText ? spacing.none : spacing.md,
+    paddingVertical: spacing.xl,
   },
   block: { width: '100%', maxWidth: 320 },
-})
+}))

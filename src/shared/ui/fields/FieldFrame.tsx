@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
 import { createStyles } from '@/shared/theme'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { Column } from '../primitives/Flex'
 import { Text } from '../primitives/Text'
+
+const VERTICAL_PADDING = 6
 
 export interface FieldProps {
   label: string
@@ -35,15 +38,16 @@ export function FieldFrame({ hint, error, isFocused, style, children }: FieldFra
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message)
   if (!message) return null
   return (
-    <Text role="alert" aria-live="polite" variant="detail" color="danger">
+    <Text role="alert" variant="detail" color="danger">
       {message}
     </Text>
   )
 }
 
-export const useFieldStyles = createStyles(({ colors, spacing, radius }) => ({
+export const useFieldStyles = createStyles(({ colors, spacing, radius, fontScale }) => ({
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -57,9 +61,10 @@ export const useFieldStyles = createStyles(({ colors, spacing, radius }) => ({
   invalid: { borderColor: colors.danger },
   body: {
     flex: 1,
-    minHeight: 52,
+    // Room for a raised label and one line, so that focus does not move the controls below.
+    minHeight: 40 * fontScale + 2 * VERTICAL_PADDING,
     justifyContent: 'center',
     paddingHorizontal: spacing.card,
-    paddingVertical: 6,
+    paddingVertical: VERTICAL_PADDING,
   },
 }))

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { TextInputProps } from 'react-native'
-import { createStyles, MIN_TOUCH_SIZE } from '@/shared/theme'
+import { createStyles, MIN_TOUCH_SIZE, useTheme } from '@/shared/theme'
 import { IconButton } from '../controls/IconButton'
 import { Row } from '../primitives/Flex'
 import { Icon } from '../primitives/Icon'
@@ -16,16 +16,17 @@ interface SearchFieldProps extends Pick<TextInputProps, 'onSubmitEditing' | 'pla
   onChangeText: (text: string) => void
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps) {
+export function SearchField({ label, placeholder = label, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { hasLargeText } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
   return (
     <Row gap="none" style={[styles.field, isFocused && styles.focused]}>
       <Icon name="magnify" size={22} color="secondary" />
       <ThemedInput
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? t('common.search') : placeholder}
         autoCapitalize="none"
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}

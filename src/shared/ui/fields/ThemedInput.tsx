@@ -1,6 +1,6 @@
 import type { Ref } from 'react'
 import { TextInput, type TextInputProps } from 'react-native'
-import { createStyles, TYPOGRAPHY, useTheme } from '@/shared/theme'
+import { createStyles, MAX_FONT_SCALE, TYPOGRAPHY, useTheme } from '@/shared/theme'
 
 export function ThemedInput({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }) {
   const { colors } = useTheme()
@@ -10,6 +10,7 @@ export function ThemedInput({ style, ...props }: TextInputProps & { ref?: Ref<Te
       // Autocorrection would turn a medicine's name into another word.
       autoCorrect={false}
       cursorColor={colors.primary}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondary}
       {...props}
       style={[useStyles().input, style]}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { SPACING } from '@/shared/theme'
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/shared/theme'
 import type { LabelledAction } from '../controls/Button'
 import { IconButton } from '../controls/IconButton'
 import { useMenu, type MenuItem } from '../overlays/useMenu'
@@ -28,7 +28,13 @@ export function StackHeader({ title, onBack, headerActions, menuItems = [] }: St
         icon="arrow-left"
         onPress={onBack ?? navigation.goBack}
       />
-      <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       {headerActions?.map(action => (

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { createStyles } from '@/shared/theme'
-import { ButtonRow } from '../controls/Button'
+import { createStyles, MAX_BAR_FONT_SCALE } from '@/shared/theme'
+import { ButtonRow, MaxLabelFontScaleContext } from '../controls/Button'
 import { ActionBarHeightContext, BottomInsetContext } from './contentInsets'
 import { ScreenToast } from './ScreenToast'
 import { StackHeader, type StackHeaderProps } from './StackHeader'
@@ -42,7 +42,9 @@ export function StackLayout({ actions, children, ...headerProps }: StackLayoutPr
             onLayout={event => setActionBarHeight(event.nativeEvent.layout.height)}
             style={styles.actions}
           >
-            <ButtonRow>{actions}</ButtonRow>
+            <MaxLabelFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <ButtonRow>{actions}</ButtonRow>
+            </MaxLabelFontScaleContext>
           </View>
         </KeyboardStickyView>
       )}

@@ -19,7 +19,7 @@ export function TabLayout({ title, addAction, children }: TabLayoutProps) {
   return (
     <View style={useScreenStyle()}>
       <View style={styles.header}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="title">
           {title}
         </Text>
       </View>

@@ -36,6 +36,7 @@ export function ScrollContent({ gap = 'sm', ...props }: ScrollContentProps) {
   return (
     <KeyboardAwareScrollView
       {...props}
+      tabIndex={0}
       bottomOffset={use(ActionBarHeightContext) + CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.scrollContent, useContentPadding(), { gap: SPACING[gap] }]}
@@ -51,6 +52,7 @@ function RowGap() {
 export function ListContent<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   return (
     <FlashList
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { SPACING, type Tone } from '@/shared/theme'
+import { View } from 'react-native'
+import { createStyles, type Tone } from '@/shared/theme'
 import { SwitchTrack, type SwitchProps } from '../controls/Switch'
+import { Decoration } from '../primitives/Decoration'
 import { Column } from '../primitives/Flex'
 import { Icon, type IconName } from '../primitives/Icon'
 import { Text } from '../primitives/Text'
@@ -32,9 +33,14 @@ export function ListRow({
   role = 'button',
   isChecked,
 }: ListRowProps) {
+  const styles = useStyles()
   const content = (
     <>
-      {icon && <Icon name={icon} color={tone} />}
+      {icon && (
+        <Decoration>
+          <Icon name={icon} color={tone} />
+        </Decoration>
+      )}
       <Column gap="none" style={styles.texts}>
         <Text color={tone === 'danger' ? 'danger' : 'text'}>{title}</Text>
         {!!detail && (
@@ -102,17 +108,17 @@ export function RadioRow({ label, isSelected, ...props }: RadioRowProps) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ spacing, hasLargeText }) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
     justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: SPACING.card,
+    columnGap: spacing.card,
     minHeight: 52,
-    paddingVertical: SPACING.sm,
+    paddingVertical: spacing.sm,
   },
   // A trailing control that leaves less than this moves to its own line.
-  texts: { flexGrow: 1, flexBasis: '50%' },
-})
+  texts: { flexGrow: 1, flexBasis: hasLargeText ? '75%' : '50%' },
+}))

@@ -27,15 +27,20 @@ export function DialogFrame({ title, content }: Overlay) {
   )
 }
 
-const useStyles = createStyles(({ colors, spacing, radius }) => ({
+const useStyles = createStyles(({ colors, spacing, radius, fontScale, hasLargeText }) => ({
   container: { flex: 1 },
-  safeArea: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.md },
+  safeArea: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: hasLargeText ? spacing.sm : spacing.md,
+  },
   dialog: {
     flexGrow: 0,
     width: '100%',
-    maxWidth: 342,
+    maxWidth: 342 * Math.max(fontScale, 1),
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.lg },
+  content: { gap: spacing.md, padding: hasLargeText ? spacing.md : spacing.lg },
 }))

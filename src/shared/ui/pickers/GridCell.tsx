@@ -13,11 +13,11 @@ interface GridCellProps {
   label: string
   icon?: IconName
   tone?: Tone
-  /** Fills the cell. Screen readers report it for the `radio` role. */
+  /** Fills the cell. Screen readers report it for `radio` and `checkbox`. */
   isSelected?: boolean
   isOutlined?: boolean
   isDisabled?: boolean
-  role?: 'button' | 'radio'
+  role?: 'button' | 'radio' | 'checkbox'
   onPress?: () => void
 }
 
@@ -58,7 +58,7 @@ export function GridCell({
     <Touchable
       role={role}
       aria-label={label}
-      aria-checked={role === 'radio' ? isSelected : undefined}
+      aria-checked={role === 'button' ? undefined : isSelected}
       isDisabled={isDisabled}
       onPress={onPress}
       style={styles.touchTarget}

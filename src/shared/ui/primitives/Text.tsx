@@ -1,5 +1,14 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
-import { createStyles, TYPOGRAPHY, type ForegroundColor, type TextVariant } from '@/shared/theme'
+import {
+  createStyles,
+  MAX_FONT_SCALE,
+  TYPOGRAPHY,
+  type ForegroundColor,
+  type TextVariant,
+} from '@/shared/theme'
+
+/** Text that is already large grows less, as it does in the system's own apps. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.5, heading: 1.8 }
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant
@@ -11,6 +20,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   const styles = useStyles()
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
       // React Native translates `aria-live` for views only.
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
