@@ -19,7 +19,7 @@ export interface TextAmount {
 
 const NUMBER_PATTERN = /\d+ \d\/\d+|(?:\d+ ?)?[¼½¾]|\d+(?:[.,:/]\d+)*|\B[.,]\d+/
 /** Digits belong to the word in `B12`, but not in `2x1`. */
-const WORD_PATTERN = /[x×](?![a-z])|[a-ząćęłńóśźżµ]+\d*/
+const WORD_PATTERN = /[x×](?![a-z])|j\. ?m\.|j\.m\b|[a-ząćęłńóśźżµ]+\d*/
 const TOKEN_PATTERN = new RegExp(`(${NUMBER_PATTERN.source})|${WORD_PATTERN.source}`, 'gi')
 
 // The tables below hold normalized English and Polish words.
@@ -51,7 +51,7 @@ const UNIT_PATTERNS: Record<Unit | 'other', RegExp> = {
   drop: /^(drops?|krop\w*)$/,
   ml: /^(ml|mill?ilit\w+)$/,
   g: /^(g|gram\w*)$/,
-  iu: /^(iu|jm?|units?|jednost\w+)$/,
+  iu: /^(iu|jm?|j\. ?m\.?|units?|jednost\w+)$/,
   other: /^(mg|mcg|[uµ]g|(tea|table)?spoon\w*|tb?sp|lyz\w+|miar\w+)$/,
 }
 
