@@ -24,6 +24,12 @@ export const LEAFLET_SOURCES = [
   },
 ] as const
 
+/**
+ * Bounds the substance and strength patterns, whose time is quadratic in the worst case. The longest
+ * value in the register has 2,178 characters.
+ */
+const MAX_FIELD_LENGTH = 5000
+
 type RegisterFields = Record<
   | 'name'
   | 'commonName'
@@ -42,7 +48,7 @@ export function isVeterinary(specimenType: string): boolean {
 
 /** The register writes a missing value as `-`, and leaves stray white space in others. */
 export function cleanRegisterText(text: string): string {
-  const cleanText = text.replace(/\s+/g, ' ').trim()
+  const cleanText = text.replace(/\s+/g, ' ').slice(0, MAX_FIELD_LENGTH).trim()
   return cleanText === '-' ? '' : cleanText
 }
 
