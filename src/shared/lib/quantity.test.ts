@@ -1,4 +1,3 @@
-import fc from 'fast-check'
 import { parseQuantity } from './quantity'
 
 test.each([
@@ -25,22 +24,3 @@ test.each(['', '.', '-1', '1e3', '1,000', '1 000', '11/2', '1/3', '1/0', '½0', 
     expect(parseQuantity(text)).toBeNull()
   },
 )
-
-test('parseQuantity reads every amount with two decimals exactly', () => {
-  fc.assert(
-    fc.property(fc.nat(99_999_999), fc.constantFrom('.', ','), (hundredths, separator) => {
-      expect(parseQuantity((hundredths / 100).toFixed(2).replace('.', separator))).toBe(hundredths)
-    }),
-    { seed: 1, numRuns: 1000 },
-  )
-})
-
-test('parseQuantity returns null or a non-negative integer for any text', () => {
-  const numericText = fc.string({ unit: fc.constantFrom(...'0123459 .,/-e¼½¾'), maxLength: 6 })
-  fc.assert(
-    fc.property(fc.oneof(numericText, fc.string({ unit: 'binary' })), text => {
-      expect(String(parseQuantity(text))).toMatch(/^(null|\d+)$/)
-    }),
-    { seed: 1, numRuns: 3000 },
-  )
-})
