@@ -89,7 +89,7 @@ async function downloadDocument(
     // The row comes first: one without a file is downloaded again, while a file would be orphaned.
     await saveRow(1)
     await fileStore.moveFile(pdfPath, localPath)
-    await saveRow(0)
+    await saveRow(0).catch(services.logError)
     return { status: 'ready', path: localPath }
   } finally {
     for (const path of [downloadPath, pdfPath])
