@@ -136,14 +136,8 @@ export const WRITE_FLOWS: Record<string, WriteFlow> = {
   },
   'import the catalog': {
     async prepare({ app, register }) {
-      const serveRows = (rowCount: number) =>
-        register.setFault(
-          { kind: 'body', body: buildReport(rows => rows.slice(0, rowCount)) },
-          'report',
-        )
-      serveRows(2)
       await downloadCatalog(app.services)
-      serveRows(3)
+      register.setFault({ kind: 'body', body: buildReport(rows => rows.slice(1)) }, 'report')
     },
     run: async ({ app }) => (await downloadCatalog(app.services)) === 'ready',
   },

@@ -9,11 +9,13 @@ import { expectDeviceToMatchReminders, expectNoOrphans } from './deviceInspectio
 const CORRECT_TIME = '2027-01-13T12:00'
 const REMAINING_TIMES = ['01-13 20:00', '01-14 08:00', '01-14 20:00']
 
-/** The system fires the alarms that the jump makes due. The user then opens the app. */
+/** Fires the alarms that the jump makes due. Android tells the closed app; on iOS it is opened. */
 async function setClock(app, time) {
   app.device.clock.setTime(time)
   await app.advanceTo(time)
-  await app.restart()
+  const isHeadless = app.device.platform === 'android'
+  await app.restart({ isHeadless })
+  if (isHeadless) await app.device.lifecycle.broadcastTimeChange()
 }
 
 describe.each(
