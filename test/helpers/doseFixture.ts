@@ -8,6 +8,7 @@ import {
 import {
   listDoseEntries,
   listDoseRecords,
+  loadDayContext,
   loadDoseLog,
   loadDoseSources,
   type DoseFilter,
@@ -82,7 +83,7 @@ export async function createDoseFixture({
     reviseFirstReminder: (changes: RevisionChanges) =>
       database.runTransaction(async transaction => {
         const [reminder] = await listReminders(transaction)
-        const context = { now: getCurrentTime(clock), answeredDoseTimeIds: new Set<string>() }
+        const context = await loadDayContext(transaction, getCurrentTime(clock))
         await upsertReminders(transaction, [reviseReminder(reminder!, changes, context)])
       }),
   }

@@ -1,4 +1,5 @@
 import {
+  getOccurrenceKey,
   listOccurrences,
   reviseReminder,
   type DoseReminder,
@@ -35,12 +36,12 @@ export function reviseAt(
   { times, answeredTimes = [], timeZone, ...changes }: RevisionOptions,
 ): DoseReminder {
   const now = parseZonedTime(dateTime, timeZone)
-  const answeredIds = listOccurrences(reminder, now.date, now.date)
+  const answeredKeys = listOccurrences(reminder, now.date, now.date)
     .filter(({ time }) => answeredTimes.includes(time))
-    .map(({ doseTimeId }) => doseTimeId)
+    .map(getOccurrenceKey)
   return reviseReminder(
     reminder,
     { ...changes, ...(times && { doseTimes: times.map(time => ({ time, quantity: 100 })) }) },
-    { now, answeredDoseTimeIds: new Set(answeredIds) },
+    { now, answeredKeys: new Set(answeredKeys) },
   )
 }

@@ -3,7 +3,12 @@ import fc from 'fast-check'
 import moment from 'moment-timezone'
 import { getCabinetItem } from '@/entities/cabinet-item'
 import { getDoseKey, listDoseSnoozes } from '@/entities/dose-record'
-import { getOccurrenceKey, listOccurrences, listReminders } from '@/entities/dose-reminder'
+import {
+  getCurrentRevision,
+  getOccurrenceKey,
+  listOccurrences,
+  listReminders,
+} from '@/entities/dose-reminder'
 import { ReminderPlanError } from '@/features/edit-reminder'
 import {
   deleteReminder,
@@ -70,11 +75,18 @@ const ACTIONS = {
     async (fixture, actionId) =>
       (await fixture.listDisplayed()).length > 0 && fixture.pressAction(actionId),
   ],
-  answerNextDose: [
-    fc.constantFrom('taken', 'cleared'),
-    async ({ app }, status) => {
-      const occurrences = (await listExpectedDoses(app)).slice(0, 1)
-      await recordDose(app.services, { occurrences, status })
+  takeDoseEarly: [
+    fc.nat(3),
+    async ({ app }, index) => {
+      const occurrences = (await listExpectedDoses(app)).splice(index, 1)
+      await recordDose(app.services, { occurrences, status: 'taken' })
+    },
+  ],
+  clearLatestAnswer: [
+    fc.constant(null),
+    async ({ app, listRecords }) => {
+      const recordIds = (await listRecords()).slice(-1).map(({ id }) => id)
+      await recordDose(app.services, { recordIds, status: 'cleared' })
     },
   ],
   dismissAll: [
@@ -109,6 +121,7 @@ async function listExpectedDoses({ services: { database, clock } }) {
   const getDate = offsetMs => toIsoDateTime(timestamp + offsetMs).slice(0, 10)
   const { name } = await getCabinetItem(database, 'a')
   return (await listReminders(database))
+    .filter(reminder => getCurrentRevision(reminder).state === 'enabled')
     .flatMap(reminder =>
       listOccurrences(reminder, getDate(-DAY_MS), getDate(COMPARED_PERIOD_MS + DAY_MS)),
     )

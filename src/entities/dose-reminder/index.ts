@@ -1,4 +1,5 @@
 export * from './api/reminderRepository'
+export * from './model/clearedAnswers'
 export { getNextMatchingDate } from './model/dayPattern'
 export * from './model/defaultDose'
 export * from './model/doseReminder'

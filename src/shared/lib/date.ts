@@ -38,6 +38,10 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return toEpochDay(endDate) - toEpochDay(startDate)
 }
 
+export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first > second ? first : second
+}
+
 export function getWeekday(date: IsoDate): Weekday {
   return (new Date(date).getUTCDay() || 7) as Weekday
 }

@@ -4,13 +4,14 @@ import type { ZonedTime } from '@/shared/lib/zonedTime'
 import type { SqlExecutor } from '@/shared/ports'
 import { useCurrentTime, useDatabaseQuery } from '@/shared/services'
 import { listDoseRecords } from '../api/doseRecordRepository'
+import { getDoseKey } from './doseRecord'
 
 export async function loadDayContext(executor: SqlExecutor, now: ZonedTime): Promise<DayContext> {
-  const records = await listDoseRecords(executor, { fromDate: now.date, toDate: now.date })
-  return { now, answeredDoseTimeIds: new Set(records.flatMap(record => record.doseTimeId ?? [])) }
+  const records = await listDoseRecords(executor, { fromDate: now.date })
+  return { now, answeredKeys: new Set(records.map(getDoseKey)) }
 }
 
-/** Has no answered dose times until today's records are read. */
+/** Has no answered keys until the records are read. */
 export function useDayContext(): DayContext {
   const now = useCurrentTime()
   const { data } = useDatabaseQuery({
@@ -18,5 +19,5 @@ export function useDayContext(): DayContext {
     topics: ['doseRecords'],
     load: executor => loadDayContext(executor, now),
   })
-  return useMemo(() => ({ answeredDoseTimeIds: new Set(), ...data, now }), [data, now])
+  return useMemo(() => ({ answeredKeys: new Set(), ...data, now }), [data, now])
 }

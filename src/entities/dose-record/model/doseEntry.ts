@@ -7,6 +7,7 @@ import {
 } from '@/entities/dose-reminder'
 import { compareText } from '@/shared/lib/text'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
+import { groupDoses } from './doseGroup'
 import {
   DOSE_FILTER_FIELDS,
   getDoseKey,
@@ -43,7 +44,9 @@ export interface DoseSources {
   itemsById: ReadonlyMap<string, CabinetItem>
 }
 
-export function getMedicineSnapshot(item: CabinetItem) {
+type MedicineSnapshot = Pick<DoseSnapshot, 'itemId' | 'medicineKey' | 'medicineName'>
+
+export function getMedicineSnapshot(item: CabinetItem): MedicineSnapshot {
   return { itemId: item.id, medicineKey: item.medicineKey, medicineName: getItemTitle(item) }
 }
 
@@ -52,12 +55,13 @@ export function filterReminders(
   { reminders, itemsById }: DoseSources,
   filter: DoseFilter,
 ): DoseReminder[] {
+  const isMatchingDose = createDoseMatcher(filter)
   return reminders.filter(({ id, itemId, revisions }) => {
     const medicineKey = itemsById.get(itemId)?.medicineKey
     return (
       medicineKey !== undefined &&
       revisions.some(({ personName }) =>
-        isMatchingDose({ reminderId: id, medicineKey, personName }, filter),
+        isMatchingDose({ reminderId: id, medicineKey, personName }),
       )
     )
   })
@@ -77,7 +81,7 @@ export function listDoseEntries(sources: DoseSources, log: DoseLog, now: ZonedTi
 
   for (const reminder of filterReminders(sources, query)) {
     const medicine = getMedicineSnapshot(sources.itemsById.get(reminder.itemId)!)
-    const isDeleted = ({ date }: Occurrence) => date < (cutoffDates.get(reminder.id) ?? date)
+    const cutoffDate = cutoffDates.get(reminder.id) ?? query.fromDate
 
     for (const occurrence of listOccurrences(reminder, query.fromDate, query.toDate)) {
       const key = getOccurrenceKey(occurrence)
@@ -88,29 +92,66 @@ export function listDoseEntries(sources: DoseSources, log: DoseLog, now: ZonedTi
       }
       const snooze = snoozesByKey.get(key) ?? null
       const status = getOccurrenceStatus(reminder, occurrence, snooze, duePeriod)
-      if (status === 'unconfirmed' && isDeleted(occurrence)) continue
-      entries.push({ ...occurrence, ...medicine, key, status, record: null, snooze, occurrence })
+      if (status === 'unconfirmed' && occurrence.date < cutoffDate) continue
+      entries.push(
+        createEntry(occurrence, medicine, { key, status, record: null, snooze, occurrence }),
+      )
     }
   }
-  return entries.filter(entry => isMatchingDose(entry, query)).sort(compareEntries)
+  return sortEntries(entries.filter(createDoseMatcher(query)))
 }
 
 export function toDoseEntry(record: DoseRecord): DoseEntry {
-  return { ...record, key: getDoseKey(record), record, snooze: null, occurrence: null }
+  const key = getDoseKey(record)
+  return createEntry(record, record, {
+    key,
+    status: record.status,
+    record,
+    snooze: null,
+    occurrence: null,
+  })
 }
 
-function isMatchingDose(dose: Pick<DoseSnapshot, keyof DoseFilter>, filter: DoseFilter): boolean {
-  return DOSE_FILTER_FIELDS.every(
-    field => filter[field] === undefined || filter[field] === dose[field],
-  )
+/** Listing the fields is several times faster than spreading on an engine without a JIT. */
+function createEntry(
+  dose: Omit<DoseSnapshot, keyof MedicineSnapshot>,
+  medicine: MedicineSnapshot,
+  state: Omit<DoseEntry, keyof DoseSnapshot>,
+): DoseEntry {
+  return {
+    reminderId: dose.reminderId,
+    doseTimeId: dose.doseTimeId,
+    date: dose.date,
+    time: dose.time,
+    personName: dose.personName,
+    doseText: dose.doseText,
+    quantity: dose.quantity,
+    unit: dose.unit,
+    itemId: medicine.itemId,
+    medicineKey: medicine.medicineKey,
+    medicineName: medicine.medicineName,
+    key: state.key,
+    status: state.status,
+    record: state.record,
+    snooze: state.snooze,
+    occurrence: state.occurrence,
+  }
 }
 
-function compareEntries(first: DoseEntry, second: DoseEntry): number {
-  return (
-    compareText(first.date, second.date) ||
-    compareText(first.time, second.time) ||
-    compareText(first.personName ?? '', second.personName ?? '') ||
-    compareText(first.medicineKey, second.medicineKey) ||
-    compareText(first.key, second.key)
-  )
+function createDoseMatcher(filter: DoseFilter) {
+  const fields = DOSE_FILTER_FIELDS.filter(field => filter[field] !== undefined)
+  return (dose: Pick<DoseSnapshot, keyof DoseFilter>) =>
+    fields.every(field => filter[field] === dose[field])
+}
+
+/** Sorting the groups and then their members takes far fewer comparisons than one sort. */
+function sortEntries(entries: readonly DoseEntry[]): DoseEntry[] {
+  return groupDoses(entries)
+    .sort((first, second) => compareText(first.key, second.key))
+    .flatMap(group =>
+      group.entries.sort(
+        (first, second) =>
+          compareText(first.medicineKey, second.medicineKey) || compareText(first.key, second.key),
+      ),
+    )
 }

@@ -19,7 +19,10 @@ export interface DoseGroupCardProps {
 
 /** Keeps the order of `entries`. */
 export function groupDoses(entries: readonly DoseEntry[]): DoseGroup[] {
-  const entriesByKey = groupBy(entries, entry => [entry.date, entry.time, entry.personName].join())
+  const entriesByKey = groupBy(
+    entries,
+    entry => `${entry.date},${entry.time},${entry.personName ?? ''}`,
+  )
   return Object.entries(entriesByKey).map(([key, groupEntries]) => {
     const { date, time, personName } = groupEntries[0]!
     return { key, date, time, personName, entries: groupEntries }

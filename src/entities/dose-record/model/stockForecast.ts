@@ -7,9 +7,8 @@ import {
   type CabinetItem,
 } from '@/entities/cabinet-item'
 import {
-  getOccurrenceKey,
-  isUpcoming,
-  iterateOccurrences,
+  isOccurrenceFixed,
+  iterateOccurrencesByDate,
   type DoseReminder,
   type Occurrence,
 } from '@/entities/dose-reminder'
@@ -57,9 +56,10 @@ export function forecastStock(
 ): Map<string, StockForecast> {
   const { start } = getDuePeriod(now)
   const horizonDate = horizonDays === undefined ? null : addDays(now.date, horizonDays)
-  const answeredKeys = new Set(records.map(getDoseKey))
+  const context = { now: start, answeredKeys: new Set(records.map(getDoseKey)) }
+  const fixedDates = new Set([start.date, ...records.map(({ date }) => date)])
   const isPending = (dose: Occurrence) =>
-    isUpcoming(dose, start) && !answeredKeys.has(getOccurrenceKey(dose))
+    !fixedDates.has(dose.date) || !isOccurrenceFixed(dose, context)
   const remindersByKey = groupBy(
     filterReminders({ reminders, itemsById }, { medicineKey }),
     ({ itemId }) => itemsById.get(itemId)!.medicineKey,
@@ -68,37 +68,18 @@ export function forecastStock(
   const forecasts = new Map<string, StockForecast>()
   for (const [key, keyReminders] of Object.entries(remindersByKey)) {
     const items = listUsableItems(itemsByMedicineKey.get(key)!, now.date)
-    const doses = mergeOccurrences(keyReminders, start.date, isPending)
-    const forecast = simulateConsumption(items, doses, horizonDate)
+    const days = iterateOccurrencesByDate(keyReminders, start.date)
+    const forecast = simulateConsumption(items, days, isPending, horizonDate)
     if (forecast) forecasts.set(key, forecast)
   }
   return forecasts
 }
 
-/** Yields the occurrences of all `reminders` that pass `predicate`, ordered by date. */
-function* mergeOccurrences(
-  reminders: readonly DoseReminder[],
-  fromDate: IsoDate,
-  predicate: (occurrence: Occurrence) => boolean,
-): Generator<Occurrence> {
-  const iterators = reminders.map(reminder => iterateOccurrences(reminder, fromDate))
-  const heads = iterators.map(iterator => iterator.next().value)
-  for (;;) {
-    let earliest: Occurrence | undefined
-    for (const head of heads) {
-      if (head && (!earliest || head.date < earliest.date)) earliest = head
-    }
-    if (!earliest) return
-    if (predicate(earliest)) yield earliest
-    const index = heads.indexOf(earliest)
-    heads[index] = iterators[index]!.next().value
-  }
-}
-
-/** `items` are usable and in order of use. Returns null when `doses` is empty. */
+/** `items` are usable and in order of use. Returns null when no dose is pending. */
 function simulateConsumption(
   items: readonly CabinetItem[],
-  doses: Iterable<Occurrence>,
+  days: Iterable<Occurrence[]>,
+  isPending: (dose: Occurrence) => boolean,
   horizonDate: IsoDate | null,
 ): StockForecast | null {
   const stockUnit = getStockAmount(items)?.unit
@@ -106,18 +87,22 @@ function simulateConsumption(
     amount: getAmountLeft(item) ?? 0,
     expiryDate: getEffectiveExpiryDate(item),
   }))
-  let currentDate: IsoDate | null = null
   let lastsThroughDate: IsoDate | null = null
   let hasExpiringStock = false
 
-  for (const { date, quantity, unit } of doses) {
-    if (horizonDate !== null && date > horizonDate) return { kind: 'coversHorizon' }
-    if (items.length > 0 && unit !== stockUnit) return { kind: 'untracked' }
-    if (date !== currentDate) lastsThroughDate = currentDate
-    currentDate = date
+  for (const doses of days) {
+    const { date } = doses[0]!
+    let demand = 0
+    for (const dose of doses) {
+      if (!isPending(dose)) continue
+      if (horizonDate !== null && date > horizonDate) return { kind: 'coversHorizon' }
+      if (items.length > 0 && dose.unit !== stockUnit) return { kind: 'untracked' }
+      // Only without any item can `quantity` be null here, and then no quantity is covered.
+      demand += dose.quantity ?? Infinity
+    }
+    if (demand === 0) continue
 
-    // Only without any item can `quantity` be null here, and then no quantity is covered.
-    for (let demand = quantity ?? Infinity; demand > 0;) {
+    while (demand > 0) {
       const batch = batches[0]
       if (!batch) return { kind: 'runsOut', lastsThroughDate, shortageDate: date, hasExpiringStock }
       const isExpired = batch.expiryDate < date
@@ -127,8 +112,9 @@ function simulateConsumption(
       hasExpiringStock ||= isExpired
       if (isExpired || batch.amount === 0) batches.shift()
     }
+    lastsThroughDate = date
   }
-  return currentDate === null ? null : { kind: 'coversCourse' }
+  return lastsThroughDate === null ? null : { kind: 'coversCourse' }
 }
 
 /** The total over `items`. Null when there is none, an amount is unknown or the units differ. */

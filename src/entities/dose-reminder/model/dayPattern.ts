@@ -1,5 +1,5 @@
 import { fromEpochDay, toEpochDay, type IsoDate } from '@/shared/lib/date'
-import type { Recurrence } from './doseReminder'
+import type { Recurrence, Revision } from './doseReminder'
 
 const DAYS_PER_WEEK = 7
 /** Epoch day 0 is a Thursday. */
@@ -35,8 +35,16 @@ export function getMatchingDay({ periodDays, offsets }: DayPattern, dayIndex: nu
   return Math.floor(dayIndex / offsets.length) * periodDays + offsets[dayIndex % offsets.length]!
 }
 
-export function isMatchingDate({ periodDays, offsets }: DayPattern, date: IsoDate): boolean {
-  return offsets.includes(toEpochDay(date) % periodDays)
+/** True when the schedule of `revision` has doses on `date`, disregarding its `doseCount`. */
+export function isDoseDate(revision: Revision, date: IsoDate): boolean {
+  const { state, startDate, endDate, anchorDate } = revision
+  const { periodDays, offsets } = createDayPattern(revision, anchorDate)
+  return (
+    state === 'enabled' &&
+    startDate <= date &&
+    (endDate === null || date <= endDate) &&
+    offsets.includes(toEpochDay(date) % periodDays)
+  )
 }
 
 /** The first date, on or after `fromDate`, of a recurrence that starts on `startDate`. */

@@ -49,6 +49,8 @@ export interface Revision extends ReminderSchedule {
   state: RevisionState
   /** The revision applies from this date until the `effectiveDate` of the next one. */
   effectiveDate: IsoDate
+  /** When on `effectiveDate` the change was made. Null when it applies to the whole day. */
+  effectiveTime: TimeOfDay | null
   /**
    * All doses of `effectiveDate`; the schedule applies from the day after. That day mixes doses
    * from before and after the change, so it is resolved once, when the revision is made.
@@ -56,6 +58,8 @@ export interface Revision extends ReminderSchedule {
   effectiveDateDoses: ScheduledDose[]
   /** The date from which `intervalDays` is counted. */
   anchorDate: IsoDate
+  /** The number of occurrences before `effectiveDate`. `indexRevisions` derives it. */
+  firstIndex: number
 }
 
 export interface DoseReminder {
@@ -78,9 +82,31 @@ export function getRevisionOnDate({ revisions }: DoseReminder, date: IsoDate): R
   return revisions.findLast(revision => revision.effectiveDate <= date) ?? revisions[0]!
 }
 
+/** Returns the revision that applied when a dose at `date` and `time` fell due. */
+export function getRevisionAtTime(
+  { revisions }: DoseReminder,
+  { date, time }: { date: IsoDate; time: TimeOfDay },
+): Revision {
+  const isEarlier = ({ effectiveDate, effectiveTime }: Revision) =>
+    effectiveDate === date ? effectiveTime === null || effectiveTime < time : effectiveDate < date
+  return revisions.findLast(isEarlier) ?? revisions[0]!
+}
+
+export function hasDoseTime({ doseTimes }: Revision, { doseTimeId }: ScheduledDose): boolean {
+  return doseTimes.some(({ id }) => id === doseTimeId)
+}
+
 export function getSchedule(reminder: DoseReminder): ReminderSchedule {
-  const { state, effectiveDate, effectiveDateDoses, anchorDate, doseTimes, ...fields } =
-    getCurrentRevision(reminder)
+  const {
+    state,
+    effectiveDate,
+    effectiveTime,
+    effectiveDateDoses,
+    anchorDate,
+    firstIndex,
+    doseTimes,
+    ...fields
+  } = getCurrentRevision(reminder)
   return { ...fields, doseTimes: doseTimes.map(({ time, quantity }) => ({ time, quantity })) }
 }
 

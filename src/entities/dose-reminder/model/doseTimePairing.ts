@@ -1,15 +1,24 @@
 import { sortBy } from 'es-toolkit'
 import { toMinuteOfDay, type TimeOfDay } from '@/shared/lib/date'
+import type { Recurrence } from './doseReminder'
 import type { ScheduledDose } from './occurrence'
 
-/**
- * Times this far apart are close across midnight, so they belong to different dates. Pairing
- * 23:30 with 00:30 would ask for two doses within an hour, and the reverse would skip a night.
- */
-const PAIRING_LIMIT_MINUTES = 20 * 60
-const EXACT_LIMIT_MINUTES = 1
+const MAX_SAME_DATE_DISTANCE_MINUTES = 20 * 60
 
 type Candidate = Pick<ScheduledDose, 'doseTimeId' | 'time'>
+
+/**
+ * A daily dose that moves between such times changes its date. Pairing 23:30 with 00:30 of the same
+ * date would ask for two doses within an hour, and the reverse would skip a night.
+ */
+export function isCloseAcrossMidnight(
+  eveningTime: TimeOfDay,
+  morningTime: TimeOfDay,
+  { scheduleKind }: Recurrence,
+): boolean {
+  const distance = toMinuteOfDay(eveningTime) - toMinuteOfDay(morningTime)
+  return scheduleKind === 'daily' && distance >= MAX_SAME_DATE_DISTANCE_MINUTES
+}
 
 /**
  * Maps each of `times` to the `doseTimeId` of a candidate, using an id at most once. Equal times
@@ -18,27 +27,32 @@ type Candidate = Pick<ScheduledDose, 'doseTimeId' | 'time'>
 export function pairDoseTimes(
   times: readonly TimeOfDay[],
   candidateLists: readonly (readonly Candidate[])[],
+  recurrence: Recurrence,
 ): Map<TimeOfDay, string> {
-  const pairs = candidateLists.flatMap(candidates => listPairsByDistance(times, candidates))
+  const pairs = candidateLists.flatMap(candidates =>
+    listPairsByDistance(times, candidates, recurrence),
+  )
   const idsByTime = new Map<TimeOfDay, string>()
   const usedIds = new Set<string>()
-  for (const limit of [EXACT_LIMIT_MINUTES, PAIRING_LIMIT_MINUTES]) {
-    for (const { time, doseTimeId, distance } of pairs) {
-      if (distance >= limit || idsByTime.has(time) || usedIds.has(doseTimeId)) continue
-      idsByTime.set(time, doseTimeId)
-      usedIds.add(doseTimeId)
-    }
+  for (const { time, doseTimeId } of sortBy(pairs, [({ distance }) => distance > 0])) {
+    if (idsByTime.has(time) || usedIds.has(doseTimeId)) continue
+    idsByTime.set(time, doseTimeId)
+    usedIds.add(doseTimeId)
   }
   return idsByTime
 }
 
-function listPairsByDistance(times: readonly TimeOfDay[], candidates: readonly Candidate[]) {
+function listPairsByDistance(
+  times: readonly TimeOfDay[],
+  candidates: readonly Candidate[],
+  recurrence: Recurrence,
+) {
   const pairs = times.flatMap(time =>
-    candidates.map(candidate => ({
-      time,
-      doseTimeId: candidate.doseTimeId,
-      distance: Math.abs(toMinuteOfDay(time) - toMinuteOfDay(candidate.time)),
-    })),
+    candidates.flatMap(({ doseTimeId, time: otherTime }) => {
+      const [earlier, later] = time < otherTime ? [time, otherTime] : [otherTime, time]
+      if (isCloseAcrossMidnight(later, earlier, recurrence)) return []
+      return { time, doseTimeId, distance: toMinuteOfDay(later) - toMinuteOfDay(earlier) }
+    }),
   )
   return sortBy(pairs, ['distance'])
 }

@@ -31,15 +31,31 @@ export interface Occurrence extends OccurrenceRef, ScheduledDose {
 
 export interface DayContext {
   now: ZonedTime
-  /** The dose times that have a dose record on the date of `now`. */
-  answeredDoseTimeIds: ReadonlySet<string>
+  /** The keys of the occurrences that have a dose record, at least from the date of `now` on. */
+  answeredKeys: ReadonlySet<string>
 }
 
 export function getOccurrenceKey({ reminderId, doseTimeId, date }: OccurrenceRef): string {
   return `${reminderId}/${doseTimeId}/${date}`
 }
 
+export function isSameDose(first: Dose, second: Dose): boolean {
+  return (
+    first.doseText === second.doseText &&
+    first.quantity === second.quantity &&
+    first.unit === second.unit
+  )
+}
+
 /** Compares instants on the current date, where DST can put wall-clock times out of order. */
 export function isUpcoming({ date, time }: Pick<Occurrence, 'date' | 'time'>, now: ZonedTime) {
   return date === now.date ? toTimestamp(date, time, now.timeZone) > now.timestamp : date > now.date
+}
+
+/** No change alters a dose that is due or answered. */
+export function isOccurrenceFixed(
+  occurrence: OccurrenceRef & Pick<Occurrence, 'time'>,
+  { now, answeredKeys }: DayContext,
+): boolean {
+  return !isUpcoming(occurrence, now) || answeredKeys.has(getOccurrenceKey(occurrence))
 }

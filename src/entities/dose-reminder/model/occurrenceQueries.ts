@@ -1,16 +1,25 @@
-import { range } from 'es-toolkit'
 import { addDays, type IsoDate } from '@/shared/lib/date'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import {
   getCurrentRevision,
+  getRevisionAtTime,
   getRevisionOnDate,
   listScheduledDoses,
   type DoseReminder,
 } from './doseReminder'
-import { isUpcoming, type DayContext, type Occurrence, type OccurrenceRef } from './occurrence'
-import { countOccurrences, countOccurrencesBefore, findOccurrenceAt } from './timeline'
-
-const INSTRUCTION_FIELDS = ['doseTimeId', 'personName', 'doseText', 'quantity', 'unit'] as const
+import {
+  isOccurrenceFixed,
+  isSameDose,
+  type DayContext,
+  type Occurrence,
+  type OccurrenceRef,
+} from './occurrence'
+import {
+  countOccurrences,
+  countOccurrencesBefore,
+  findOccurrenceAt,
+  iterateFromIndex,
+} from './timeline'
 
 /** Both dates are inclusive. Ordered by date and time. */
 export function listOccurrences(
@@ -20,27 +29,33 @@ export function listOccurrences(
 ): Occurrence[] {
   const startIndex = countOccurrencesBefore(reminder, fromDate)
   const endIndex = countOccurrencesBefore(reminder, addDays(toDate, 1))
-  return range(startIndex, endIndex).map(index => findOccurrenceAt(reminder, index)!)
+  return [...iterateFromIndex(reminder, startIndex, endIndex)]
 }
 
 /** Lazy, and infinite for a reminder without an end. */
-export function* iterateOccurrences(
-  reminder: DoseReminder,
-  fromDate: IsoDate,
-): Generator<Occurrence, undefined> {
-  const endIndex = countOccurrences(reminder)
-  for (let index = countOccurrencesBefore(reminder, fromDate); index < endIndex; index++) {
-    yield findOccurrenceAt(reminder, index)!
-  }
+export function iterateOccurrences(reminder: DoseReminder, fromDate: IsoDate) {
+  return iterateFromIndex(reminder, countOccurrencesBefore(reminder, fromDate))
 }
 
-/** As `iterateOccurrences`, for the occurrences after `now`. */
-export function* iterateUpcomingOccurrences(
-  reminder: DoseReminder,
-  now: ZonedTime,
-): Generator<Occurrence, undefined> {
-  for (const occurrence of iterateOccurrences(reminder, now.date)) {
-    if (isUpcoming(occurrence, now)) yield occurrence
+/** Merges the occurrences of `reminders`, one date at a time. It skips dates without any. */
+export function* iterateOccurrencesByDate(
+  reminders: readonly DoseReminder[],
+  fromDate: IsoDate,
+): Generator<Occurrence[]> {
+  const iterators = reminders.map(reminder => iterateOccurrences(reminder, fromDate))
+  const heads = iterators.map(iterator => iterator.next().value)
+  for (let date: IsoDate | undefined = fromDate; date;) {
+    const occurrences: Occurrence[] = []
+    let nextDate: IsoDate | undefined
+    for (let index = 0; index < heads.length; index++) {
+      let head = heads[index]
+      for (; head && head.date === date; head = iterators[index]!.next().value)
+        occurrences.push(head)
+      heads[index] = head
+      if (head && (!nextDate || head.date < nextDate)) nextDate = head.date
+    }
+    if (occurrences.length > 0) yield occurrences
+    date = nextDate
   }
 }
 
@@ -51,18 +66,16 @@ export function countDueOccurrences(reminder: DoseReminder, now: ZonedTime): num
 }
 
 export function findNextOccurrence(reminder: DoseReminder, now: ZonedTime): Occurrence | null {
-  return iterateUpcomingOccurrences(reminder, now).next().value ?? null
+  return findNextUnansweredOccurrence(reminder, { now, answeredKeys: new Set() })
 }
 
-/** As `findNextOccurrence`, but passes over today's doses that were answered early. */
+/** As `findNextOccurrence`, but passes over the doses that were answered early. */
 export function findNextUnansweredOccurrence(
   reminder: DoseReminder,
-  { now, answeredDoseTimeIds }: DayContext,
+  context: DayContext,
 ): Occurrence | null {
-  for (const occurrence of iterateUpcomingOccurrences(reminder, now)) {
-    const isAnswered =
-      occurrence.date === now.date && answeredDoseTimeIds.has(occurrence.doseTimeId)
-    if (!isAnswered) return occurrence
+  for (const occurrence of iterateOccurrences(reminder, context.now.date)) {
+    if (!isOccurrenceFixed(occurrence, context)) return occurrence
   }
   return null
 }
@@ -101,10 +114,14 @@ export function isOccurrenceSuperseded(
   today: IsoDate,
 ): boolean {
   const revision = getRevisionOnDate(reminder, today)
+  if (revision.state !== 'enabled') return true
   return (
-    revision.state !== 'enabled' ||
-    !listScheduledDoses(revision).some(dose =>
-      INSTRUCTION_FIELDS.every(field => dose[field] === occurrence[field]),
+    revision !== getRevisionAtTime(reminder, occurrence) &&
+    !listScheduledDoses(revision).some(
+      dose =>
+        dose.doseTimeId === occurrence.doseTimeId &&
+        dose.personName === occurrence.personName &&
+        isSameDose(dose, occurrence),
     )
   )
 }

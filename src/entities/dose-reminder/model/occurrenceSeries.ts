@@ -1,5 +1,5 @@
 import { isEqual, omit, pick, range } from 'es-toolkit'
-import { toEpochDay, type IsoDate } from '@/shared/lib/date'
+import { fromEpochDay, type IsoDate } from '@/shared/lib/date'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { getMatchingDay } from './dayPattern'
 import type { DoseReminder, Recurrence } from './doseReminder'
@@ -25,10 +25,10 @@ export function listUpcomingSeries(reminder: DoseReminder, now: ZonedTime): Occu
   const todayIndex = countOccurrencesBefore(reminder, now.date)
   const allSeries: OccurrenceSeries[] = []
 
-  for (const segment of listSegments(reminder)) {
+  for (const segment of listSegments(reminder, todayIndex)) {
     const stride = segment.doses.length
     const startIndex = Math.max(segment.firstIndex, todayIndex)
-    const endIndex = segment.firstIndex + segment.occurrenceCount
+    const { endIndex } = segment
 
     for (const index of range(startIndex, Math.min(startIndex + stride, endIndex))) {
       const isDue = !isUpcoming(findOccurrenceAt(reminder, index)!, now)
@@ -48,20 +48,20 @@ export function listUpcomingSeries(reminder: DoseReminder, now: ZonedTime): Occu
   return allSeries
 }
 
-/** Merges `series` with an equal single dose on the preceding day of its pattern. */
+/** Merges `series` with an equal dose that ends on the preceding day of its pattern. */
 function appendSeries(allSeries: OccurrenceSeries[], segment: Segment, series: OccurrenceSeries) {
-  const precedingDay = getMatchingDay(segment.pattern, segment.firstDayIndex - 1)
+  const precedingDate = fromEpochDay(getMatchingDay(segment.pattern, segment.firstDayIndex - 1))
   const getDose = ({ first }: OccurrenceSeries) => omit(first, ['date', 'doseNumber'])
   const index = allSeries.findIndex(
     other =>
-      other.count === 1 &&
-      toEpochDay(other.first.date) === precedingDay &&
+      (other.count === 1 || isEqual(other.recurrence, series.recurrence)) &&
+      other.lastDate === precedingDate &&
       isEqual(getDose(other), getDose(series)),
   )
   if (index === -1) {
     allSeries.push(series)
   } else {
-    const count = series.count === null ? null : series.count + 1
-    allSeries[index] = { ...series, first: allSeries[index]!.first, count }
+    const { first, count } = allSeries[index]!
+    allSeries[index] = { ...series, first, count: series.count && series.count + count! }
   }
 }

@@ -16,6 +16,7 @@ import {
   type ReminderSchedule,
 } from './doseReminder'
 import { isDoseTextConsistent } from './doseText'
+import { indexRevisions } from './timeline'
 
 export const MAX_DOSE_TIME_COUNT = 6
 export const MAX_DOSE_TEXT_LENGTH = 100
@@ -135,6 +136,7 @@ const RevisionSchema = v.intersect([
     ),
     state: v.picklist(REVISION_STATES),
     effectiveDate: ScheduleDateSchema,
+    effectiveTime: v.nullable(TimeOfDaySchema),
     effectiveDateDoses: v.pipe(
       v.array(v.object({ ...INSTRUCTION_ENTRIES, ...DOSE_TIME_ENTRIES, doseTimeId: IdSchema })),
       v.check(doses => isStrictlyAscending(doses.map(({ time }) => time))),
@@ -156,6 +158,7 @@ export const DoseReminderSchema: v.GenericSchema<unknown, DoseReminder> = v.obje
       ({ effectiveDate }, index, revisions) =>
         index === 0 || revisions[index - 1]!.effectiveDate <= effectiveDate,
     ),
+    v.transform(revisions => indexRevisions(revisions)),
   ),
   createdAt: IsoDateTimeSchema,
 })

@@ -15,6 +15,8 @@ import { reviseReminder } from './revision'
 
 const PARAMETERS = { seed: 20270111, numRuns: 300 }
 const HORIZON_DAYS = 20
+/** A later dose of tomorrow can move to the day after, which no revision resolves. */
+const LATEST_EARLY_ANSWER_TIME = '20:00'
 
 /** Each starts shortly before a DST transition of its zone. */
 const startArbitrary = fc.constantFrom(
@@ -61,7 +63,7 @@ const anyChangeArbitrary = fc.oneof(
   })),
 )
 
-/** Runs random edits, some after answering a dose of the day, and calls `verify` after each. */
+/** Runs random edits, some after answering a nearby dose, and calls `verify` after each. */
 function checkEdits({ initial = timesArbitrary, change = anyChangeArbitrary }, verify) {
   const editArbitrary = fc.record({
     delayMinutes: fc.oneof(fc.nat(240), fc.nat(240), fc.nat(3000)),
@@ -72,20 +74,20 @@ function checkEdits({ initial = timesArbitrary, change = anyChangeArbitrary }, v
   const property = fc.property(startArbitrary, initial, editsArbitrary, (start, fields, edits) => {
     let reminder = buildReminder({ ...fields, startDate: start.date, now: start })
     let now = start
-    const records = []
+    const answeredKeys = []
     for (const { delayMinutes, answeredIndex, changes } of edits) {
       now = toZonedTime(now.timestamp + delayMinutes * MINUTE_MS, now.timeZone)
       const today = now.date
-      records.push(...listOccurrences(reminder, today, today).splice(answeredIndex, 1))
-      const answeredDoseTimeIds = new Set(
-        records.filter(({ date }) => date === today).map(({ doseTimeId }) => doseTimeId),
+      const doses = listOccurrences(reminder, today, addDays(today, 1)).filter(
+        ({ date, time }) => date === today || time <= LATEST_EARLY_ANSWER_TIME,
       )
+      answeredKeys.push(...doses.splice(answeredIndex, 1).map(getOccurrenceKey))
       const before = reminder
       reminder = reviseReminder(before, typeof changes === 'function' ? changes(today) : changes, {
         now,
-        answeredDoseTimeIds,
+        answeredKeys: new Set(answeredKeys),
       })
-      verify({ before, after: reminder, now, answeredKeys: records.map(getOccurrenceKey) })
+      verify({ before, after: reminder, now, answeredKeys })
     }
   })
   fc.assert(property, PARAMETERS)
@@ -108,7 +110,7 @@ describe('any sequence of edits', () => {
   it('leaves due and answered occurrences unchanged', () => {
     checkEdits({}, ({ before, after, now, answeredKeys }) => {
       const listFixed = reminder =>
-        listOccurrences(reminder, '2027-01-01', now.date)
+        listOccurrences(reminder, '2027-01-01', addDays(now.date, 1))
           .filter(dose => !isUpcoming(dose, now) || answeredKeys.includes(getOccurrenceKey(dose)))
           .map(dose => omit(dose, ['doseNumber']))
       expect(listFixed(after)).toEqual(listFixed(before))
@@ -130,6 +132,17 @@ describe('any sequence of edits', () => {
     checkEdits({ initial: arbitrary, change: arbitrary }, ({ after, now }) => {
       if (now.date === getCurrentRevision(after).startDate) return
       expect(listOccurrences(after, now.date, now.date)).toHaveLength(timeCount)
+    })
+  })
+
+  it('keeps one dose a night while its time moves around midnight', () => {
+    const arbitrary = createTimesArbitrary(['00:00', '01:00', '22:00', '23:30'], 1, 1)
+    checkEdits({ initial: arbitrary, change: arbitrary }, ({ after, now }) => {
+      const { startDate } = getCurrentRevision(after)
+      const eveningDates = listOccurrences(after, startDate, addDays(now.date, 3)).map(
+        ({ date, time }) => (time < '12:00' ? addDays(date, -1) : date),
+      )
+      expect(eveningDates).toEqual(eveningDates.map((_date, index) => addDays(startDate, index)))
     })
   })
 

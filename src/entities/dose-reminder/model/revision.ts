@@ -1,18 +1,18 @@
-import { omit, sortBy, uniqBy } from 'es-toolkit'
-import { addDays, toIsoDateTime, type IsoDate } from '@/shared/lib/date'
+import { isEqual } from 'es-toolkit'
+import { addDays, toIsoDateTime } from '@/shared/lib/date'
 import { createUuid } from '@/shared/lib/uuid'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
-import { createDayPattern, isMatchingDate } from './dayPattern'
+import { getDayHistory, listDayDoses, listDosesByRule, mergeDayDoses } from './dayDoses'
 import {
   getCurrentRevision,
-  getRevisionOnDate,
+  hasDoseTime,
   listScheduledDoses,
   type DoseReminder,
   type ReminderSchedule,
   type Revision,
 } from './doseReminder'
 import { pairDoseTimes } from './doseTimePairing'
-import { isUpcoming, type DayContext, type ScheduledDose } from './occurrence'
+import { isOccurrenceFixed, isUpcoming, type DayContext } from './occurrence'
 import { listOccurrences } from './occurrenceQueries'
 import { countOccurrencesBefore, findOccurrenceAt } from './timeline'
 
@@ -36,8 +36,10 @@ export function createDoseReminder(
     doseTimes: schedule.doseTimes.map(doseTime => ({ ...doseTime, id: createUuid() })),
     state: 'enabled',
     effectiveDate: isBackdated ? schedule.startDate : now.date,
+    effectiveTime: null,
     effectiveDateDoses: [],
     anchorDate: schedule.startDate,
+    firstIndex: 0,
   }
   const effectiveDateDoses = listDosesByRule(revision)
     .filter(({ time }) => isBackdated || isUpcoming({ date: now.date, time }, now))
@@ -57,12 +59,17 @@ export function reviseReminder(
   context: DayContext,
 ): DoseReminder {
   const today = context.now.date
+  const tomorrow = addDays(today, 1)
   const currentRevision = getCurrentRevision(reminder)
   const schedule = { ...currentRevision, ...changes }
   const day = getDayHistory(reminder, today)
+  const retainedDoses = listDayDoses(reminder, tomorrow).filter(
+    dose => !hasDoseTime(currentRevision, dose),
+  )
   const idsByTime = pairDoseTimes(
     schedule.doseTimes.map(({ time }) => time),
-    [day.currentDoses, day.knownDoses, listScheduledDoses(currentRevision)],
+    [day.currentDoses, day.knownDoses, listScheduledDoses(currentRevision), retainedDoses],
+    schedule,
   )
   const revision: Revision = {
     ...schedule,
@@ -70,100 +77,43 @@ export function reviseReminder(
       ...doseTime,
       id: idsByTime.get(doseTime.time) ?? createUuid(),
     })),
+    anchorDate: selectAnchorDate(reminder, schedule, context),
+  }
+
+  function appendRevision(
+    base: DoseReminder,
+    start: Pick<Revision, 'effectiveDate' | 'effectiveTime'>,
+  ): DoseReminder {
+    const firstIndex = countOccurrencesBefore(base, start.effectiveDate)
+    const datedRevision = { ...revision, ...start, firstIndex }
+    const previousDayDoses = listDayDoses(base, addDays(start.effectiveDate, -1))
+    const effectiveDateDoses = mergeDayDoses(reminder, datedRevision, previousDayDoses, context)
+    const revisions = [
+      // A revision with a later date would undo this change.
+      ...base.revisions.filter(({ effectiveDate }) => effectiveDate <= start.effectiveDate),
+      { ...datedRevision, effectiveDateDoses },
+    ]
+    return { ...base, revisions }
+  }
+
+  const revised = appendRevision(reminder, {
     effectiveDate: today,
-    anchorDate: selectAnchorDate(reminder, schedule, today),
-  }
-  return {
-    ...reminder,
-    revisions: [
-      // A later revision exists only if the clock was set back. It would undo this change.
-      ...reminder.revisions.filter(({ effectiveDate }) => effectiveDate <= today),
-      { ...revision, effectiveDateDoses: mergeDoses(revision, day, context) },
-    ],
-  }
-}
-
-interface DayHistory {
-  currentDoses: ScheduledDose[]
-  /** The latest version of each dose that the day has had, including those since removed. */
-  knownDoses: ScheduledDose[]
-  /** The revisions that have applied at some time during the day. */
-  revisions: Revision[]
-  precedingDoseCount: number
-}
-
-function getDayHistory(reminder: DoseReminder, date: IsoDate): DayHistory {
-  const getIndex = (day: IsoDate) => reminder.revisions.indexOf(getRevisionOnDate(reminder, day))
-  const firstIndex = getIndex(addDays(date, -1))
-  const revisions = reminder.revisions.slice(firstIndex, getIndex(date) + 1)
-  const doseLists = revisions.map((_revision, offset) => {
-    const version = { ...reminder, revisions: reminder.revisions.slice(0, firstIndex + offset + 1) }
-    return listOccurrences(version, date, date).map(occurrence =>
-      omit(occurrence, ['reminderId', 'date', 'doseNumber']),
-    )
+    effectiveTime: context.now.time,
   })
-  return {
-    currentDoses: doseLists.at(-1)!,
-    knownDoses: uniqBy(doseLists.flat().reverse(), dose => dose.doseTimeId),
-    revisions,
-    precedingDoseCount: countOccurrencesBefore(reminder, date),
-  }
-}
-
-/** Combines today's due and answered doses with those that `revision` still asks for. */
-function mergeDoses(revision: Revision, day: DayHistory, context: DayContext) {
-  const { now, answeredDoseTimeIds } = context
-  const isLater = ({ time }: ScheduledDose) => isUpcoming({ date: now.date, time }, now)
-  const fixedDoses = day.currentDoses.filter(
-    dose => !isLater(dose) || answeredDoseTimeIds.has(dose.doseTimeId),
-  )
-
-  const openDoses = listDosesByRule(revision).flatMap(dose => {
-    if (findDose(fixedDoses, dose)) return []
-    if (isLater(dose)) return dose
-    // A dose that moved into the past keeps its old time today.
-    const knownDose = findDose(day.knownDoses, dose)
-    return knownDose && isLater(knownDose) ? { ...dose, time: knownDose.time } : []
-  })
-
-  // Adding a time and removing a due one in a later edit also moves a dose.
-  const movedTimes = pairDoseTimes(
-    openDoses
-      .filter(dose => day.revisions.some(earlier => !hasDoseTime(earlier, dose)))
-      .map(({ time }) => time),
-    [fixedDoses.filter(dose => !hasDoseTime(revision, dose))],
-  )
-  const remainingDoses = openDoses.filter(({ time }) => !movedTimes.has(time))
-
-  const maxCount = (revision.doseCount ?? Infinity) - day.precedingDoseCount
-  const doses = uniqBy([...fixedDoses, ...sortBy(remainingDoses, ['time'])], ({ time }) => time)
-  return sortBy(doses.slice(0, Math.max(maxCount, fixedDoses.length)), ['time'])
-}
-
-/** The doses that the schedule alone gives for the effective date of `revision`. */
-function listDosesByRule(revision: Revision): ScheduledDose[] {
-  const { state, effectiveDate, startDate, endDate, anchorDate } = revision
-  const isDoseDay =
-    state === 'enabled' &&
-    startDate <= effectiveDate &&
-    (endDate === null || effectiveDate <= endDate) &&
-    isMatchingDate(createDayPattern(revision, anchorDate), effectiveDate)
-  return isDoseDay ? listScheduledDoses(revision) : []
+  // Tomorrow differs from the schedule if a dose was answered early or moved across midnight.
+  const extended = appendRevision(revised, { effectiveDate: tomorrow, effectiveTime: null })
+  const isRegular = isEqual(listDayDoses(extended, tomorrow), listDayDoses(revised, tomorrow))
+  return isRegular ? revised : extended
 }
 
 /** A new interval counts from the latest dose day, so that the next dose cannot come too soon. */
-function selectAnchorDate(reminder: DoseReminder, schedule: ReminderSchedule, today: IsoDate) {
+function selectAnchorDate(reminder: DoseReminder, schedule: ReminderSchedule, context: DayContext) {
   const { startDate, intervalDays, anchorDate } = getCurrentRevision(reminder)
   if (schedule.startDate !== startDate) return schedule.startDate
-  if (schedule.intervalDays === intervalDays || startDate > today) return anchorDate
-  const latestIndex = countOccurrencesBefore(reminder, addDays(today, 1)) - 1
-  return findOccurrenceAt(reminder, latestIndex)?.date ?? startDate
-}
-
-function findDose(doses: readonly ScheduledDose[], { doseTimeId }: ScheduledDose) {
-  return doses.find(dose => dose.doseTimeId === doseTimeId)
-}
-
-function hasDoseTime({ doseTimes }: Revision, { doseTimeId }: ScheduledDose): boolean {
-  return doseTimes.some(({ id }) => id === doseTimeId)
+  if (schedule.intervalDays === intervalDays || startDate > context.now.date) return anchorDate
+  const tomorrow = addDays(context.now.date, 1)
+  const latestDose =
+    listOccurrences(reminder, tomorrow, tomorrow).find(dose => isOccurrenceFixed(dose, context)) ??
+    findOccurrenceAt(reminder, countOccurrencesBefore(reminder, tomorrow) - 1)
+  return latestDose?.date ?? startDate
 }

@@ -1,4 +1,10 @@
-import { addDays, countDaysBetween, type IsoDate, type TimeOfDay } from '@/shared/lib/date'
+import {
+  addDays,
+  countDaysBetween,
+  getLaterDate,
+  type IsoDate,
+  type TimeOfDay,
+} from '@/shared/lib/date'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { getCurrentRevision, type DoseReminder, type ReminderSchedule } from './doseReminder'
 import { isUpcoming, type DayContext } from './occurrence'
@@ -8,8 +14,6 @@ import {
   findNextUnansweredOccurrence,
 } from './occurrenceQueries'
 import { reviseReminder } from './revision'
-
-const getLaterDate = (first: IsoDate, second: IsoDate) => (first > second ? first : second)
 
 /** Returns `reminder` with the steps before and after it, in order. */
 export function listSteps(

@@ -26,7 +26,7 @@ function listDuplicates(
 ) {
   const schedule = buildSchedule({ personName: 'Mum', startDate: now.date, ...fields })
   const input = { ...schedule, itemId, useCalendar: false }
-  const plan = planReminder(reminders, target, input, { now, answeredDoseTimeIds: new Set() })
+  const plan = planReminder(reminders, target, input, { now, answeredKeys: new Set() })
   return listDuplicateReminders(plan, { reminders, itemsById }, now)
 }
 

@@ -128,7 +128,7 @@ test.each([
 ])(
   'describePlan states the schedule with its first and last dose in %s',
   (language, changes, expected) => {
-    const context = { now, answeredDoseTimeIds: new Set() }
+    const context = { now, answeredKeys: new Set() }
     const plan = planReminder([], { mode: 'create' }, parseForm(changes).output, context)
     expect(describePlan(plan, context, createI18n(language))).toBe(expected)
   },

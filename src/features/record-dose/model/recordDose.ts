@@ -8,13 +8,21 @@ import {
   deleteObsoleteSnoozes,
   getMedicineSnapshot,
   listDoseRecordsByIds,
+  loadDayContext,
   loadDoseEntries,
   toDoseEntry,
   upsertDoseRecords,
   type DoseEntry,
   type DoseRecord,
 } from '@/entities/dose-record'
-import type { Dose, OccurrenceRef } from '@/entities/dose-reminder'
+import {
+  listReminders,
+  reapplyRevisions,
+  upsertReminders,
+  type Dose,
+  type OccurrenceRef,
+} from '@/entities/dose-reminder'
+import type { Transaction } from '@/shared/database'
 import { toIsoDateTime } from '@/shared/lib/date'
 import { getCurrentTime, type ZonedTime } from '@/shared/lib/zonedTime'
 import type { SqlExecutor } from '@/shared/ports'
@@ -73,8 +81,7 @@ export function recordDose(
     const { records, changedItems } = applyAnswer(entries, request, items, now)
 
     if (status === 'cleared') {
-      const recordIds = entries.map(({ record }) => record!.id)
-      await deleteDoseRecordsByIds(transaction, recordIds)
+      await clearRecords(transaction, entries, now)
     } else {
       await upsertDoseRecords(transaction, records)
       await deleteObsoleteSnoozes(transaction, now.timestamp)
@@ -82,6 +89,17 @@ export function recordDose(
     await upsertCabinetItems(transaction, changedItems)
     return records
   })
+}
+
+async function clearRecords(transaction: Transaction, entries: DoseEntry[], now: ZonedTime) {
+  const recordIds = entries.map(({ record }) => record!.id)
+  await deleteDoseRecordsByIds(transaction, recordIds)
+  const doses = entries.flatMap(({ reminderId, doseTimeId, date }) =>
+    reminderId && doseTimeId ? { reminderId, doseTimeId, date } : [],
+  )
+  const reminders = await listReminders(transaction)
+  const context = await loadDayContext(transaction, now)
+  await upsertReminders(transaction, reapplyRevisions(reminders, doses, context))
 }
 
 async function loadTargetEntries(

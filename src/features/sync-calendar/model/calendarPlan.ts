@@ -1,6 +1,7 @@
 import { partition, uniq } from 'es-toolkit'
 import type { DoseSources } from '@/entities/dose-record'
 import {
+  getCurrentRevision,
   listUpcomingSeries,
   type DoseReminder,
   type OccurrenceSeries,
@@ -61,7 +62,9 @@ function planReminderEvents(reminder: DoseReminder, input: PlanInput): ReminderE
       link => link.doseTimeId === event.link.doseTimeId && isLinkCurrent(link, event, now),
     )
 
-  const allSeries = listUpcomingSeries(reminder, now)
+  // A stopped reminder keeps the doses that were answered early, and none of them is still to take.
+  const isEnabled = getCurrentRevision(reminder).state === 'enabled'
+  const allSeries = isEnabled ? listUpcomingSeries(reminder, now) : []
   const hasSameDoseTime = (link: CalendarEventLink, { first }: OccurrenceSeries) =>
     link.doseTimeId === first.doseTimeId
   const events = allSeries

@@ -1,51 +1,52 @@
-import { compact, groupBy, sortBy } from 'es-toolkit'
+import { groupBy, sortBy } from 'es-toolkit'
 import { getDoseKey } from '@/entities/dose-record'
 import {
   findOccurrence,
   getCurrentRevision,
   getOccurrenceKey,
   isOccurrenceSuperseded,
-  iterateOccurrences,
+  iterateOccurrencesByDate,
   type DoseReminder,
   type Occurrence,
 } from '@/entities/dose-reminder'
-import { addDays, type IsoDate } from '@/shared/lib/date'
-import { toTimestamp, type ZonedTime } from '@/shared/lib/zonedTime'
-import type { AlertGroup, AlertSources, DoseAlert } from './alert'
+import { addDays, getLaterDate } from '@/shared/lib/date'
+import { toTimestamp } from '@/shared/lib/zonedTime'
+import type { AlertGroup, AlertSources } from './alert'
 
 // Each function gives its groups in time order.
 
-interface ReminderOccurrence {
-  reminder: DoseReminder
-  occurrence: Occurrence
-}
-
 /** One group per person and time. Lazy, and infinite while a reminder has no end. */
-export function* iterateDoseGroups(sources: AlertSources, now: ZonedTime): Generator<AlertGroup> {
+export function* iterateDoseGroups(sources: AlertSources, timeZone: string): Generator<AlertGroup> {
   const { reminders, records, snoozes, cutoffs, fromDate } = sources
   const handledKeys = new Set([...records.map(getDoseKey), ...snoozes.map(getOccurrenceKey)])
   const cutoffDates = new Map(cutoffs.map(({ reminderId, date }) => [reminderId, date]))
+  const remindersById = new Map(reminders.map(reminder => [reminder.id, reminder]))
+  const isRequested = (dose: Occurrence) =>
+    !handledKeys.has(getOccurrenceKey(dose)) &&
+    dose.date >= (cutoffDates.get(dose.reminderId) ?? dose.date) &&
+    !isSuperseded(remindersById.get(dose.reminderId)!, dose)
+  // Every dose after this date is requested.
+  const lastChangeDate = [
+    ...[...records, ...snoozes, ...cutoffs].map(({ date }) => date),
+    ...reminders.map(reminder => getCurrentRevision(reminder).effectiveDate),
+  ].reduce(getLaterDate, fromDate)
 
-  for (const dayDoses of iterateDays(reminders, fromDate)) {
-    const slots = groupBy(dayDoses, ({ occurrence }) => getSlotKey(occurrence))
-    const groups = Object.entries(slots).flatMap(([slotKey, doses]): AlertGroup[] => {
-      const { date, time } = doses[0]!.occurrence
-      const timestamp = toTimestamp(date, time, now.timeZone)
-      const alerts: DoseAlert[] = []
-      for (const dose of doses) {
-        const { reminder, occurrence } = dose
-        const key = getOccurrenceKey(occurrence)
-        if (handledKeys.has(key) || date < (cutoffDates.get(reminder.id) ?? date)) continue
-        // A dose from before the latest revision is upcoming only if the clock was set back.
-        const wasDue =
-          timestamp <= now.timestamp || date < getCurrentRevision(reminder).effectiveDate
-        if (wasDue && isSuperseded(dose)) continue
-        alerts.push({ key: `${key}/${time}`, occurrence, itemId: reminder.itemId })
+  for (const dayDoses of iterateOccurrencesByDate(reminders, fromDate)) {
+    const { date } = dayDoses[0]!
+    const groupsBySlotKey = new Map<string, AlertGroup & { kind: 'dose' }>()
+    for (const occurrence of date > lastChangeDate ? dayDoses : dayDoses.filter(isRequested)) {
+      const { reminderId, time } = occurrence
+      const slotKey = getSlotKey(occurrence)
+      let group = groupsBySlotKey.get(slotKey)
+      if (!group) {
+        const timestamp = toTimestamp(date, time, timeZone)
+        group = { kind: 'dose', id: `dose/${date}/${slotKey}`, timestamp, alerts: [] }
+        groupsBySlotKey.set(slotKey, group)
       }
-      if (alerts.length === 0) return []
-      return [{ kind: 'dose', id: `dose/${date}/${slotKey}`, timestamp, alerts }]
-    })
-    yield* sortBy(groups, ['timestamp'])
+      const { itemId } = remindersById.get(reminderId)!
+      group.alerts.push({ key: `${getOccurrenceKey(occurrence)}/${time}`, occurrence, itemId })
+    }
+    yield* sortBy([...groupsBySlotKey.values()], ['timestamp'])
   }
 }
 
@@ -54,7 +55,7 @@ export function listSnoozeGroups({ reminders, snoozes }: AlertSources): AlertGro
   const alerts = reminders.flatMap(reminder =>
     snoozes.flatMap(({ fireAt, ...snooze }) => {
       const occurrence = snooze.reminderId === reminder.id && findOccurrence(reminder, snooze)
-      if (!occurrence || isSuperseded({ reminder, occurrence })) return []
+      if (!occurrence || isSuperseded(reminder, occurrence)) return []
       const key = `${getOccurrenceKey(occurrence)}/${fireAt}`
       return { key, occurrence, itemId: reminder.itemId, fireAt }
     }),
@@ -94,26 +95,6 @@ function getSlotKey({ time, personName }: Occurrence): string {
   return personName === null ? time : `${time}/${personName}`
 }
 
-function isSuperseded({ reminder, occurrence }: ReminderOccurrence): boolean {
+function isSuperseded(reminder: DoseReminder, occurrence: Occurrence): boolean {
   return isOccurrenceSuperseded(reminder, occurrence, getCurrentRevision(reminder).effectiveDate)
-}
-
-/** Merges the occurrences of all reminders, one date at a time, skipping dates without any. */
-function* iterateDays(reminders: readonly DoseReminder[], fromDate: IsoDate) {
-  const cursors = reminders.map(reminder => {
-    const iterator = iterateOccurrences(reminder, fromDate)
-    return { reminder, iterator, occurrence: iterator.next().value }
-  })
-  for (;;) {
-    const [date] = compact(cursors.map(({ occurrence }) => occurrence?.date)).sort()
-    if (!date) return
-    const doses: ReminderOccurrence[] = []
-    for (const cursor of cursors) {
-      while (cursor.occurrence?.date === date) {
-        doses.push({ reminder: cursor.reminder, occurrence: cursor.occurrence })
-        cursor.occurrence = cursor.iterator.next().value
-      }
-    }
-    yield doses
-  }
 }

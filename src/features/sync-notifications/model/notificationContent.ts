@@ -1,15 +1,22 @@
 import { compact, memoize, sumBy } from 'es-toolkit'
 import type { i18n as I18n } from 'i18next'
 import { getEffectiveExpiryDate, getItemTitle, type CabinetItem } from '@/entities/cabinet-item'
-import { describeDose, type Dose } from '@/entities/dose-reminder'
+import { describeDose, isSameDose, type Dose, type Occurrence } from '@/entities/dose-reminder'
 import { getFormatter } from '@/shared/i18n'
-import { toIsoDateTime } from '@/shared/lib/date'
+import { getLaterDate, toIsoDateTime, type IsoDate } from '@/shared/lib/date'
 import { indexBy } from '@/shared/lib/indexBy'
 import type { LocalNotification } from '@/shared/ports'
 import { joinAlertKeys, type AlertGroup, type DoseAlert, type ExpiryNotice } from './alert'
 
 /** An expiry notification names this many items and counts the others. */
 export const MAX_NAMED_ITEM_COUNT = 5
+
+/** The occurrences of one dose time share a line until their dose changes. */
+interface DoseLine {
+  dose: Occurrence
+  text: string
+  lastUsableDate: IsoDate
+}
 
 /** Returns a function that words a group. `items` is `AlertSources.items`. */
 export function createNotificationBuilder(items: readonly CabinetItem[], i18n: I18n) {
@@ -34,19 +41,29 @@ function createDoseDescriber(items: readonly CabinetItem[], i18n: I18n) {
   const noStockText = i18n.t('sync.notification.noStock')
   const stockByKey = indexBy(items, item => (item.packCount > 0 ? [item.medicineKey] : []))
   const itemsById = new Map(items.map(item => [item.id, item]))
-  const getMedicine = memoize((itemId: string) => {
-    const item = itemsById.get(itemId)!
-    const expiryDates = stockByKey.get(item.medicineKey)?.map(getEffectiveExpiryDate) ?? []
-    return { title: getItemTitle(item), lastUsableDate: expiryDates.sort().at(-1) ?? '' }
-  })
   const getDoseText = memoize((dose: Dose) => describeDose(dose, formatter), {
     getCacheKey: ({ doseText, quantity, unit }) => `${quantity}/${unit}/${doseText}`,
   })
+  const linesByDoseTimeId = new Map<string, DoseLine>()
 
-  function describeAlert({ itemId, occurrence }: DoseAlert) {
-    const { title, lastUsableDate } = getMedicine(itemId)
-    const line = `${title}: ${getDoseText(occurrence)}`
-    return occurrence.date > lastUsableDate ? `${line} (${noStockText})` : line
+  function createLine({ itemId, occurrence }: DoseAlert): DoseLine {
+    const item = itemsById.get(itemId)!
+    const expiryDates = stockByKey.get(item.medicineKey)?.map(getEffectiveExpiryDate) ?? []
+    return {
+      dose: occurrence,
+      text: `${getItemTitle(item)}: ${getDoseText(occurrence)}`,
+      lastUsableDate: expiryDates.reduce(getLaterDate, ''),
+    }
+  }
+
+  function describeAlert(alert: DoseAlert) {
+    const { occurrence } = alert
+    let line = linesByDoseTimeId.get(occurrence.doseTimeId)
+    if (line?.dose.reminderId !== occurrence.reminderId || !isSameDose(line.dose, occurrence)) {
+      line = createLine(alert)
+      linesByDoseTimeId.set(occurrence.doseTimeId, line)
+    }
+    return occurrence.date > line.lastUsableDate ? `${line.text} (${noStockText})` : line.text
   }
 
   // Every dose is named, because the Taken action records them all.

@@ -73,11 +73,14 @@ function classifyGroups({ sources, device, log, now }: PlanInput) {
   /** Returns the part of `group` that is still to be scheduled. */
   function classifyGroup(group: AlertGroup): AlertGroup | null {
     const ageMs = now.timestamp - group.timestamp
+    const deliveredAlerts = group.alerts.filter(({ key }) => deliveredKeys.has(key))
+    if (ageMs < 0 && deliveredAlerts.length === 0) return group
+    for (const { key } of deliveredAlerts) openKeys.add(key)
+
     const isAwaited =
       pendingIds.has(group.id) || (group.kind === 'dose' && ageMs < SCHEDULING_GRACE_MS)
     const isOverdue = (key: string) => !openKeys.has(key) && (isAwaited || failedKeys.has(key))
     const isDisplayed = (key: string) => displayedIds.has(group.id) && openKeys.has(key)
-    for (const { key } of group.alerts) if (deliveredKeys.has(key)) openKeys.add(key)
 
     if (ageMs >= 0 && ageMs < MAX_OVERDUE_MS && filterAlerts(group, isOverdue)) {
       overdueGroups.push(filterAlerts(group, key => isOverdue(key) || isDisplayed(key))!)
@@ -90,7 +93,7 @@ function classifyGroups({ sources, device, log, now }: PlanInput) {
 
   for (const groups of [
     listSnoozeGroups(sources),
-    iterateDoseGroups(sources, now),
+    iterateDoseGroups(sources, now.timeZone),
     listExpiryGroups(sources, now.timeZone),
   ]) {
     // One group beyond the limit shows that the plan is truncated.
