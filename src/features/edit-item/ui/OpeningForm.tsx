@@ -5,7 +5,14 @@ import * as v from 'valibot'
 import { getEffectiveExpiryDate, type CabinetItem } from '@/entities/cabinet-item'
 import { useFormatter } from '@/shared/i18n'
 import { useServices, useToday } from '@/shared/services'
-import { Button, DateField, FormTextField, Text, useAction } from '@/shared/ui'
+import {
+  Button,
+  DateField,
+  FormTextField,
+  Text,
+  useAction,
+  useDialogDiscardGuard,
+} from '@/shared/ui'
 import { OpeningFormSchema } from '../model/amountForms'
 import { setOpening, type Opening } from '../model/editItem'
 import { DialogActions } from './DialogActions'
@@ -15,13 +22,14 @@ export function OpeningForm({ item, onClose }: { item: CabinetItem; onClose: () 
   const services = useServices()
   const today = useToday()
   const { formatDate } = useFormatter()
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: {
       openedDate: item.openedDate ?? today,
       daysAfterOpening: String(item.daysAfterOpening ?? ''),
     },
     resolver: valibotResolver(OpeningFormSchema),
   })
+  useDialogDiscardGuard(formState.isDirty)
   const { field: dateField } = useController({ control, name: 'openedDate' })
   const parsedOpening = v.safeParse(OpeningFormSchema, useWatch({ control }))
 

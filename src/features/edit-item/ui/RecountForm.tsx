@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { getAmountLeft, type CabinetItem } from '@/entities/cabinet-item'
 import { useFormatter } from '@/shared/i18n'
 import { useServices } from '@/shared/services'
-import { FormTextField } from '@/shared/ui'
+import { FormTextField, useDialogDiscardGuard } from '@/shared/ui'
 import { createRecountFormSchema, getMaxPackCount } from '../model/amountForms'
 import { recountItem } from '../model/editItem'
 import { DialogActions } from './DialogActions'
@@ -15,10 +15,11 @@ export function RecountForm({ item, onClose }: { item: CabinetItem; onClose: () 
   const services = useServices()
   const { formatQuantity, formatQuantityInput, formatUnit } = useFormatter()
   const maxAmount = getMaxPackCount(item) * item.unitsPerPack!
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { amount: formatQuantityInput(getAmountLeft(item)) },
     resolver: valibotResolver(createRecountFormSchema(maxAmount)),
   })
+  useDialogDiscardGuard(formState.isDirty)
   const submitForm = handleSubmit(async ({ amount }) => {
     await recountItem(services, item.id, amount)
     onClose()

@@ -15,7 +15,7 @@ import { useFormatter } from '@/shared/i18n'
 import { createUuid } from '@/shared/lib/uuid'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { useCurrentTime } from '@/shared/services'
-import { Button, ButtonRow, Column, FormTextField } from '@/shared/ui'
+import { Button, ButtonRow, Column, FormTextField, useDialogDiscardGuard } from '@/shared/ui'
 import { previewDeduction } from '../model/applyAnswer'
 import { createUnscheduledDoseSchema, parseDose } from '../model/unscheduledDoseForm'
 import { TakenTimeFields } from './TakenTimeFields'
@@ -37,13 +37,14 @@ export function UnscheduledDoseForm({ item, onDone }: UnscheduledDoseFormProps) 
   const [id] = useState(createUuid)
   const [takenTime, setTakenTime] = useState<ZonedTime>()
   const defaultUnit = getDoseUnit(item)
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(createUnscheduledDoseSchema(defaultUnit)),
     defaultValues: {
       doseText: describeDose(getDefaultDose(item, i18n), formatter),
       personName: '',
     },
   })
+  useDialogDiscardGuard(formState.isDirty || takenTime !== undefined)
   const { submitDose, isSaving, refusedTime } = useSubmitDose(records => {
     onDone()
     showAnswerToast(records)

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useCallback, useRef } from 'react'
+import { useCallback, useContext, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
+import { DismissalGuardContext } from '../overlays/overlayStore'
 import { useDialog } from '../overlays/useDialog'
 
 /** Where Back leads in a screen that has several steps. */
@@ -14,9 +15,8 @@ interface PreviousStep {
  * successful save, before navigating.
  */
 export function useDiscardGuard(hasUnsavedInput: boolean, previousStep?: PreviousStep): () => void {
-  const { t } = useTranslation()
   const navigation = useNavigation()
-  const { confirmAction } = useDialog()
+  const confirmDiscard = useDiscardConfirmation()
   const isLeavingAllowedRef = useRef(false)
 
   usePreventRemove(hasUnsavedInput || !!previousStep, async ({ data }) => {
@@ -25,13 +25,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean, previousStep?: Previou
       !hasUnsavedInput ||
       step?.keepsInput ||
       isLeavingAllowedRef.current ||
-      (await confirmAction({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }))
+      (await confirmDiscard())
     if (!canLeave) return
     if (step) step.open()
     else navigation.dispatch(data.action)
@@ -40,4 +34,26 @@ export function useDiscardGuard(hasUnsavedInput: boolean, previousStep?: Previou
   return useCallback(() => {
     isLeavingAllowedRef.current = true
   }, [])
+}
+
+/** Asks before the system's back action closes the enclosing dialog with unsaved input. */
+export function useDialogDiscardGuard(hasUnsavedInput: boolean): void {
+  const guardRef = useContext(DismissalGuardContext)
+  const confirmDiscard = useDiscardConfirmation()
+  useEffect(() => {
+    guardRef.current = hasUnsavedInput ? confirmDiscard : null
+  })
+}
+
+function useDiscardConfirmation() {
+  const { t } = useTranslation()
+  const { confirmAction } = useDialog()
+  return () =>
+    confirmAction({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    })
 }

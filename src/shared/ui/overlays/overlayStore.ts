@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react'
+import { createContext, createElement, createRef, useCallback, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import { createUuid } from '@/shared/lib/uuid'
 import { useServices, useStoreState } from '@/shared/services'
@@ -20,6 +20,12 @@ export interface Overlay extends Pick<OverlayRequest<unknown>, 'kind' | 'title'>
   isOpen: boolean
   dismiss: () => void
 }
+
+/** Resolves with whether the overlay may be dismissed. */
+type DismissalGuard = () => Promise<boolean>
+
+/** Holds the guard of the enclosing overlay. */
+export const DismissalGuardContext = createContext(createRef<DismissalGuard>())
 
 interface OverlayState {
   overlays: readonly Overlay[]
@@ -57,12 +63,15 @@ export function useOverlay() {
         }
 
         Keyboard.dismiss()
+        const guardRef = createRef<DismissalGuard>()
         const newOverlay = {
           ...request,
           id,
-          content: render(close),
+          content: createElement(DismissalGuardContext, { value: guardRef }, render(close)),
           isOpen: true,
-          dismiss: () => close(),
+          async dismiss() {
+            if (!guardRef.current || (await guardRef.current())) close()
+          },
         }
         updateOverlays(overlays => [...overlays, newOverlay])
       }),
