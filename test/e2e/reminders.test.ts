@@ -103,6 +103,33 @@ test('pauses a reminder and resumes it with its switch', async ({ page, device }
   await expect(getButton(page, /Every day/)).toContainText('Next dose today at 20:00')
 })
 
+test('says that a dose is due until it is answered', async ({ page, device }) => {
+  await device.setNow('2027-01-11T14:05')
+  await openReminder({ page, device }, { times: ['14:00', '22:00'] })
+  await expect(page.getByText('The 14:00 dose is due')).toBeVisible()
+  await getButton(page, 'Back').click()
+  await expect(getButton(page, /Every day/)).toContainText('The 14:00 dose is due')
+
+  await page.getByRole('tab', { name: 'Today' }).click()
+  await getButton(page, /^Take: .*14:00/).click()
+  await page.getByRole('tab', { name: 'Medicines' }).click()
+  await expect(getButton(page, /Every day/)).toContainText('Next dose today at 22:00')
+})
+
+test('lists a course as finished only when its last dose is no longer due', async ({
+  page,
+  device,
+}) => {
+  await device.setNow('2027-01-12T00:10')
+  await openReminder({ page, device }, { times: ['23:55'], endDate: '2027-01-11' })
+  await getButton(page, 'Back').click()
+  await expect(getButton(page, /Every day/)).toContainText('The 23:55 dose is due')
+  await expect(page.getByRole('heading', { name: 'Finished courses' })).toBeHidden()
+
+  await device.setNow('2027-01-12T02:00')
+  await expect(page.getByRole('heading', { name: 'Finished courses' })).toBeVisible()
+})
+
 test('finishes a course and starts it again with its length', async ({ page, device }) => {
   await openReminder({ page, device }, { personName: 'Child', endDate: '2027-01-14' })
   await getButton(page, 'Finish').click()

@@ -1,8 +1,8 @@
 import { groupBy, orderBy, partition } from 'es-toolkit'
 import type { CabinetItem } from '@/entities/cabinet-item'
-import { findLastOccurrence, getReminderStatus, type DoseReminder } from '@/entities/dose-reminder'
+import { findLastOccurrence, type DoseReminder } from '@/entities/dose-reminder'
 import type { Formatter } from '@/shared/i18n'
-import type { ZonedTime } from '@/shared/lib/zonedTime'
+import { getDisplayStatus, type StatusContext } from './displayStatus'
 
 /** The reminders of one medicine that are all finished or all not finished. */
 export interface ReminderGroup {
@@ -14,7 +14,7 @@ export interface ReminderGroup {
 export function groupReminders(
   reminders: readonly DoseReminder[],
   itemsById: ReadonlyMap<string, CabinetItem>,
-  now: ZonedTime,
+  context: StatusContext,
   { compareNames }: Formatter,
 ): { currentGroups: ReminderGroup[]; finishedGroups: ReminderGroup[] } {
   const getItem = (reminder: DoseReminder) => itemsById.get(reminder.itemId)!
@@ -26,7 +26,7 @@ export function groupReminders(
 
   const [finishedReminders, currentReminders] = partition(
     reminders.filter(({ itemId }) => itemsById.has(itemId)),
-    reminder => getReminderStatus(reminder, now) === 'finished',
+    reminder => getDisplayStatus(reminder, context) === 'finished',
   )
   const getLastDate = (reminder: DoseReminder) => findLastOccurrence(reminder)?.date ?? ''
   return {

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next'
 import { getItemTitle, useCabinet, type CabinetItem } from '@/entities/cabinet-item'
-import { useDayContext } from '@/entities/dose-record'
-import { getReminderStatus, useReminders } from '@/entities/dose-reminder'
+import { useReminders } from '@/entities/dose-reminder'
 import { ListCard, SectionHeader } from '@/shared/ui'
+import { getDisplayStatus, useStatusContext } from '../model/displayStatus'
 import { ReminderRow } from './ReminderRow'
 
 /** The unfinished reminders that draw on `item`, whichever pack of the medicine they name. */
 export function ItemReminders({ item }: { item: CabinetItem }) {
   const { t } = useTranslation()
   const { itemsById } = useCabinet()
-  const context = useDayContext()
+  const context = useStatusContext()
   const reminders = useReminders().filter(
     reminder =>
       itemsById.get(reminder.itemId)?.medicineKey === item.medicineKey &&
-      getReminderStatus(reminder, context.now) !== 'finished',
+      getDisplayStatus(reminder, context) !== 'finished',
   )
   if (reminders.length === 0) return null
 

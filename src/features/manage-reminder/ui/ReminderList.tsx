@@ -2,8 +2,7 @@ import { useMemo, type ComponentType, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { getItemTitle, ItemThumbnail, useCabinet } from '@/entities/cabinet-item'
-import { useDayContext } from '@/entities/dose-record'
-import { useReminders, type DayContext, type DoseReminder } from '@/entities/dose-reminder'
+import { useReminders, type DoseReminder } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
 import { SPACING } from '@/shared/theme'
 import {
@@ -15,6 +14,7 @@ import {
   SectionHeader,
   Text,
 } from '@/shared/ui'
+import { useStatusContext, type StatusContext } from '../model/displayStatus'
 import { groupReminders, type ReminderGroup } from '../model/reminderGroups'
 import { ReminderRow } from './ReminderRow'
 
@@ -32,18 +32,18 @@ export function ReminderList({ header, Warning }: ReminderListProps) {
   const formatter = useFormatter()
   const reminders = useReminders()
   const { itemsById } = useCabinet()
-  const context = useDayContext()
+  const context = useStatusContext()
 
   const rows = useMemo((): (ReminderGroup | typeof FINISHED_HEADER)[] => {
     const { currentGroups, finishedGroups } = groupReminders(
       reminders,
       itemsById,
-      context.now,
+      context,
       formatter,
     )
     if (finishedGroups.length === 0) return currentGroups
     return [...currentGroups, FINISHED_HEADER, ...finishedGroups]
-  }, [reminders, itemsById, context.now, formatter])
+  }, [reminders, itemsById, context, formatter])
 
   return (
     <ListContent
@@ -75,7 +75,7 @@ function ReminderGroupCard({
   reminders,
   context,
   Warning,
-}: ReminderGroup & Pick<ReminderListProps, 'Warning'> & { context: DayContext }) {
+}: ReminderGroup & Pick<ReminderListProps, 'Warning'> & { context: StatusContext }) {
   const title = getItemTitle(item)
   return (
     <ListCard>

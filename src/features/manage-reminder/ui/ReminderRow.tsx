@@ -3,23 +3,22 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   describeDosage,
-  describeReminderStatus,
   describeSchedule,
   getReminderStatus,
   getSchedule,
-  type DayContext,
   type DoseReminder,
 } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
 import { createStyles } from '@/shared/theme'
 import { Button, Row, Switch, Text, Touchable } from '@/shared/ui'
+import { describeDisplayStatus, getDisplayStatus, type StatusContext } from '../model/displayStatus'
 import { STATUS_APPEARANCES } from './statusAppearances'
 import { useReminderActions } from './useReminderActions'
 
 interface ReminderRowProps {
   reminder: DoseReminder
   medicineTitle: string
-  context: DayContext
+  context: StatusContext
   warning?: ReactNode
 }
 
@@ -30,6 +29,7 @@ export function ReminderRow({ reminder, medicineTitle, context, warning }: Remin
   const { setEnabled, openEditor } = useReminderActions(reminder)
   const schedule = getSchedule(reminder)
   const status = getReminderStatus(reminder, context.now)
+  const displayStatus = getDisplayStatus(reminder, context)
   const dosage = describeDosage(schedule, useFormatter())
   const name = `${medicineTitle}, ${dosage}`
 
@@ -43,19 +43,20 @@ export function ReminderRow({ reminder, medicineTitle, context, warning }: Remin
         <Text variant="detail" color="secondary">
           {describeSchedule(schedule, i18n)}
         </Text>
-        <Text variant="detailStrong" color={STATUS_APPEARANCES[status].tone}>
-          {describeReminderStatus(reminder, context, i18n)}
+        <Text variant="detailStrong" color={STATUS_APPEARANCES[displayStatus].tone}>
+          {describeDisplayStatus(reminder, context, i18n)}
         </Text>
         {warning}
       </Touchable>
-      {status === 'finished' ? (
+      {displayStatus === 'finished' && (
         <Button
           label={t('reminders.actions.restart')}
           aria-label={t('reminders.actions.restartNamed', { name })}
           variant="text"
           onPress={() => openEditor('restart')}
         />
-      ) : (
+      )}
+      {status !== 'finished' && (
         <Switch
           label={t('reminders.actions.toggle', { name })}
           value={status !== 'paused'}

@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { useDayContext } from '@/entities/dose-record'
-import {
-  describeReminderStatus,
-  getReminderStatus,
-  type DoseReminder,
-} from '@/entities/dose-reminder'
+import type { DoseReminder } from '@/entities/dose-reminder'
 import { ListRow } from '@/shared/ui'
+import { describeDisplayStatus, getDisplayStatus, useStatusContext } from '../model/displayStatus'
 import { STATUS_APPEARANCES } from './statusAppearances'
 
 interface ReminderStatusRowProps {
@@ -16,18 +12,19 @@ interface ReminderStatusRowProps {
 
 export function ReminderStatusRow({ reminder, alertText }: ReminderStatusRowProps) {
   const { t, i18n } = useTranslation()
-  const context = useDayContext()
-  const status = getReminderStatus(reminder, context.now)
+  const context = useStatusContext()
+  const status = getDisplayStatus(reminder, context)
   const details = {
     upcoming: null,
     active: alertText,
+    due: alertText,
     paused: t('reminders.detail.pausedDetail'),
     finished: null,
   }
   return (
     <ListRow
       {...STATUS_APPEARANCES[status]}
-      title={describeReminderStatus(reminder, context, i18n)}
+      title={describeDisplayStatus(reminder, context, i18n)}
       detail={details[status]}
     />
   )

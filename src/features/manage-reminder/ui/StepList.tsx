@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { useDayContext } from '@/entities/dose-record'
 import {
   describeDosage,
-  describeReminderStatus,
-  getReminderStatus,
   getSchedule,
   listSteps,
   useReminders,
@@ -12,6 +9,7 @@ import {
 } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
 import { ListCard, ListRow } from '@/shared/ui'
+import { describeDisplayStatus, getDisplayStatus, useStatusContext } from '../model/displayStatus'
 import { STATUS_APPEARANCES } from './statusAppearances'
 
 /** The steps of the taper that `reminder` belongs to, if any. */
@@ -19,7 +17,7 @@ export function StepList({ reminder }: { reminder: DoseReminder }) {
   const { t, i18n } = useTranslation()
   const formatter = useFormatter()
   const navigation = useNavigation()
-  const context = useDayContext()
+  const context = useStatusContext()
   const steps = listSteps(useReminders(), reminder)
   if (steps.length === 1) return null
 
@@ -32,12 +30,12 @@ export function StepList({ reminder }: { reminder: DoseReminder }) {
         return (
           <ListRow
             key={step.id}
-            {...STATUS_APPEARANCES[getReminderStatus(step, context.now)]}
+            {...STATUS_APPEARANCES[getDisplayStatus(step, context)]}
             title={t('reminders.detail.step', { number: index + 1, dosage })}
             detail={
               isShown
                 ? t('reminders.detail.currentStep')
-                : describeReminderStatus(step, context, i18n)
+                : describeDisplayStatus(step, context, i18n)
             }
             onPress={isShown ? undefined : openStep}
           />
