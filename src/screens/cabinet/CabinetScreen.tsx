@@ -1,4 +1,5 @@
-import { useCallback, useMemo } from 'react'
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list'
+import { useCallback, useDeferredValue, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCabinet, type CabinetItem } from '@/entities/cabinet-item'
 import {
@@ -16,6 +17,7 @@ const getItemId = (item: CabinetItem) => item.id
 
 export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>) {
   const { t } = useTranslation()
+  const listRef = useRef<FlashListRef<CabinetItem>>(null)
   const view = useCabinetView()
   const hasItems = useCabinet().items.length > 0
   const { confirmRemoval } = useItemRemoval()
@@ -28,9 +30,19 @@ export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>) {
     }),
     [navigation, confirmRemoval],
   )
+  // A keystroke is painted with the rows on screen; those below follow in a background render.
+  const isQueryChanging = useDeferredValue(view.query) !== view.query
   const renderItem = useCallback(
-    ({ item }: { item: CabinetItem }) => <SwipeableItemRow item={item} actions={actions} />,
-    [actions],
+    ({ item, index }: ListRenderItemInfo<CabinetItem>) => (
+      <SwipeableItemRow
+        item={item}
+        actions={actions}
+        isUpdateDeferred={
+          isQueryChanging && index > listRef.current!.computeVisibleIndices().endIndex + 1
+        }
+      />
+    ),
+    [actions, isQueryChanging],
   )
 
   function startAdding(step: 'scan' | 'manual') {
@@ -97,6 +109,7 @@ export function CabinetScreen({ navigation }: TabScreenProps<'Cabinet'>) {
       addAction={{ label: t('cabinet.add.title'), onPress: () => startAdding('scan') }}
     >
       <ListContent
+        ref={listRef}
         data={view.items}
         keyExtractor={getItemId}
         renderItem={renderItem}

@@ -1,4 +1,4 @@
-import { memo } from 'react'
+import { memo, useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
@@ -21,7 +21,17 @@ interface SwipeableItemRowProps {
   actions: ItemActions
 }
 
-export const SwipeableItemRow = memo(({ item, actions }: SwipeableItemRowProps) => {
+/** While `isUpdateDeferred`, a row that is reused for another item changes in a background render. */
+export function SwipeableItemRow({
+  item,
+  actions,
+  isUpdateDeferred,
+}: SwipeableItemRowProps & { isUpdateDeferred: boolean }) {
+  const deferredItem = useDeferredValue(item)
+  return <SwipeableCard item={isUpdateDeferred ? deferredItem : item} actions={actions} />
+}
+
+const SwipeableCard = memo(({ item, actions }: SwipeableItemRowProps) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const swipe = useSwipe(item.id, 2 * ACTION_WIDTH)
