@@ -1,3 +1,4 @@
+import { useShallow } from 'zustand/react/shallow'
 import { indexBy } from '@/shared/lib/indexBy'
 import { useStoreState } from '@/shared/services'
 import type { TableStoreDefinition } from '@/shared/store'
@@ -41,4 +42,12 @@ export function useCabinet(): Cabinet {
 
 export function useCabinetItem(id: string | undefined): CabinetItem | undefined {
   return useStoreState(cabinetStore, ({ itemsById }) => (id ? itemsById.get(id) : undefined))
+}
+
+/** Renders again only when an item of this medicine changes. */
+export function useMedicineItems(medicineKey: string): readonly CabinetItem[] {
+  return useStoreState(
+    cabinetStore,
+    useShallow(cabinet => cabinet.itemsByMedicineKey.get(medicineKey) ?? []),
+  )
 }

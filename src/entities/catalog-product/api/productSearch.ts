@@ -21,8 +21,10 @@ function createWordCondition(word: string) {
 function createFilter(words: readonly string[]) {
   const conditions = words.map(createWordCondition)
   const stemTokens = listStemTokens(words)
+  const condition = conditions.map(({ sql }) => `(${sql} OR instr(foldedText, ?))`).join(' AND ')
   return {
-    sql: conditions.map(({ sql }) => `(${sql} OR instr(foldedText, ?))`).join(' AND ') || 'FALSE',
+    // The subquery scans the index of the two texts, which is a fraction of the table's size.
+    sql: `catalogProducts.rowid IN (SELECT rowid FROM catalogProducts WHERE ${condition || 'FALSE'})`,
     parameters: conditions.flatMap(({ parameters }, index) => [...parameters, stemTokens[index]!]),
   }
 }

@@ -48,10 +48,10 @@ export function getMedicineKey(medicine: MedicineIdentity): string {
 }
 
 /** The normalized parts of `medicineKey`. `strength` and `doseVariant` may be empty. */
-export function parseMedicineKey(medicineKey: string) {
+export const parseMedicineKey = memoize((medicineKey: string) => {
   const [name = '', strength = '', form = '', doseVariant = ''] = medicineKey.split('|')
-  return { name, strength, form, doseVariant }
-}
+  return { name, strength, form, doseVariant } as const
+})
 
 /**
  * What sets the dose of a pack when the product's strength does not: the content of a single-dose

@@ -1,7 +1,8 @@
-import { compact, lowerFirst } from 'es-toolkit'
+import { compact, isEqual, lowerFirst } from 'es-toolkit'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { useCabinet } from '@/entities/cabinet-item'
+import { useMedicineItems } from '@/entities/cabinet-item'
 import {
   describeDoseStatus,
   describeForecast,
@@ -23,56 +24,59 @@ interface AnswerableDoseRowProps {
   hasControls: boolean
 }
 
-export function AnswerableDoseRow({ entry, forecast, hasControls }: AnswerableDoseRowProps) {
-  const { t, i18n } = useTranslation()
-  const now = useCurrentTime()
-  const answerDoses = useAnswerDoses()
-  const editDose = useDoseEditor()
-  const { occurrence, record } = entry
-  const reminder = useReminder(occurrence?.reminderId)
-  const items = useCabinet().itemsByMedicineKey.get(entry.medicineKey) ?? []
+export const AnswerableDoseRow = memo(
+  ({ entry, forecast, hasControls }: AnswerableDoseRowProps) => {
+    const { t, i18n } = useTranslation()
+    const now = useCurrentTime()
+    const answerDoses = useAnswerDoses()
+    const editDose = useDoseEditor()
+    const { occurrence, record } = entry
+    const reminder = useReminder(occurrence?.reminderId)
+    const items = useMedicineItems(entry.medicineKey)
 
-  const total = reminder && getTotalDoseCount(reminder)
-  const needsStock = !record && (entry.date >= now.date || entry.status !== 'unconfirmed')
-  const warning = needsStock ? describeUnusableStock(items, now.date, t) : null
-  const notes = compact([
-    occurrence && total && t('doses.doseNumber', { number: occurrence.doseNumber, total }),
-    entry.status === 'snoozed' && lowerFirst(describeDoseStatus(entry, now, i18n)),
-    needsStock &&
-      !warning &&
-      forecast?.kind === 'runsOut' &&
-      describeForecast(forecast, now.date, i18n),
-  ])
-  const doseLabel = compact([entry.medicineName, entry.time, entry.personName]).join(', ')
+    const total = reminder && getTotalDoseCount(reminder)
+    const needsStock = !record && (entry.date >= now.date || entry.status !== 'unconfirmed')
+    const warning = needsStock ? describeUnusableStock(items, now.date, t) : null
+    const notes = compact([
+      occurrence && total && t('doses.doseNumber', { number: occurrence.doseNumber, total }),
+      entry.status === 'snoozed' && lowerFirst(describeDoseStatus(entry, now, i18n)),
+      needsStock &&
+        !warning &&
+        forecast?.kind === 'runsOut' &&
+        describeForecast(forecast, now.date, i18n),
+    ])
+    const doseLabel = compact([entry.medicineName, entry.time, entry.personName]).join(', ')
 
-  const controls = hasControls && (
-    <Row style={styles.controls}>
-      <Button
-        variant="text"
-        label={t('doses.skip')}
-        aria-label={`${t('doses.skip')}: ${doseLabel}`}
-        onPress={() => answerDoses([entry], 'skipped')}
+    const controls = hasControls && (
+      <Row style={styles.controls}>
+        <Button
+          variant="text"
+          label={t('doses.skip')}
+          aria-label={`${t('doses.skip')}: ${doseLabel}`}
+          onPress={() => answerDoses([entry], 'skipped')}
+        />
+        <IconButton
+          variant="outline"
+          icon="check"
+          label={`${t('doses.take')}: ${doseLabel}`}
+          onPress={() => answerDoses([entry], 'taken')}
+        />
+      </Row>
+    )
+
+    return (
+      <DoseRow
+        entry={entry}
+        isInGroup
+        notes={notes}
+        warning={warning}
+        controls={controls}
+        onPress={editDose}
       />
-      <IconButton
-        variant="outline"
-        icon="check"
-        label={`${t('doses.take')}: ${doseLabel}`}
-        onPress={() => answerDoses([entry], 'taken')}
-      />
-    </Row>
-  )
-
-  return (
-    <DoseRow
-      entry={entry}
-      isInGroup
-      notes={notes}
-      warning={warning}
-      controls={controls}
-      onPress={editDose}
-    />
-  )
-}
+    )
+  },
+  isEqual,
+)
 
 const styles = StyleSheet.create({
   controls: { paddingVertical: SPACING.sm },

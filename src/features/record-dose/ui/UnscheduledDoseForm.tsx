@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot'
 import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { useCabinet, type CabinetItem } from '@/entities/cabinet-item'
+import { useMedicineItems, type CabinetItem } from '@/entities/cabinet-item'
 import {
   describeDose,
   getDefaultDose,
@@ -32,7 +32,7 @@ export function UnscheduledDoseForm({ item, onDone }: UnscheduledDoseFormProps) 
   const formatter = useFormatter()
   const now = useCurrentTime()
   const reminders = useReminders()
-  const items = useCabinet().itemsByMedicineKey.get(item.medicineKey) ?? []
+  const items = useMedicineItems(item.medicineKey)
   const showAnswerToast = useAnswerToast()
   const [id] = useState(createUuid)
   const [takenTime, setTakenTime] = useState<ZonedTime>()

@@ -24,7 +24,7 @@ export const CABINET_SCHEMA = [
     daysAfterOpening INTEGER,
     effectiveExpiryDate TEXT AS (
       min(expiryDate, coalesce(date(openedDate, daysAfterOpening || ' days'), expiryDate))
-    ),
+    ) STORED,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   ) STRICT`,

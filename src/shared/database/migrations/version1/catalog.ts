@@ -17,7 +17,8 @@ const PRODUCT_TABLE_DEFINITION = `(
     hasCharacteristics INTEGER NOT NULL,
     hasDetails INTEGER NOT NULL,
     fetchedAt TEXT NOT NULL,
-    packs TEXT NOT NULL
+    packs TEXT NOT NULL,
+    UNIQUE (id, searchText, foldedText)
   ) STRICT`
 
 const GTIN_TABLE_DEFINITION = `(
