@@ -1,0 +1,40 @@
+import { seedHousehold, type Tour } from './tour'
+
+export const visitSettings: Tour = async ({ app, page, device, inspectScreen }) => {
+  await seedHousehold(device)
+  await app.selectTab('common.tabs.settings')
+  await inspectScreen('settings', 'catalog.download.start')
+  await app.pressButton('catalog.refresh.title')
+  await inspectScreen('refresh result', 'catalog.refresh.finished')
+  await app.closeOverlay()
+
+  for (const [title, rowKey, expectedKey] of [
+    ['expiry rules', 'settings.expiry.title', 'settings.expiry.rulesHeader'],
+    ['alerts', 'sync.alerts.title', 'sync.alerts.troubleshooting'],
+    ['privacy', 'settings.privacy.title', 'settings.privacy.message'],
+    ['delete all data', 'settings.deleteData.title', 'settings.deleteData.warning'],
+  ] as const) {
+    await app.pressButton(rowKey)
+    await inspectScreen(title, expectedKey)
+    await app.goBack()
+  }
+
+  await app.pressButton('sync.calendar.title')
+  await inspectScreen('calendar', 'sync.calendar.choose')
+  await device.setPermission('calendar', false)
+  await inspectScreen('calendar denied', 'sync.calendar.access.title')
+  await app.goBack()
+
+  await app.pressButton('settings.backup.title')
+  await inspectScreen('backup', 'settings.backup.export.title')
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.pressButton('settings.backup.export.action'),
+  ])
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    app.pressButton('settings.backup.restore.action'),
+  ])
+  await fileChooser.setFiles(await download.path())
+  await inspectScreen('restore dialog', 'settings.backup.restore.confirmTitle')
+}
