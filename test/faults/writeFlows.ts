@@ -60,6 +60,11 @@ export const WRITE_FLOWS: Record<string, WriteFlow> = {
     run: async ({ app }) =>
       addItem(app.services, buildCabinetItem({ photoPath: await takePhoto(app) })),
   },
+  'add a typed refill of a stored medicine': {
+    run: ({ app, item }) =>
+      addItem(app.services, buildCabinetItem({ form: 'tablet' }), item.medicineKey),
+    expectedTabletCount: 90,
+  },
   'merge a duplicate': {
     run: async ({ app, item }) =>
       mergeIntoItem(app.services, item, { ...item, packCount: 1, photoPath: await takePhoto(app) }),

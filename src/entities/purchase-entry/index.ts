@@ -1,6 +1,7 @@
 export * from './api/purchaseEntryRepository'
 export * from './model/buyList'
 export * from './model/clearFulfilledEntries'
+export * from './model/mergeMedicineKeys'
 export * from './model/purchaseEntry'
 export * from './model/purchaseEntryStore'
 export { SHORTAGE_HORIZON_DAYS, type Shortage } from './model/shortage'

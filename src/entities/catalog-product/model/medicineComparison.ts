@@ -1,5 +1,5 @@
 import { getFormGroup, isFormGroup } from './formGroup'
-import { parseMedicineKey } from './medicineKey'
+import { isManualKey, parseMedicineKey } from './medicineKey'
 import { normalizeStrength } from './strength'
 import { listSubstanceKeys } from './substanceKey'
 
@@ -19,9 +19,28 @@ const FORM_TRAIT_PATTERNS = [
   /^(aerozol|zel|roztwor|plyn).*(ustnej|dziasl)/,
 ]
 
+/** What people mean by "tablets" and "capsules". Any other group holds unlike forms. */
+const PLAIN_FORM_PATTERN = /^(tablet|tabletki( powlekane)?|capsule|kapsulki)$/
+
+/** The name in a key has a space for a decimal separator: `bisocard 2 5 mg`. */
+const NAME_STRENGTH_PATTERN = /^\D+ (\d+(?: \d\d?)?) ?(?:mg|mcg)?$/
+
+/** True when either key is manual, and nothing but the name is known to differ. */
+export function areKeysCompatible(medicineKey: string, otherMedicineKey: string): boolean {
+  const first = parseMedicineKey(medicineKey)
+  const second = parseMedicineKey(otherMedicineKey)
+  return (
+    (isManualKey(medicineKey) || isManualKey(otherMedicineKey)) &&
+    !hasDifferentGroup(first.form, second.form) &&
+    !isKnownToDiffer(first.strength, second.strength) &&
+    !isKnownToDiffer(first.doseVariant, second.doseVariant) &&
+    !isKnownToDiffer(getSingleStrength(medicineKey), getSingleStrength(otherMedicineKey))
+  )
+}
+
 /**
- * Extends key equality to a manual item, whose form is only a group and whose strength may be
- * missing. `possible` means that nothing differs, but the strength of one side is unknown.
+ * Extends key equality to a manual item, whose form is only a group. `possible` means that nothing
+ * differs, but the strength or the form of one side is unknown.
  */
 export function compareMedicineKeys(
   medicineKey: string,
@@ -30,25 +49,36 @@ export function compareMedicineKeys(
   if (medicineKey === otherMedicineKey) return 'same'
   const first = parseMedicineKey(medicineKey)
   const second = parseMedicineKey(otherMedicineKey)
-  if (
-    first.name !== second.name ||
-    !(isFormGroup(first.form) || isFormGroup(second.form)) ||
-    getFormGroup(first.form) !== getFormGroup(second.form) ||
-    isKnownToDiffer(first.strength, second.strength) ||
-    isKnownToDiffer(first.doseVariant, second.doseVariant)
-  ) {
+  if (first.name !== second.name || !areKeysCompatible(medicineKey, otherMedicineKey)) {
     return 'different'
   }
-  return first.strength === second.strength && first.doseVariant === second.doseVariant
+  return first.strength === second.strength &&
+    first.doseVariant === second.doseVariant &&
+    getFormGroup(first.form) === getFormGroup(second.form)
     ? 'same'
     : 'possible'
+}
+
+/** False when the group of the key's form leaves it open: cream or ointment, eye or ear drops. */
+export function isFormSetByGroup(medicineKey: string): boolean {
+  return PLAIN_FORM_PATTERN.test(parseMedicineKey(medicineKey).form)
+}
+
+/** A catalog key is the most specific, then a manual one with a strength, then one with a form. */
+export function isMoreSpecificKey(medicineKey: string, otherMedicineKey: string): boolean {
+  function getRank(key: string) {
+    const { strength, form } = parseMedicineKey(key)
+    if (!isManualKey(key)) return 4
+    return (strength || getSingleStrength(key) ? 2 : 0) + (form === 'other' ? 0 : 1)
+  }
+  return getRank(medicineKey) > getRank(otherMedicineKey)
 }
 
 /** False for forms that differ only in detail, such as plain and film-coated tablets. */
 export function hasDifferentForm(medicine: Medicine, otherMedicine: Medicine): boolean {
   const { form } = parseMedicineKey(medicine.medicineKey)
   const { form: otherForm } = parseMedicineKey(otherMedicine.medicineKey)
-  if (getFormGroup(form) !== getFormGroup(otherForm)) return true
+  if (hasDifferentGroup(form, otherForm)) return true
   if (isFormGroup(form) || isFormGroup(otherForm)) return false
   return FORM_TRAIT_PATTERNS.some(pattern => pattern.test(form) !== pattern.test(otherForm))
 }
@@ -76,6 +106,18 @@ function reorderAmounts(strength: string, source: Medicine, target: Medicine): s
   return targetKeys
     .map((key, index) => amounts[sourceKeys.indexOf(key)] ?? amounts[index])
     .join('+')
+}
+
+/** A manual item whose form was left blank has the group `other`. */
+function hasDifferentGroup(form: string, otherForm: string): boolean {
+  return form !== 'other' && otherForm !== 'other' && getFormGroup(form) !== getFormGroup(otherForm)
+}
+
+/** Includes a strength that was typed in the name. Empty for a concentration or a combination. */
+function getSingleStrength(medicineKey: string): string {
+  const { name, strength } = parseMedicineKey(medicineKey)
+  if (strength) return /^[\d.]+(mg|iu)?$/.test(strength) ? strength : ''
+  return NAME_STRENGTH_PATTERN.exec(name)?.[1]!.replace(' ', '.') ?? ''
 }
 
 function isKnownToDiffer(value: string, otherValue: string): boolean {

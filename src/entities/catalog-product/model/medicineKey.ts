@@ -1,6 +1,6 @@
 import { compact, memoize, uniqBy } from 'es-toolkit'
 import { normalizeText } from '@/shared/lib/text'
-import { getFormGroup } from './formGroup'
+import { getFormGroup, isFormGroup } from './formGroup'
 import { normalizeWords } from './medicineName'
 import { normalizeStrength } from './strength'
 
@@ -52,6 +52,11 @@ export const parseMedicineKey = memoize((medicineKey: string) => {
   const [name = '', strength = '', form = '', doseVariant = ''] = medicineKey.split('|')
   return { name, strength, form, doseVariant } as const
 })
+
+/** True for a key that was built from typed fields, whose form is only a group. */
+export function isManualKey(medicineKey: string): boolean {
+  return isFormGroup(parseMedicineKey(medicineKey).form)
+}
 
 /**
  * What sets the dose of a pack when the product's strength does not: the content of a single-dose

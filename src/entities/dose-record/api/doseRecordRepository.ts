@@ -168,3 +168,16 @@ export async function deleteDoseRecords(
   await transaction.execute(`DELETE FROM doseRecords WHERE ${condition}`, parameters)
   transaction.markChanged('doseRecords')
 }
+
+/** Includes the records of items that were removed. */
+export async function moveDoseRecords(
+  transaction: Transaction,
+  previousKey: string,
+  medicineKey: string,
+): Promise<void> {
+  await transaction.execute('UPDATE doseRecords SET medicineKey = ? WHERE medicineKey = ?', [
+    medicineKey,
+    previousKey,
+  ])
+  transaction.markChanged('doseRecords')
+}

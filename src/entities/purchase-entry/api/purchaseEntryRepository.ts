@@ -33,6 +33,19 @@ export async function deletePurchaseEntries(
   transaction.markChanged('purchaseEntries')
 }
 
+/** `newKeys` maps a medicine key to the one that replaces it. */
+export async function movePurchaseEntries(
+  transaction: Transaction,
+  newKeys: ReadonlyMap<string | null, string>,
+): Promise<void> {
+  const movedEntries = (await listPurchaseEntries(transaction)).flatMap(entry => {
+    const medicineKey = newKeys.get(entry.medicineKey)
+    return medicineKey && medicineKey !== entry.medicineKey ? { ...entry, medicineKey } : []
+  })
+  await deletePurchaseEntries(transaction, movedEntries)
+  await insertPurchaseEntries(transaction, movedEntries)
+}
+
 /** Call it after deleting items: a dismissal holds the name of its medicine. */
 export async function deleteOrphanDismissals(transaction: Transaction): Promise<void> {
   await transaction.execute(

@@ -1,13 +1,12 @@
+import { partition } from 'es-toolkit'
 import {
   getEffectiveExpiryDate,
   isUsableItem,
   type Cabinet,
   type CabinetItem,
 } from '@/entities/cabinet-item'
-import { compareMedicineKeys, parseMedicineKey } from '@/entities/catalog-product'
 import type { StockForecast } from '@/entities/dose-record'
 import type { IsoDate } from '@/shared/lib/date'
-import { indexBy } from '@/shared/lib/indexBy'
 
 export const SHORTAGE_HORIZON_DAYS = 7
 
@@ -38,25 +37,10 @@ export function listShortages({
   forecasts,
   today,
 }: ShortageSources): Shortage[] {
-  const shortages: Shortage[] = []
-  const stockedKeys: string[] = []
-  for (const [medicineKey, items] of itemsByMedicineKey) {
-    const shortage = findShortage(items, forecasts.get(medicineKey), today)
-    if (shortage) shortages.push(shortage)
-    else stockedKeys.push(medicineKey)
-  }
-
-  // A scanned pack replaces a manually entered one, although their keys differ.
-  const stockedKeysByName = indexBy(stockedKeys, key => [parseMedicineKey(key).name])
-  const isReplaced = ({ item: { medicineKey } }: Shortage) =>
-    stockedKeysByName
-      .get(parseMedicineKey(medicineKey).name)
-      ?.some(key => compareMedicineKeys(key, medicineKey) !== 'different')
-
-  return [
-    ...shortages.filter(shortage => shortage.affectsDoses),
-    ...shortages.filter(shortage => !shortage.affectsDoses && !isReplaced(shortage)),
-  ]
+  const shortages = [...itemsByMedicineKey].flatMap(
+    ([medicineKey, items]) => findShortage(items, forecasts.get(medicineKey), today) ?? [],
+  )
+  return partition(shortages, shortage => shortage.affectsDoses).flat()
 }
 
 function findShortage(

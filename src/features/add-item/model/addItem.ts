@@ -11,7 +11,7 @@ import {
   type CabinetItem,
   type ItemDetails,
 } from '@/entities/cabinet-item'
-import { clearFulfilledEntries } from '@/entities/purchase-entry'
+import { clearFulfilledEntries, mergeMedicineKeys } from '@/entities/purchase-entry'
 import type { Transaction } from '@/shared/database'
 import { getMonth, toIsoDateTime } from '@/shared/lib/date'
 import { createUuid } from '@/shared/lib/uuid'
@@ -25,7 +25,12 @@ export type NewItem = ItemDraft & ItemDetails & Pick<CabinetItem, 'medicineKey'>
 /** Packs that disagree on one of these cannot be counted together. */
 const PACK_FIELDS = ['catalogProductId', 'unit', 'unitsPerPack'] as const
 
-export function addItem({ database, clock }: AppServices, newItem: NewItem): Promise<CabinetItem> {
+/** `stockKey` is the key of the medicine in the cabinet that the item is more stock of. */
+export function addItem(
+  { database, clock }: AppServices,
+  newItem: NewItem,
+  stockKey = newItem.medicineKey,
+): Promise<CabinetItem> {
   const now = toIsoDateTime(clock.getTimestamp())
   const {
     catalogProductId = null,
@@ -33,9 +38,10 @@ export function addItem({ database, clock }: AppServices, newItem: NewItem): Pro
     photoPath = null,
     daysAfterOpening = null,
   } = newItem
-  return database.runTransaction(transaction =>
+  return database.runTransaction(async transaction =>
     savePurchase(transaction, clock, {
       ...newItem,
+      medicineKey: await mergeMedicineKeys(transaction, stockKey, newItem.medicineKey),
       id: createUuid(),
       catalogProductId,
       gtin,

@@ -18,7 +18,7 @@ interface DetailsStepProps {
 
 export function DetailsStep({ draft, form, onSaved, onFinish, onScanNext }: DetailsStepProps) {
   const { t } = useTranslation()
-  const saveNewItem = useSaveNewItem()
+  const saveNewItem = useSaveNewItem(draft)
   // The buttons still respond during the transition that follows a save.
   const isSavedRef = useRef(false)
 

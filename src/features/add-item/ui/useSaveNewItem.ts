@@ -1,18 +1,25 @@
 import { useTranslation } from 'react-i18next'
-import { getItemTitle, MAX_PACK_COUNT, type CabinetItem } from '@/entities/cabinet-item'
+import {
+  getItemTitle,
+  MAX_PACK_COUNT,
+  useRefillQuestion,
+  type CabinetItem,
+} from '@/entities/cabinet-item'
 import { useFormatter } from '@/shared/i18n'
 import { getMonth } from '@/shared/lib/date'
 import { requestNotificationPermission, useServices } from '@/shared/services'
 import { useDialog, useToast } from '@/shared/ui'
 import { addItem, findDuplicateItem, mergeIntoItem, type NewItem } from '../model/addItem'
+import type { ItemDraft } from '../model/itemDraft'
 
-/** Returns `saveNewItem`, which asks about a duplicate and resolves false if nothing was saved. */
-export function useSaveNewItem(): (newItem: NewItem) => Promise<boolean> {
+/** Returns `saveNewItem`, which may ask about a stored item and resolves false if it saved nothing. */
+export function useSaveNewItem(draft: ItemDraft): (newItem: NewItem) => Promise<boolean> {
   const { t } = useTranslation()
   const services = useServices()
   const { formatMonthYear } = useFormatter()
   const { showDialog } = useDialog()
   const showToast = useToast()
+  const resolveStockKey = useRefillQuestion()
 
   function askAboutDuplicate(duplicate: CabinetItem, newItem: NewItem) {
     return showDialog({
@@ -52,7 +59,9 @@ export function useSaveNewItem(): (newItem: NewItem) => Promise<boolean> {
       if (choice === null) return false
       if (choice === 'merge') return mergeDuplicate(duplicate, newItem)
     }
-    await addItem(services, newItem)
+    const stockKey = await resolveStockKey(newItem, draft.medicineKey)
+    if (stockKey === null) return false
+    await addItem(services, newItem, stockKey)
     showToast({ title: t('cabinet.add.added') })
     await requestNotificationPermission(services)
     return true

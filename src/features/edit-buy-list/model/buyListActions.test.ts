@@ -52,9 +52,9 @@ describe('derived lines', () => {
     ['an expired and a usable pack', [{ expiryDate: '2026-12-31' }, {}], []],
     ['another strength in stock', [{ packCount: 0 }, { strength: '1 g' }], ['outOfStock']],
     [
-      'a manual item replaced by a scan',
+      'a manual item that was kept apart from a scanned one',
       [{ packCount: 0, form: 'tablet', strength: null }, {}],
-      [],
+      ['outOfStock'],
     ],
   ])('handles %s', async (_description, items, expectedReasons) => {
     for (const fields of items) await saveItem(fields)

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import type { ProductFields } from '@/entities/cabinet-item'
-import { useIsOnBuyList } from '@/entities/purchase-entry'
+import { describeMedicine, type ProductFields } from '@/entities/cabinet-item'
+import { MAX_PURCHASE_NAME_LENGTH, useIsOnBuyList } from '@/entities/purchase-entry'
 import { useServices } from '@/shared/services'
 import { Button, useAction, useToast } from '@/shared/ui'
 import { addBuyLine } from '../model/buyListActions'
-import { describeMedicine } from '../model/buyListText'
 
 interface AddToBuyListButtonProps {
   medicine: ProductFields
@@ -17,7 +16,8 @@ export function AddToBuyListButton({ medicine, onOpenList }: AddToBuyListButtonP
   const showToast = useToast()
   const { medicineKey } = medicine
   const [addLine] = useAction(async () => {
-    await addBuyLine(services, { name: describeMedicine(medicine, t), medicineKey })
+    const name = describeMedicine(medicine, t).slice(0, MAX_PURCHASE_NAME_LENGTH)
+    await addBuyLine(services, { name, medicineKey })
     showToast({ title: t('stock.buyList.added') })
   })
   return useIsOnBuyList(medicineKey) ? (

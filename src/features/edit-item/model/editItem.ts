@@ -10,7 +10,7 @@ import {
   type CabinetItem,
   type ItemDetails,
 } from '@/entities/cabinet-item'
-import { clearFulfilledEntries } from '@/entities/purchase-entry'
+import { clearFulfilledEntries, mergeMedicineKeys } from '@/entities/purchase-entry'
 import { toIsoDateTime, type IsoDateTime } from '@/shared/lib/date'
 import type { Hundredths } from '@/shared/lib/quantity'
 import { createUuid } from '@/shared/lib/uuid'
@@ -19,24 +19,30 @@ import type { AppServices } from '@/shared/services'
 
 type EditedFields = ItemDetails & Pick<CabinetItem, 'photoPath'>
 
+/** Receives the stored item, and returns it changed, followed by any items split from it. */
+type ItemUpdate = (item: CabinetItem, now: IsoDateTime) => [CabinetItem, ...CabinetItem[]]
+
 export type Opening = Pick<CabinetItem, 'openedDate' | 'daysAfterOpening'>
 
 /**
  * Applies the difference between `editedFields` and `initialItem`, which is the item as the form
- * opened it. A dose that was deducted since then therefore stays deducted.
+ * opened it. A dose that was deducted since then therefore stays deducted. `stockKey` is the key
+ * of the medicine in the cabinet that the edited item is stock of.
  */
 export async function editItem(
   services: AppServices,
   initialItem: CabinetItem,
   editedFields: EditedFields,
+  stockKey?: string,
 ): Promise<void> {
   const { packCount, unit, unitsPerPack, ...otherFields } = editedFields
   const changes = pickBy(otherFields, (value, field) => !isEqual(value, initialItem[field]))
-  await updateItem(services, initialItem.id, (item, now) => {
+  const applyChanges: ItemUpdate = (item, now) => {
     const resizedItem = applyPackSize(item, { unit, unitsPerPack }, now)
     const countedItem = addPacks(resizedItem, packCount - initialItem.packCount, now)
     return [applyItemDetails(countedItem, { ...countedItem, ...changes })]
-  })
+  }
+  await updateItem(services, initialItem.id, applyChanges, stockKey)
   await deleteUnusedPhotos(services, [initialItem.photoPath])
 }
 
@@ -96,11 +102,11 @@ function applyPackSize(
     : markRecounted({ ...item, ...size, usedUnitCount: 0 }, now)
 }
 
-/** `update` receives the stored item, and returns it changed, followed by any items split from it. */
 function updateItem(
   { database, clock }: AppServices,
   itemId: string,
-  update: (item: CabinetItem, now: IsoDateTime) => [CabinetItem, ...CabinetItem[]],
+  update: ItemUpdate,
+  stockKey?: string,
 ): Promise<void> {
   return database.runTransaction(async transaction => {
     const { timestamp, date } = getCurrentTime(clock)
@@ -111,6 +117,7 @@ function updateItem(
       transaction,
       items.map(item => ({ ...item, updatedAt })),
     )
+    if (stockKey) await mergeMedicineKeys(transaction, stockKey, items[0].medicineKey)
     if (items[0].packCount > storedItem.packCount)
       await clearFulfilledEntries(transaction, items[0], date)
   })

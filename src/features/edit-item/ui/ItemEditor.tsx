@@ -1,10 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
+  applyItemDetails,
   ItemFormFields,
   PhotoField,
   useItemForm,
   usePhotoDraft,
+  useRefillQuestion,
   type CabinetItem,
 } from '@/entities/cabinet-item'
 import { useServices } from '@/shared/services'
@@ -23,6 +25,7 @@ export function ItemEditor({ item, onSaved }: { item: CabinetItem; onSaved: () =
   const { t } = useTranslation()
   const services = useServices()
   const showToast = useToast()
+  const resolveStockKey = useRefillQuestion()
   const [initialItem] = useState(item)
   const [isSaved, setIsSaved] = useState(false)
   const form = useItemForm(initialItem)
@@ -33,7 +36,9 @@ export function ItemEditor({ item, onSaved }: { item: CabinetItem; onSaved: () =
 
   const [submitForm, isSaving] = useAction(
     form.handleSubmit(async details => {
-      await editItem(services, initialItem, { ...details, photoPath })
+      const stockKey = await resolveStockKey(applyItemDetails(item, details), item.medicineKey)
+      if (stockKey === null) return
+      await editItem(services, initialItem, { ...details, photoPath }, stockKey)
       setIsSaved(true)
       showToast({ title: t('cabinet.editor.saved') })
       allowLeaving()

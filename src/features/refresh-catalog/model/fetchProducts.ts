@@ -4,7 +4,7 @@ import {
   createCatalogApi,
   getMedicineKey,
   getProduct,
-  isFormGroup,
+  isManualKey,
   lookUpGtin,
   parseMedicineKey,
   RegisterError,
@@ -30,8 +30,9 @@ export function getRequestKey({ catalogProductId, gtin }: CabinetItem): string |
 
 /** Null for a name that the user typed, which must not leave the phone. */
 function getCatalogName(item: CabinetItem): string | null {
-  const { name, form } = parseMedicineKey(item.medicineKey)
-  const hasCatalogName = !isFormGroup(form) && parseMedicineKey(getMedicineKey(item)).name === name
+  const { name } = parseMedicineKey(item.medicineKey)
+  const hasCatalogName =
+    !isManualKey(item.medicineKey) && parseMedicineKey(getMedicineKey(item)).name === name
   return hasCatalogName ? item.name : null
 }
 

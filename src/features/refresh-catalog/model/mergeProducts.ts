@@ -3,7 +3,7 @@ import { getProductFields, type CabinetItem } from '@/entities/cabinet-item'
 import {
   findPack,
   getMedicineKey,
-  isFormGroup,
+  isManualKey,
   parseMedicineKey,
   type CatalogProduct,
   type ProductVersion,
@@ -20,8 +20,8 @@ function mergeProduct(
   const linkedParts = parseMedicineKey(item.medicineKey)
   const itemParts = parseMedicineKey(getMedicineKey(item))
   const productParts = parseMedicineKey(fields.medicineKey)
-  // A linked item keeps a manual key, whose form is a group, when that holds its stock together.
-  const hasCatalogKey = item.catalogProductId !== null && !isFormGroup(linkedParts.form)
+  // A linked item keeps a manual key when that holds its stock together.
+  const hasCatalogKey = item.catalogProductId !== null && !isManualKey(item.medicineKey)
   const isOutdated = (field: 'name' | 'strength' | 'form') =>
     hasCatalogKey &&
     itemParts[field] === linkedParts[field] &&

@@ -7,11 +7,7 @@ import {
   saveProducts,
   type ProductVersion,
 } from '@/entities/catalog-product'
-import {
-  deletePurchaseEntries,
-  insertPurchaseEntries,
-  listPurchaseEntries,
-} from '@/entities/purchase-entry'
+import { movePurchaseEntries } from '@/entities/purchase-entry'
 import { updateSettings } from '@/entities/settings'
 import type { Transaction } from '@/shared/database'
 import { toIsoDateTime, type IsoDateTime } from '@/shared/lib/date'
@@ -42,18 +38,6 @@ export interface RefreshedItem {
 
 export const catalogRefreshStore: StoreDefinition<TaskState<RefreshProgress>> = {
   initialState: null,
-}
-
-async function movePurchaseEntries(
-  transaction: Transaction,
-  newKeys: ReadonlyMap<string | null, string>,
-) {
-  const movedEntries = (await listPurchaseEntries(transaction)).flatMap(entry => {
-    const medicineKey = newKeys.get(entry.medicineKey)
-    return medicineKey && medicineKey !== entry.medicineKey ? { ...entry, medicineKey } : []
-  })
-  await deletePurchaseEntries(transaction, movedEntries)
-  await insertPurchaseEntries(transaction, movedEntries)
 }
 
 async function applyResults(
