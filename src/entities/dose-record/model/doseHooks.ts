@@ -1,13 +1,14 @@
 import { keepPreviousData } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { useCabinet } from '@/entities/cabinet-item'
-import { useReminders } from '@/entities/dose-reminder'
+import { useReminders, type Occurrence } from '@/entities/dose-reminder'
+import { addDays } from '@/shared/lib/date'
 import { useCurrentTime, useDatabaseQuery } from '@/shared/services'
 import { loadDoseLog } from '../api/doseLogQueries'
 import { listDoseRecords } from '../api/doseRecordRepository'
 import { listDoseEntries, type DoseSources } from './doseEntry'
 import type { DoseQuery } from './doseRecord'
-import { getDuePeriod } from './doseStatus'
+import { getDuePeriod, isRequested } from './doseStatus'
 import { forecastStock, type ForecastOptions, type StockForecast } from './stockForecast'
 
 export function useDoseSources(): DoseSources {
@@ -27,6 +28,19 @@ export function useDoseEntries(query: DoseQuery) {
   })
   const entries = useMemo(() => data && listDoseEntries(sources, data, now), [sources, data, now])
   return { entries, isError, refetch }
+}
+
+/** The occurrences that are due or snoozed, in time order. Empty until the records are read. */
+export function useDueDoses(): Occurrence[] {
+  const { date } = useCurrentTime()
+  const { entries } = useDoseEntries({ fromDate: addDays(date, -1), toDate: date })
+  return useMemo(
+    () =>
+      (entries ?? [])
+        .filter(({ status }) => isRequested(status))
+        .map(({ occurrence }) => occurrence!),
+    [entries],
+  )
 }
 
 /** Empty until today's records are read. */

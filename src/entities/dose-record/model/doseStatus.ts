@@ -36,6 +36,10 @@ export function getUnansweredStatus(
   return snoozeTimestamp > start.timestamp || isUpcoming(dose, start) ? 'due' : 'unconfirmed'
 }
 
+export function isRequested(status: DoseStatus): boolean {
+  return status === 'due' || status === 'snoozed'
+}
+
 /** A dose is no longer asked for once its reminder was stopped or states another dose. */
 export function getOccurrenceStatus(
   reminder: DoseReminder,
@@ -44,8 +48,7 @@ export function getOccurrenceStatus(
   duePeriod: DuePeriod,
 ): UnansweredStatus {
   const status = getUnansweredStatus(occurrence, snooze, duePeriod)
-  const isRequested = status === 'due' || status === 'snoozed'
-  return isRequested && isOccurrenceSuperseded(reminder, occurrence, duePeriod.end.date)
+  return isRequested(status) && isOccurrenceSuperseded(reminder, occurrence, duePeriod.end.date)
     ? 'unconfirmed'
     : status
 }

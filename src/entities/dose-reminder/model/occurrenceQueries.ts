@@ -4,6 +4,7 @@ import {
   getCurrentRevision,
   getRevisionAtTime,
   getRevisionOnDate,
+  hasDoseTime,
   listScheduledDoses,
   type DoseReminder,
 } from './doseReminder'
@@ -13,6 +14,7 @@ import {
   type DayContext,
   type Occurrence,
   type OccurrenceRef,
+  type ScheduledDose,
 } from './occurrence'
 import {
   countOccurrences,
@@ -115,13 +117,15 @@ export function isOccurrenceSuperseded(
 ): boolean {
   const revision = getRevisionOnDate(reminder, today)
   if (revision.state !== 'enabled') return true
-  return (
-    revision !== getRevisionAtTime(reminder, occurrence) &&
-    !listScheduledDoses(revision).some(
-      dose =>
-        dose.doseTimeId === occurrence.doseTimeId &&
-        dose.personName === occurrence.personName &&
-        isSameDose(dose, occurrence),
-    )
-  )
+  if (revision === getRevisionAtTime(reminder, occurrence)) return false
+
+  // A time that moved across midnight, or was replaced in two edits, has a new id.
+  const dayStartRevision = getRevisionOnDate(reminder, addDays(occurrence.date, -1))
+  const isCounterpart = (dose: ScheduledDose) =>
+    hasDoseTime(revision, occurrence)
+      ? dose.doseTimeId === occurrence.doseTimeId
+      : !hasDoseTime(dayStartRevision, dose)
+  return !listScheduledDoses(revision)
+    .filter(isCounterpart)
+    .some(dose => dose.personName === occurrence.personName && isSameDose(dose, occurrence))
 }

@@ -1,6 +1,6 @@
 import type { i18n } from 'i18next'
 import { useMemo } from 'react'
-import { useDayContext, useDoseEntries } from '@/entities/dose-record'
+import { useDayContext, useDueDoses } from '@/entities/dose-record'
 import {
   describeReminderStatus,
   getReminderStatus,
@@ -9,7 +9,6 @@ import {
   type Occurrence,
   type ReminderStatus,
 } from '@/entities/dose-reminder'
-import { addDays } from '@/shared/lib/date'
 
 /** `due` also applies to a course whose last dose is due. */
 export type DisplayStatus = ReminderStatus | 'due'
@@ -21,17 +20,14 @@ export interface StatusContext extends DayContext {
 
 export function useStatusContext(): StatusContext {
   const context = useDayContext()
-  const today = context.now.date
-  const { entries } = useDoseEntries({ fromDate: addDays(today, -1), toDate: today })
-  return useMemo(() => {
-    const dueDoses = (entries ?? [])
-      .filter(({ status }) => status === 'due' || status === 'snoozed')
-      .map(({ occurrence }) => occurrence!)
-    return {
+  const dueDoses = useDueDoses()
+  return useMemo(
+    () => ({
       ...context,
       dueDosesByReminderId: new Map(dueDoses.map(dose => [dose.reminderId, dose])),
-    }
-  }, [context, entries])
+    }),
+    [context, dueDoses],
+  )
 }
 
 export function getDisplayStatus(reminder: DoseReminder, context: StatusContext): DisplayStatus {

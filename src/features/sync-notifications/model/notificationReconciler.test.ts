@@ -31,6 +31,21 @@ describe.each(['android', 'ios'])('on %s', platform => {
     ).toEqual([])
   })
 
+  test('an ignored dose and the later ones each keep one notification with one id', async () => {
+    const { app, addReminder, listAlertTimes, listDisplayed, listPending } = await createFixture()
+    await addReminder({ times: ['08:00', '14:00'], doseCount: 4 })
+    const listIds = async () =>
+      [...(await listDisplayed()), ...(await listPending())].map(({ id }) => id)
+    const expectedIds = await listIds()
+    await app.advanceTo('2027-01-11T09:00')
+
+    for (let count = 0; count < 3; count++) await app.services.reconcileDevice()
+
+    expect([new Set(expectedIds).size, await listIds()]).toEqual([4, expectedIds])
+    await app.advanceTo('2027-01-11T15:00')
+    expect(listAlertTimes()).toEqual(['01-11 08:00', '01-11 14:00'])
+  })
+
   test('a restart schedules lost notifications again, within 30 statements', async () => {
     const { app, notifier, addCalendarReminder } = await createFixture()
     await addCalendarReminder()
