@@ -19,6 +19,16 @@ const ITEMS = [
   { id: 'ok', name: 'Alerzyna', manufacturer: 'Nordmed', expiryDate: '2027-05-31', packCount: 2 },
 ]
 
+async function swipeRow(page, name) {
+  const row = getItemRows(page, name)
+  await row.dragTo(row, {
+    sourcePosition: { x: 300, y: 30 },
+    targetPosition: { x: 60, y: 30 },
+    steps: 10,
+    force: true,
+  })
+}
+
 test('a fresh install shows the empty state', async ({ page }) => {
   await expect(page.getByText('Your cabinet is empty')).toBeVisible()
   for (const name of ['Scan', 'Add manually', 'Do I have it?']) {
@@ -38,6 +48,27 @@ test('an item that expires in 20 days is soon and gets only the 7-day notice', a
   expect(await device.listPendingNotifications()).toMatchObject([
     { fireAt: '2027-01-24T08:00:00.000Z' },
   ])
+})
+
+test('a search updates the rows below the screen and closes a reused row', async ({
+  page,
+  device,
+}) => {
+  const items = ['Alerzyna', 'Dolvira'].flatMap(name =>
+    Array.from({ length: 30 }, (_, index) => ({ name: `${name} ${index + 10}` })),
+  )
+  await device.seedDatabase({ items })
+  await swipeRow(page, 'Alerzyna 10')
+  await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible()
+
+  await getTextField(page, 'Search your cabinet').fill('dolvira')
+
+  await expect(getItemRows(page, 'Dolvira 20')).toHaveCount(1)
+  await expect(getItemRows(page, 'Alerzyna')).toHaveCount(0)
+  await expect(page.getByRole('button', { name: 'Delete' })).toBeHidden()
+  const listOffsets = () =>
+    getItemRows(page).evaluateAll(rows => rows.map(row => row.getBoundingClientRect().left))
+  await expect.poll(async () => new Set(await listOffsets()).size).toBe(1)
 })
 
 test.describe('with items', () => {
@@ -100,17 +131,22 @@ test.describe('with items', () => {
   })
 
   test('a swipe offers Delete, which asks for confirmation', async ({ page }) => {
-    const row = getItemRows(page, 'Dolvira')
-    await row.dragTo(row, {
-      sourcePosition: { x: 300, y: 30 },
-      targetPosition: { x: 60, y: 30 },
-      steps: 10,
-      force: true,
-    })
+    await swipeRow(page, 'Dolvira')
     await pressButton(page, 'Delete')
     await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
     await expect(getItemRows(page)).toHaveCount(2)
     await expect(page.getByRole('button', { name: 'Delete' })).toBeHidden()
+  })
+
+  test('a tap on a swiped row closes it, and the next tap opens the item', async ({ page }) => {
+    const editButton = page.getByRole('button', { name: 'Edit' })
+    const tapRow = () => getItemRows(page, 'Alerzyna').click({ position: { x: 300, y: 30 } })
+    await swipeRow(page, 'Alerzyna')
+    await expect(editButton).toBeVisible()
+    await tapRow()
+    await expect(editButton).toBeHidden()
+    await tapRow()
+    await expect(page.getByText('Expires in 140 days')).toBeVisible()
   })
 
   test('the stepper and a recount change the amount, down to out of stock', async ({ page }) => {
