@@ -1,7 +1,10 @@
-import type { AppDependencies, DownloadRequest, FileStore } from '@/shared/ports'
+import {
+  TEXT_CHUNK_BYTES,
+  type AppDependencies,
+  type DownloadRequest,
+  type FileStore,
+} from '@/shared/ports'
 import { downloadBytes } from './downloadBytes'
-
-const TEXT_CHUNK_BYTES = 256 * 1024
 
 /** Whole files by relative path: a directory in Node, IndexedDB in the browser. */
 export interface FileBackend {

@@ -1,6 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js'
 import BlobUtil from 'react-native-blob-util'
-import type { FileStore } from '@/shared/ports'
+import { TEXT_CHUNK_BYTES, type FileStore } from '@/shared/ports'
 import {
   CROP_DIRECTORIES,
   resolveStorePath,
@@ -13,7 +13,6 @@ import { clearDirectory, deletePath, getFileSize, moveFile, toFileUri } from './
 import { createUtf8Decoder } from './utf8Decoder'
 
 const { fs } = BlobUtil
-const TEXT_CHUNK_BYTES = 256 * 1024
 
 /** Copies a byte range, clamped to the file, to a staging file and passes that to `operation`. */
 function runWithSlice<Result>(

@@ -1,3 +1,6 @@
+/** Small enough that parsing one chunk of `readTextChunks` does not hold up the UI. */
+export const TEXT_CHUNK_BYTES = 64 * 1024
+
 export interface DownloadProgress {
   receivedBytes: number
   /** Null when the response has no Content-Length. */
