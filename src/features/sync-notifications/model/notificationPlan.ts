@@ -5,7 +5,12 @@ import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { MAX_PENDING_NOTIFICATIONS, type LocalNotification } from '@/shared/ports'
 import { filterAlerts, type AlertGroup, type AlertSources } from './alert'
 import { iterateDoseGroups, listExpiryGroups, listSnoozeGroups } from './alertGroups'
-import { getLoggedKeys, type AlertLogEntry, type DeviceNotifications } from './alertLog'
+import {
+  getLoggedKeys,
+  LOG_RETENTION_MS,
+  type AlertLogEntry,
+  type DeviceNotifications,
+} from './alertLog'
 import { createNotificationBuilder } from './notificationContent'
 import { createRenewalNotices, isNoticeRelevant, RENEWAL_NOTICES } from './statusNotices'
 
@@ -73,9 +78,9 @@ function classifyGroups({ sources, device, log, now }: PlanInput) {
   /** Returns the part of `group` that is still to be scheduled. */
   function classifyGroup(group: AlertGroup): AlertGroup | null {
     const ageMs = now.timestamp - group.timestamp
-    const deliveredAlerts = group.alerts.filter(({ key }) => deliveredKeys.has(key))
-    if (ageMs < 0 && deliveredAlerts.length === 0) return group
-    for (const { key } of deliveredAlerts) openKeys.add(key)
+    // No zone or clock change moves a delivered alert this far ahead.
+    if (ageMs < -LOG_RETENTION_MS) return group
+    for (const { key } of group.alerts) if (deliveredKeys.has(key)) openKeys.add(key)
 
     const isAwaited =
       pendingIds.has(group.id) || (group.kind === 'dose' && ageMs < SCHEDULING_GRACE_MS)
