@@ -29,8 +29,10 @@ export function ItemSummary({ item, note, isAmountInUnits }: ItemSummaryProps) {
   function describeStock() {
     const amountText = describeAmountLeft(item, formatter)
     if (amountText && isAmountInUnits) return amountText
-    const packsText = t('cabinet.packCount', { count: item.packCount })
-    return amountText && item.usedUnitCount > 0 ? `${packsText} (${amountText})` : packsText
+    const count = item.packCount
+    return amountText && item.usedUnitCount > 0
+      ? t('cabinet.packCountWithAmount', { count, amount: amountText })
+      : t('cabinet.packCount', { count })
   }
 
   return (

@@ -46,13 +46,12 @@ export function DoseGroupList({
     )
 
   /** Scrolls to the highlighted or else the first due dose, unless that would hide the notice. */
-  async function revealCurrentGroup() {
+  function revealCurrentGroup() {
     const list = listRef.current
     const index = groups.findIndex(highlightedDoseTimeIds ? isHighlighted : hasDueDose)
     if (list && !hasZoneChanged && index > 0 && index >= list.computeVisibleIndices().endIndex) {
-      await list.scrollToIndex({ index })
-      // The first call stops short when the cards are taller than the list estimated.
-      await listRef.current?.scrollToIndex({ index })
+      // During `onLoad`, the offsets of later cards are still estimates.
+      requestAnimationFrame(() => listRef.current?.scrollToIndex({ index }))
     }
   }
 

@@ -51,7 +51,7 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
   },
   chip: {
     minHeight: 38,
-    paddingHorizontal: spacing.card,
+    paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.sheet,
