@@ -6,15 +6,21 @@ import { CalendarWarning, LeftoverEventsBanner } from '@/features/sync-calendar'
 import { AlertBanner } from '@/features/sync-notifications'
 import { TodayDoses } from '@/features/view-day'
 import type { TabScreenProps } from '@/shared/navigation'
+import { useTheme } from '@/shared/theme'
 import { Column, FixedContent, SegmentedControl, TabLayout } from '@/shared/ui'
 
 const SEGMENTS = ['today', 'medicines', 'history'] as const
 
-/** They scroll with each segment's list, because with large text they can fill the screen. */
 const BANNERS = (
-  <Column>
+  <>
     <AlertBanner />
     <LeftoverEventsBanner />
+  </>
+)
+
+const BANNER_LIST_HEADER = (
+  <Column>
+    {BANNERS}
     {/* Adds a gap below the banners only when there are any. */}
     <Column />
   </Column>
@@ -24,6 +30,8 @@ export function RemindersScreen({ route, navigation }: TabScreenProps<'Reminders
   const { t } = useTranslation()
   const editDose = useDoseEditor()
   const segment = route.params?.segment ?? 'today'
+  // With enlarged text the banners can fill the screen, so they scroll with the list.
+  const header = useTheme().fontScale > 1 ? BANNER_LIST_HEADER : null
 
   return (
     <TabLayout
@@ -34,6 +42,7 @@ export function RemindersScreen({ route, navigation }: TabScreenProps<'Reminders
       }}
     >
       <FixedContent>
+        {!header && BANNERS}
         <SegmentedControl
           options={SEGMENTS.map(value => ({ value, label: t(`reminders.segments.${value}`) }))}
           value={segment}
@@ -41,10 +50,10 @@ export function RemindersScreen({ route, navigation }: TabScreenProps<'Reminders
         />
       </FixedContent>
       {segment === 'today' && (
-        <TodayDoses header={BANNERS} target={route.params} GroupCard={DoseGroupCard} />
+        <TodayDoses header={header} target={route.params} GroupCard={DoseGroupCard} />
       )}
-      {segment === 'medicines' && <ReminderList header={BANNERS} Warning={CalendarWarning} />}
-      {segment === 'history' && <DoseHistory header={BANNERS} onSelectDose={editDose} />}
+      {segment === 'medicines' && <ReminderList header={header} Warning={CalendarWarning} />}
+      {segment === 'history' && <DoseHistory header={header} onSelectDose={editDose} />}
     </TabLayout>
   )
 }

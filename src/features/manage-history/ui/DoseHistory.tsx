@@ -8,7 +8,7 @@ import { HistoryRow } from './HistoryRow'
 import { HistoryToolbar } from './HistoryToolbar'
 
 interface DoseHistoryProps {
-  header: ReactElement
+  header: ReactElement | null
   onSelectDose: (entry: DoseEntry) => void
 }
 

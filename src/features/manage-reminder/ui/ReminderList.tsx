@@ -21,7 +21,7 @@ import { ReminderRow } from './ReminderRow'
 const FINISHED_HEADER = 'finishedHeader'
 
 interface ReminderListProps {
-  header: ReactElement
+  header: ReactElement | null
   /** Rendered under the status of each reminder. */
   Warning: ComponentType<{ reminder: DoseReminder }>
 }

@@ -17,7 +17,7 @@ export interface DoseGroupListProps extends Pick<DoseGroupCardProps, 'forecasts'
   /** The doses of at least `date` and the day before it. */
   entries: readonly DoseEntry[]
   highlightedDoseTimeIds: readonly string[] | undefined
-  header: ReactElement
+  header: ReactElement | null
   GroupCard: ComponentType<DoseGroupCardProps>
 }
 
