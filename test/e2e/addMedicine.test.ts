@@ -108,9 +108,18 @@ test('without camera access, the manual form validates', async ({ page, device }
   await pressButton(page, 'Save')
   await expect(page.getByRole('alert')).toHaveText([
     "Enter the medicine's name",
-    'Choose a form',
     'The year must be from 2022 to 2037',
   ])
+})
+
+test('a name and a full date from the number pad are enough to save', async ({ page }) => {
+  await pressButton(page, 'Add manually')
+  await pressButton(page, 'Skip')
+  await getTextField(page, 'Name').fill('Magnez')
+  await getTextField(page, 'Expiry date').pressSequentially('05062027')
+  await expect(getTextField(page, 'Expiry date')).toHaveValue('05/06/2027')
+  await pressButton(page, 'Save')
+  await expect(getItemRows(page)).toHaveText([/MagnezOther1 pack · 5 Jun 2027/])
 })
 
 test('Back returns step by step, and asks before it loses input', async ({ page, device }) => {

@@ -16,7 +16,7 @@ test.beforeEach(async ({ page, device }) => {
 test('a scanned refill continues the treatment of a manual item', async ({ page, device }) => {
   await pressButton(page, 'Cancel')
   await pressButton(page, 'Save')
-  await pressButton(page, 'Yes: Paracetamol, tablets')
+  await pressButton(page, 'Yes, same as Paracetamol, tablets')
 
   await expect(page.getByRole('button', { name: '0 To buy' })).toBeVisible()
   await expect.poll(() => getNextAlert(device)).toBe('Paracetamol: 1 tablet')

@@ -1,4 +1,4 @@
-import { parseMonthYear } from './monthYear'
+import { parseFullDate, parseMonthYear } from './monthYear'
 
 test.each([
   '05/2027',
@@ -35,3 +35,17 @@ test.each([
 ])('parseMonthYear returns null for "%s"', text => {
   expect(parseMonthYear(text)).toBeNull()
 })
+
+test.each(['05.06.2027', ' 5/6/2027 ', '05,06,2027', '2027-06-05'])(
+  'parseFullDate reads "%s" as 5 June 2027',
+  text => {
+    expect(parseFullDate(text)).toBe('2027-06-05')
+  },
+)
+
+test.each(['', '06/2027', '062027', '27.05.28', '31.06.2027', '29.02.2027', '05/31/2027'])(
+  'parseFullDate returns null for "%s"',
+  text => {
+    expect(parseFullDate(text)).toBeNull()
+  },
+)

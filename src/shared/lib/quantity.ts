@@ -25,11 +25,14 @@ const DECIMAL_PATTERN = /^(\d{1,6}|\d{0,6}[.,]\d{1,2})$/
 const FRACTION_PATTERN = /^(?:(\d{1,6})\s+)?(\d)\s*\/\s*([1-9]\d?)$/
 
 /**
- * Parses `2`, `.5`, `0,5`, `1/2`, `1 1/2` and `1½`. Returns null for anything else, including
- * `1,000` (ambiguous), `11/2` (ambiguous) and `1/3` (not a whole number of hundredths).
+ * Parses `2`, `.5`, `0,5`, `1 000`, `1/2`, `1 1/2` and `1½`. Returns null for anything else,
+ * including `1,000` and `11/2` (ambiguous) and `1/3` (not a whole number of hundredths).
  */
 export function parseQuantity(text: string): Hundredths | null {
-  const expandedText = text.replace(/[¼½¾]/, character => FRACTION_CHARACTERS[character]!).trim()
+  const expandedText = text
+    .replace(/[¼½¾]/, character => FRACTION_CHARACTERS[character]!)
+    .trim()
+    .replace(/^([1-9]\d{0,2})\s(\d{3})$/, '$1$2')
   if (DECIMAL_PATTERN.test(expandedText)) {
     return Math.round(Number(expandedText.replace(',', '.')) * HUNDREDTHS_PER_UNIT)
   }

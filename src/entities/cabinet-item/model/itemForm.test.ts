@@ -29,6 +29,9 @@ test('blank optional fields become null, and the pack count starts at 1', () => 
 test.each([
   ['5.27', '2027-05-15'],
   ['06/2027', '2027-06-30'],
+  ['EXP: 06/2027', '2027-06-30'],
+  ['31.05.2027', '2027-05-31'],
+  ['10.06.2027 r.', '2027-06-10'],
   ['2028-02', '2028-02-29'],
   ['01/2022', '2022-01-31'],
   ['12/2037', '2037-12-31'],
@@ -42,7 +45,6 @@ test.each([
 test.each([
   ['name', 'nameRequired', '  '],
   ['name', 'nameLength', 'a'.repeat(121)],
-  ['form', 'formRequired', ''],
   ['expiryDate', 'expiryFormat', ''],
   ['expiryDate', 'expiryFormat', '13/2027'],
   ['expiryDate', 'expiryYear', '12/2021'],
@@ -60,6 +62,10 @@ test('an expiry outside the year range is accepted from a stored item, but not f
   const fields = { ...DRAFT, expiryDate: '2020-01-31' }
   expect(parseForm({}, { ...fields, id: 'item' }).success).toBe(true)
   expect(parseForm({}, fields).success).toBe(false)
+})
+
+test('a form that is left blank is stored as other', () => {
+  expect(parseForm({ form: '' })).toMatchObject({ success: true, output: { form: 'other' } })
 })
 
 test('the unit follows the form until one is chosen', () => {

@@ -3,14 +3,13 @@ import * as v from 'valibot'
 import { getDefaultUnit, getMedicineKey } from '@/entities/catalog-product'
 import type { Formatter } from '@/shared/i18n'
 import { getLastDayOfMonth, getMonth, type IsoDate } from '@/shared/lib/date'
-import { parseMonthYear } from '@/shared/lib/monthYear'
+import { parseFullDate, parseMonthYear } from '@/shared/lib/monthYear'
 import { UNITS } from '@/shared/lib/quantity'
 import { IntegerTextSchema, QuantityTextSchema } from '@/shared/lib/schemas'
 import type { CabinetItem } from './cabinetItem'
 import {
   BatchSchema,
   DosageNoteSchema,
-  ItemFormSchema,
   ItemNameSchema,
   PackCountSchema,
   ProductTextSchema,
@@ -22,6 +21,9 @@ const MAX_YEARS_IN_FUTURE = 10
 
 /** A comma before a digit belongs to a chemical name: `Alcohol 2,4-dichlorobenzylicus`. */
 const SUBSTANCE_SEPARATOR_PATTERN = /[+;]|,(?!\d)| (?:and|i|oraz) /
+
+/** What surrounds a pasted date: `EXP 05/2027`, `31.05.2027 r.`. */
+const EXPIRY_LABEL_PATTERN = /^exp[.:]*|r\.?$/gi
 
 const MEDICINE_KEY_FIELDS = ['name', 'strength', 'form'] as const
 
@@ -53,8 +55,9 @@ export function getExpiryYearRange(today: IsoDate) {
  * expired medicine as usable.
  */
 export function parseExpiryDate(text: string, exactDate: IsoDate | undefined): IsoDate | null {
-  const month = parseMonthYear(text)
-  if (!month) return null
+  const dateText = text.trim().replace(EXPIRY_LABEL_PATTERN, '')
+  const month = parseMonthYear(dateText)
+  if (!month) return parseFullDate(dateText)
   return exactDate && getMonth(exactDate) === month ? exactDate : getLastDayOfMonth(month)
 }
 
@@ -77,7 +80,10 @@ export function createItemDetailsSchema(initialFields: Partial<CabinetItem>, tod
     v.object({
       name: ItemNameSchema,
       strength: v.pipe(ProductTextSchema, emptyToNull),
-      form: ItemFormSchema,
+      form: v.pipe(
+        ProductTextSchema,
+        v.transform(form => form || 'other'),
+      ),
       manufacturer: v.pipe(ProductTextSchema, emptyToNull),
       activeSubstances: v.pipe(
         ProductTextSchema,

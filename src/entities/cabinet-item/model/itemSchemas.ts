@@ -36,11 +36,6 @@ export const ProductTextSchema = v.pipe(
   v.maxLength(MAX_PRODUCT_TEXT_LENGTH, 'cabinet.validation.textLength'),
 )
 
-export const ItemFormSchema = v.pipe(
-  ProductTextSchema,
-  v.nonEmpty('cabinet.validation.formRequired'),
-)
-
 export const BatchSchema = v.pipe(
   v.string(),
   v.trim(),
@@ -83,7 +78,7 @@ export const ItemWithoutPhotoSchema: v.GenericSchema<
     gtin: v.nullable(v.pipe(v.string(), v.transform(normalizeGtin), v.string())),
     name: ItemNameSchema,
     strength: v.nullable(ProductTextSchema),
-    form: ItemFormSchema,
+    form: v.pipe(ProductTextSchema, v.nonEmpty()),
     manufacturer: v.nullable(ProductTextSchema),
     activeSubstances: v.array(ProductTextSchema),
     medicineKey: RequiredTextSchema,

@@ -51,7 +51,7 @@ test.each([
   expect(searchNames(query)).toEqual([expectedName])
 })
 
-test.each(['05/2027', '5.2027', '2027-05', '05/27', '05/202', '2027', 'may 2027'])(
+test.each(['05/2027', '5.2027', '2027-05', '05/27', '31.05.2027', '05/202', '2027', 'may 2027'])(
   'the query %s matches the expiry',
   query => expect(searchNames(query)).toEqual(['Apap']),
 )

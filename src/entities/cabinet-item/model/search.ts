@@ -8,7 +8,7 @@ import {
   isFormGroup,
   listStemTokens,
 } from '@/entities/catalog-product'
-import { parseMonthYear } from '@/shared/lib/monthYear'
+import { parseFullDate, parseMonthYear } from '@/shared/lib/monthYear'
 import { normalizeText } from '@/shared/lib/text'
 import type { CabinetItem } from './cabinetItem'
 import { getEffectiveExpiryDate } from './expiry'
@@ -90,7 +90,7 @@ function getDateFragment(word: string, t: TFunction): string | null {
     Number(/^(\d\d?)\/(2|20\d?)?$/.exec(word)?.[1]) ||
     monthNames.findIndex(name => word === name || word === name.slice(0, 3)) + 1
   if (monthNumber) return `-${String(monthNumber).padStart(2, '0')}-`
-  return /^20\d\d(-0?)?$/.test(word) ? word : parseMonthYear(word)
+  return /^20\d\d(-0?)?$/.test(word) ? word : (parseMonthYear(word) ?? parseFullDate(word))
 }
 
 function normalizeSearchText(text: string): string {

@@ -66,7 +66,7 @@ export function ItemFormFields({ form, initialFields }: ItemFormFieldsProps) {
 
 function FormGroupField({ form: { control } }: { form: ItemForm }) {
   const { t } = useTranslation()
-  const { field, fieldState } = useController({ control, name: 'form' })
+  const { field } = useController({ control, name: 'form' })
   return (
     <SelectField
       label={t('cabinet.fields.form')}
@@ -76,7 +76,6 @@ function FormGroupField({ form: { control } }: { form: ItemForm }) {
         icon: getFormIcon(group),
       }))}
       value={field.value ? getFormGroup(field.value) : null}
-      error={fieldState.error && t('cabinet.validation.formRequired')}
       onChange={field.onChange}
     />
   )

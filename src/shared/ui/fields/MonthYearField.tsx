@@ -9,11 +9,13 @@ import { TextField, type TextFieldProps } from './TextField'
 export type MonthYearFieldProps = TextFieldProps & YearRange
 
 /** The numeric keypad has no slash. */
-function insertSeparator(text: string): string {
-  return text.replace(/^(0[1-9]|1[0-2])(\d+)$/, '$1/$2')
+function insertSeparators(text: string): string {
+  return text
+    .replace(/^(\d\d)\/?(\d\d)(20\d\d)$/, '$1/$2/$3')
+    .replace(/^(0[1-9]|1[0-2])(\d+)$/, '$1/$2')
 }
 
-/** Its value is the text as typed or picked; read it with `parseMonthYear`. */
+/** Its value is the text as typed or picked; read it with `parseMonthYear` or `parseFullDate`. */
 export function MonthYearField({
   minYear,
   maxYear,
@@ -36,7 +38,7 @@ export function MonthYearField({
       inputMode="decimal"
       placeholder={t('common.picker.monthYearFormat')}
       {...props}
-      onChangeText={text => onChangeText(insertSeparator(text))}
+      onChangeText={text => onChangeText(insertSeparators(text))}
       onBlur={event => {
         if (month && formatMonthYear(month) !== props.value) onChangeText(formatMonthYear(month))
         onBlur?.(event)
