@@ -1,3 +1,4 @@
+import { FIXTURE_GTINS } from '../register/fixtureGtins'
 import { expect, test } from './fixtures'
 
 const pressButton = (page, name) => page.getByRole('button', { name }).click()
@@ -49,4 +50,20 @@ test('clears a line when its medicine is added to the cabinet', async ({ page })
   await expect(page.getByRole('button', { name: /^Dismiss/ })).toHaveAccessibleName(
     'Dismiss Glikoren 500',
   )
+})
+
+test('clears a line that is marked as bought once a box of any name is saved', async ({
+  page,
+  device,
+}) => {
+  await page.getByLabel('Medicine to buy').fill('something for a fever')
+  await pressButton(page, 'Add to buy list')
+  await pressButton(page, /^Bought something/)
+  await pressButton(page, 'Back')
+  await pressButton(page, /^Bought something/)
+  await device.scanCode(`010${FIXTURE_GTINS.paracetamol}17270500`)
+  await pressButton(page, 'Skip')
+  await pressButton(page, /^Save$/)
+
+  await expect(page.getByRole('button', { name: '2 To buy' })).toBeVisible()
 })

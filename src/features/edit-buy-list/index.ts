@@ -1,3 +1,4 @@
+export { deleteBuyLine } from './model/buyListActions'
 export { formatBuyList } from './model/buyListText'
 export * from './ui/AddLineForm'
 export * from './ui/AddToBuyListButton'

@@ -23,10 +23,12 @@ export function BuyListScreen({ navigation }: StackScreenProps<'BuyList'>) {
     t('stock.buyList.shareFailed'),
   )
 
-  function addToCabinet({ shortage }: BuyLine) {
+  function addToCabinet({ id, shortage }: BuyLine) {
     navigation.navigate(
       'AddMedicine',
-      shortage ? { step: 'details', itemId: shortage.item.id } : { step: 'scan' },
+      shortage
+        ? { step: 'details', itemId: shortage.item.id }
+        : { step: 'scan', purchaseEntryId: id },
     )
   }
 

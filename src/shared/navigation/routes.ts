@@ -19,7 +19,11 @@ export type TabParamList = {
 }
 
 export type AddMedicineParams =
-  | { step: 'scan' }
+  | {
+      step: 'scan'
+      /** The buy list entry that the user marked as bought. */
+      purchaseEntryId?: string
+    }
   | { step: 'manual' }
   | {
       step: 'details'

@@ -24,7 +24,7 @@ export async function insertPurchaseEntries(
 
 export async function deletePurchaseEntries(
   transaction: Transaction,
-  entries: readonly PurchaseEntry[],
+  entries: readonly Pick<PurchaseEntry, 'id'>[],
 ): Promise<void> {
   if (entries.length === 0) return
   await transaction.execute(`DELETE FROM purchaseEntries WHERE id IN ${SQL_LIST}`, [

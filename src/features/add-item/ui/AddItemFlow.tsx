@@ -14,6 +14,7 @@ type FlowState =
 
 interface AddItemFlowProps {
   params: AddMedicineParams
+  onSaved: () => void
   onFinish: () => void
 }
 
@@ -22,7 +23,7 @@ function getInitialState(params: AddMedicineParams): FlowState {
   return params.step === 'manual' ? { step: 'photo', draft: {} } : params
 }
 
-export function AddItemFlow({ params, onFinish }: AddItemFlowProps) {
+export function AddItemFlow({ params, onSaved, onFinish }: AddItemFlowProps) {
   const [state, setState] = useState(() => getInitialState(params))
   const [lastPack, setLastPack] = useState<DraftSource>(params.step === 'details' ? params : {})
   const [savedPack, setSavedPack] = useState<DraftSource | null>(null)
@@ -66,6 +67,7 @@ export function AddItemFlow({ params, onFinish }: AddItemFlowProps) {
             hasPhotoStep={hasPhotoStep}
             onStepChange={step => setState({ ...state, step })}
             onReturnToScan={returnToScan}
+            onSaved={onSaved}
             onFinish={onFinish}
             onScanNext={scanNextPack}
           />

@@ -22,6 +22,7 @@ async function renderDetailsStep() {
               <DraftSteps
                 step="details"
                 draft={{ form: 'tablet', expiryDate: '2027-05-31' }}
+                onSaved={jest.fn()}
                 onFinish={onFinish}
               />
             )}

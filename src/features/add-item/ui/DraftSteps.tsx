@@ -13,6 +13,7 @@ interface DraftStepsProps {
   onStepChange: (step: DraftStep) => void
   /** Undefined when no Scan step came before. */
   onReturnToScan: (() => void) | undefined
+  onSaved: () => void
   onFinish: () => void
   onScanNext: () => void
 }
@@ -24,6 +25,7 @@ export function DraftSteps({
   hasPhotoStep,
   onStepChange,
   onReturnToScan,
+  onSaved,
   onFinish,
   onScanNext,
 }: DraftStepsProps) {
@@ -47,7 +49,10 @@ export function DraftSteps({
     <DetailsStep
       draft={{ ...draft, photoPath }}
       form={form}
-      onSaved={allowLeaving}
+      onSaved={() => {
+        allowLeaving()
+        onSaved()
+      }}
       onFinish={onFinish}
       onScanNext={onScanNext}
     />

@@ -62,3 +62,10 @@ export async function dismissBuyLine(services: AppServices, line: BuyLine): Prom
 export async function restoreBuyLine(services: AppServices, line: BuyLine): Promise<void> {
   await replaceEntry(services, line.entry ?? line.shortage.item, line.entry)
 }
+
+/** For a line that was bought under another name, such as "cough syrup". */
+export function deleteBuyLine({ database }: AppServices, entryId: string): Promise<void> {
+  return database.runTransaction(transaction =>
+    deletePurchaseEntries(transaction, [{ id: entryId }]),
+  )
+}
