@@ -6,6 +6,7 @@ import type { StackScreenProps } from '@/shared/navigation'
 import { useServices } from '@/shared/services'
 import {
   Button,
+  DoubleTapGuard,
   EmptyState,
   FixedContent,
   ListContent,
@@ -65,6 +66,7 @@ export function BuyListScreen({ navigation }: StackScreenProps<'BuyList'>) {
           />
         </ScrollContent>
       )}
+      <DoubleTapGuard key={lines.length} />
     </StackLayout>
   )
 }

@@ -1,13 +1,10 @@
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
 import type { AddMedicineParams } from '@/shared/navigation'
-import { Column, useDebouncedValue } from '@/shared/ui'
+import { Column, DoubleTapGuard } from '@/shared/ui'
 import type { DraftSource, ItemDraft } from '../model/itemDraft'
 import { DraftSteps, type DraftStep } from './DraftSteps'
 import { LookupStep } from './LookupStep'
 import { ScanStep } from './ScanStep'
-
-const DOUBLE_TAP_INTERVAL_MS = 300
 
 type FlowState =
   { step: 'scan' } | { step: 'lookup'; source: DraftSource } | { step: DraftStep; draft: ItemDraft }
@@ -30,8 +27,6 @@ export function AddItemFlow({ params, onSaved, onFinish }: AddItemFlowProps) {
   const hasPhotoStep = params.step !== 'details' && !savedPack
   const returnToScan =
     params.step === 'scan' || savedPack ? () => setState({ step: 'scan' }) : undefined
-  // Save appears where Skip was, so the second half of a double tap must not reach a new step.
-  const isStepNew = useDebouncedValue(state.step, DOUBLE_TAP_INTERVAL_MS) !== state.step
 
   function startLookup(pack: DraftSource) {
     setLastPack(pack)
@@ -76,10 +71,9 @@ export function AddItemFlow({ params, onSaved, onFinish }: AddItemFlowProps) {
   }
 
   return (
-    <Column isFlexible style={isStepNew && styles.inert}>
+    <Column isFlexible>
       {renderStep()}
+      <DoubleTapGuard key={state.step} />
     </Column>
   )
 }
-
-const styles = StyleSheet.create({ inert: { pointerEvents: 'box-only' } })

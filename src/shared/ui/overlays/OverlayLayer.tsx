@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { createStyles, TRANSITION_MS } from '@/shared/theme'
+import { DoubleTapGuard } from '../primitives/DoubleTapGuard'
 import { DialogFrame } from './DialogFrame'
 import type { Overlay } from './overlayStore'
 import { SheetFrame } from './SheetFrame'
@@ -44,6 +45,7 @@ export function OverlayLayer({ overlay, isTop }: OverlayLayerProps) {
       >
         {kind === 'sheet' ? <SheetFrame {...overlay} /> : isOpen && <DialogFrame {...overlay} />}
       </View>
+      <DoubleTapGuard />
     </View>
   )
 }
