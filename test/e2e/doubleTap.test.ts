@@ -37,6 +37,13 @@ test('a double tap does not answer the dialog that it opens', async ({ page, dev
   await expect(page.getByRole('button', { name: 'Delete with reminders' })).toBeVisible()
 })
 
+test('a double tap on "Add reminder" does not save one', async ({ page, device }) => {
+  await page.getByText('Febrinol', { exact: true }).click()
+  await pressTwice(page, 'Add reminder', '[aria-label=Save]', 'Save')
+  await device.waitUntilIdle()
+  await expect(page.getByRole('heading', { name: 'New reminder' })).toBeVisible()
+})
+
 test('a double tap dismisses one buy line', async ({ page, device }) => {
   await pressButton(page, '2 To buy')
   await page.getByLabel('Dismiss Dolvira 500 mg').waitFor()

@@ -1,6 +1,5 @@
 import { useState } from 'react'
 import type { AddMedicineParams } from '@/shared/navigation'
-import { Column, DoubleTapGuard } from '@/shared/ui'
 import type { DraftSource, ItemDraft } from '../model/itemDraft'
 import { DraftSteps, type DraftStep } from './DraftSteps'
 import { LookupStep } from './LookupStep'
@@ -42,38 +41,29 @@ export function AddItemFlow({ params, onSaved, onFinish }: AddItemFlowProps) {
     setState({ step: 'scan' })
   }
 
-  function renderStep() {
-    switch (state.step) {
-      case 'scan':
-        return (
-          <ScanStep
-            previousPack={lastPack}
-            isPreviousPackSaved={lastPack === savedPack}
-            onScanned={startLookup}
-            onEnterManually={() => openDraft({})}
-          />
-        )
-      case 'lookup':
-        return <LookupStep source={state.source} onReturnToScan={returnToScan} onDone={openDraft} />
-      default:
-        return (
-          <DraftSteps
-            {...state}
-            hasPhotoStep={hasPhotoStep}
-            onStepChange={step => setState({ ...state, step })}
-            onReturnToScan={returnToScan}
-            onSaved={onSaved}
-            onFinish={onFinish}
-            onScanNext={scanNextPack}
-          />
-        )
-    }
+  switch (state.step) {
+    case 'scan':
+      return (
+        <ScanStep
+          previousPack={lastPack}
+          isPreviousPackSaved={lastPack === savedPack}
+          onScanned={startLookup}
+          onEnterManually={() => openDraft({})}
+        />
+      )
+    case 'lookup':
+      return <LookupStep source={state.source} onReturnToScan={returnToScan} onDone={openDraft} />
+    default:
+      return (
+        <DraftSteps
+          {...state}
+          hasPhotoStep={hasPhotoStep}
+          onStepChange={step => setState({ ...state, step })}
+          onReturnToScan={returnToScan}
+          onSaved={onSaved}
+          onFinish={onFinish}
+          onScanNext={scanNextPack}
+        />
+      )
   }
-
-  return (
-    <Column isFlexible>
-      {renderStep()}
-      <DoubleTapGuard key={state.step} />
-    </Column>
-  )
 }

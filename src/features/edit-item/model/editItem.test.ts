@@ -62,6 +62,18 @@ describe('editItem', () => {
     },
   )
 
+  test('packs that are added to an opened item keep the date on the pack', async () => {
+    const { services, saveForm } = await createFixture({
+      openedDate: '2027-01-01',
+      daysAfterOpening: 28,
+    })
+    await saveForm({ packCount: 3 })
+    expect(await listCabinetItems(services.database)).toMatchObject([
+      { packCount: 1, openedDate: '2027-01-01' },
+      { packCount: 2, openedDate: null },
+    ])
+  })
+
   test('deletes a photo that was removed', async () => {
     const { app, saveForm } = await createFixture({ photoPath: 'photos/box.jpg' })
     await app.device.files.writeFile('photos/box.jpg', Uint8Array.of(1))

@@ -1,4 +1,4 @@
-import { isEqual, pickBy } from 'es-toolkit'
+import { isEqual, pickBy, sumBy } from 'es-toolkit'
 import {
   addPacks,
   applyItemDetails,
@@ -40,7 +40,7 @@ export async function editItem(
   const applyChanges: ItemUpdate = (item, now) => {
     const resizedItem = applyPackSize(item, { unit, unitsPerPack }, now)
     const countedItem = addPacks(resizedItem, packCount - initialItem.packCount, now)
-    return [applyItemDetails(countedItem, { ...countedItem, ...changes })]
+    return splitSealedPacks(applyItemDetails(countedItem, { ...countedItem, ...changes }))
   }
   await updateItem(services, initialItem.id, applyChanges, stockKey)
   await deleteUnusedPhotos(services, [initialItem.photoPath])
@@ -67,26 +67,21 @@ export function recountItem(
   })
 }
 
+export function setOpening(services: AppServices, itemId: string, opening: Opening): Promise<void> {
+  return updateItem(services, itemId, item => splitSealedPacks({ ...item, ...opening }))
+}
+
 /**
  * The opened pack keeps the item's id, because the deductions from it refer to that id. Any other
  * packs are still sealed and become a new item.
  */
-export function setOpening(services: AppServices, itemId: string, opening: Opening): Promise<void> {
-  return updateItem(services, itemId, item =>
-    opening.openedDate === null || item.packCount <= 1
-      ? [{ ...item, ...opening }]
-      : [
-          { ...item, ...opening, packCount: 1 },
-          {
-            ...item,
-            ...opening,
-            id: createUuid(),
-            packCount: item.packCount - 1,
-            usedUnitCount: 0,
-            openedDate: null,
-          },
-        ],
-  )
+function splitSealedPacks(item: CabinetItem): ReturnType<ItemUpdate> {
+  if (item.openedDate === null || item.packCount <= 1) return [item]
+  const packCount = item.packCount - 1
+  return [
+    { ...item, packCount: 1 },
+    { ...item, id: createUuid(), packCount, usedUnitCount: 0, openedDate: null },
+  ]
 }
 
 /** Keeps the used amount if it fits the new size, and otherwise counts the packs as full. */
@@ -118,7 +113,7 @@ function updateItem(
       items.map(item => ({ ...item, updatedAt })),
     )
     if (stockKey) await mergeMedicineKeys(transaction, stockKey, items[0].medicineKey)
-    if (items[0].packCount > storedItem.packCount)
+    if (sumBy(items, item => item.packCount) > storedItem.packCount)
       await clearFulfilledEntries(transaction, items[0], date)
   })
 }

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStyles, MAX_BAR_FONT_SCALE } from '@/shared/theme'
 import { ButtonRow, MaxLabelFontScaleContext } from '../controls/Button'
+import { DoubleTapGuard } from '../primitives/DoubleTapGuard'
 import { ActionBarHeightContext, BottomInsetContext } from './contentInsets'
 import { ScreenToast } from './ScreenToast'
 import { StackHeader, type StackHeaderProps } from './StackHeader'
@@ -45,11 +47,17 @@ export function StackLayout({ actions, children, ...headerProps }: StackLayoutPr
             <MaxLabelFontScaleContext value={MAX_BAR_FONT_SCALE}>
               <ButtonRow>{actions}</ButtonRow>
             </MaxLabelFontScaleContext>
+            <NavigationTapGuard />
           </View>
         </KeyboardStickyView>
       )}
     </View>
   )
+}
+
+/** Every screen has its main action at the same position. */
+function NavigationTapGuard() {
+  return useIsFocused() && <DoubleTapGuard />
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
