@@ -31,7 +31,7 @@ export function DevicePanel({ device }: DeviceProps) {
       {(isExpanded || !isCollapsible) && (
         <div className="panel-content">
           <div className="panel-column">
-            <Section title="Doseshelf preview">
+            <Section title="Preview">
               <div className="field">
                 <small>The real app on a simulated phone.</small>
                 <button onClick={() => window.previewDevice.loadSampleHousehold()}>

@@ -1,3 +1,5 @@
+import { useId } from 'react'
+
 interface FieldProps<Value> {
   label: string
   value: Value
@@ -19,10 +21,11 @@ export function SelectField<Value extends string>({
   optionLabels,
   onChange,
 }: FieldProps<Value> & { optionLabels: Record<Value, string> }) {
+  const id = useId()
   return (
-    <label className="field">
-      {label}
-      <select value={value} onChange={event => onChange(event.target.value as Value)}>
+    <div className="field">
+      <label htmlFor={id}>{label}</label>
+      <select id={id} value={value} onChange={event => onChange(event.target.value as Value)}>
         {!(value in optionLabels) && <option>{value}</option>}
         {Object.entries<string>(optionLabels).map(([optionValue, optionLabel]) => (
           <option key={optionValue} value={optionValue}>
@@ -30,6 +33,6 @@ export function SelectField<Value extends string>({
           </option>
         ))}
       </select>
-    </label>
+    </div>
   )
 }

@@ -34,3 +34,8 @@ test('notifications and calendar events survive the reload that a platform chang
   await expect(page.getByLabel('Platform')).toHaveValue('ios')
   await expect(page.getByRole('region', { name: 'Calendar app' })).toContainText('Glikoren 500')
 })
+
+test("no label in the panel matches one of the app's main fields", async ({ page }) => {
+  await page.getByLabel('Platform').waitFor()
+  await expect(page.getByLabel(/name|dose|expiry|batch/i)).toHaveCount(0)
+})
