@@ -116,16 +116,16 @@ test('says that a dose is due until it is answered', async ({ page, device }) =>
   await expect(getButton(page, /Every day/)).toContainText('Next dose today at 22:00')
 })
 
-test('says that changing the dose ends the alert of the one that is due', async ({
-  page,
-  device,
-}) => {
+test('applies a changed dose to the one that is due', async ({ page, device }) => {
   await device.setNow('2027-01-11T08:05')
   await openReminder({ page, device })
   await getButton(page, 'Edit').click()
   await getField(page, 'Dose').fill('2 tablets')
   await getButton(page, 'Save').click()
-  await expect(page.getByText("The 08:00 dose is unconfirmed and won't alert again")).toBeVisible()
+  await expect(page.getByText('Reminder saved')).toBeVisible()
+  await getButton(page, 'Back').click()
+  await page.getByRole('tab', { name: 'Today' }).click()
+  await expect(getButton(page, /08:00, 2 tablets.*Due now/)).toBeVisible()
 })
 
 test('lists a course as finished only when its last dose is no longer due', async ({

@@ -8,10 +8,10 @@ import {
   findNextOccurrence,
   findOccurrence,
   getTotalDoseCount,
-  isOccurrenceSuperseded,
   listOccurrences,
 } from './occurrenceQueries'
 import { getReminderStatus } from './reminderStatus'
+import { isOccurrenceSuperseded } from './supersededDoses'
 
 function listInstants(reminder, fromDate, toDate = fromDate) {
   return listOccurrences(reminder, fromDate, toDate).map(({ date, time }) =>

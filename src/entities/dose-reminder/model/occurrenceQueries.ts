@@ -1,20 +1,11 @@
 import { addDays, type IsoDate } from '@/shared/lib/date'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
-import {
-  getCurrentRevision,
-  getRevisionAtTime,
-  getRevisionOnDate,
-  hasDoseTime,
-  listScheduledDoses,
-  type DoseReminder,
-} from './doseReminder'
+import { getCurrentRevision, type DoseReminder } from './doseReminder'
 import {
   isOccurrenceFixed,
-  isSameDose,
   type DayContext,
   type Occurrence,
   type OccurrenceRef,
-  type ScheduledDose,
 } from './occurrence'
 import {
   countOccurrences,
@@ -104,28 +95,4 @@ export function getTotalDoseCount(reminder: DoseReminder): number | null {
   if (state === 'paused' || state === 'waiting') return doseCount
   const occurrenceCount = countOccurrences(reminder)
   return occurrenceCount === Infinity ? null : occurrenceCount
-}
-
-/**
- * True when the reminder was stopped, or its dose changed, after `occurrence` fell due. Such an
- * occurrence stays in the history, but no notification may ask for it.
- */
-export function isOccurrenceSuperseded(
-  reminder: DoseReminder,
-  occurrence: Occurrence,
-  today: IsoDate,
-): boolean {
-  const revision = getRevisionOnDate(reminder, today)
-  if (revision.state !== 'enabled') return true
-  if (revision === getRevisionAtTime(reminder, occurrence)) return false
-
-  // A time that moved across midnight, or was replaced in two edits, has a new id.
-  const dayStartRevision = getRevisionOnDate(reminder, addDays(occurrence.date, -1))
-  const isCounterpart = (dose: ScheduledDose) =>
-    hasDoseTime(revision, occurrence)
-      ? dose.doseTimeId === occurrence.doseTimeId
-      : !hasDoseTime(dayStartRevision, dose)
-  return !listScheduledDoses(revision)
-    .filter(isCounterpart)
-    .some(dose => dose.personName === occurrence.personName && isSameDose(dose, occurrence))
 }

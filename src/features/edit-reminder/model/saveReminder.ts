@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit'
 import * as v from 'valibot'
-import { loadDayContext } from '@/entities/dose-record'
+import { loadDayContext, reviseDueDoses } from '@/entities/dose-record'
 import { listReminders, upsertReminders, type DoseReminder } from '@/entities/dose-reminder'
 import { getCurrentTime } from '@/shared/lib/zonedTime'
 import type { ReminderEditorParams } from '@/shared/navigation'
@@ -26,7 +26,9 @@ export function saveReminder(
     const context = await loadDayContext(transaction, getCurrentTime(clock))
     const { reminder, steps, issue } = planReminder(reminders, target, validInput, context)
     if (issue) throw new ReminderPlanError(`plan.issue must be null, received ${issue}`)
-    await upsertReminders(transaction, difference(steps, reminders))
-    return reminder
+    const savedReminder = await reviseDueDoses(transaction, reminder, context.now)
+    const savedSteps = steps.map(step => (step === reminder ? savedReminder : step))
+    await upsertReminders(transaction, difference(savedSteps, reminders))
+    return savedReminder
   })
 }

@@ -5,14 +5,8 @@ import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import * as v from 'valibot'
 import { useCabinetItem } from '@/entities/cabinet-item'
-import { useDayContext, useDueDoses } from '@/entities/dose-record'
-import {
-  describeReminderStatus,
-  isOccurrenceSuperseded,
-  useReminder,
-  useReminders,
-  type DoseReminder,
-} from '@/entities/dose-reminder'
+import { useDayContext } from '@/entities/dose-record'
+import { describeReminderStatus, useReminder, useReminders } from '@/entities/dose-reminder'
 import type { ReminderEditorParams } from '@/shared/navigation'
 import { requestNotificationPermission, useServices } from '@/shared/services'
 import { useAction, useDiscardGuard, useToast } from '@/shared/ui'
@@ -30,7 +24,6 @@ export function useReminderEditor(target: ReminderEditorParams, calendarOptIn: C
   const showToast = useToast()
   const confirmDuplicates = useDuplicateConfirmation()
   const context = useDayContext()
-  const dueDoses = useDueDoses()
   const reminders = useReminders()
   const reminder = useReminder(target.mode === 'create' ? undefined : target.reminderId)
   const item = useCabinetItem(target.mode === 'create' ? target.itemId : reminder?.itemId)
@@ -50,15 +43,6 @@ export function useReminderEditor(target: ReminderEditorParams, calendarOptIn: C
 
   const createPlan = (input: ReminderInput) => planReminder(reminders, target, input, context)
 
-  function describeSavedReminder(saved: DoseReminder) {
-    const supersededDose = dueDoses.find(
-      dose => dose.reminderId === saved.id && isOccurrenceSuperseded(saved, dose, context.now.date),
-    )
-    return supersededDose
-      ? t('reminders.toast.doseSuperseded', { time: supersededDose.time })
-      : describeReminderStatus(saved, context, i18n)
-  }
-
   async function submit(input: ReminderInput) {
     if (isSavedRef.current) return
     const plan = createPlan(input)
@@ -72,7 +56,7 @@ export function useReminderEditor(target: ReminderEditorParams, calendarOptIn: C
     navigation.goBack()
     showToast({
       title: t('reminders.toast.saved'),
-      message: calendarWarning ?? describeSavedReminder(savedReminder),
+      message: calendarWarning ?? describeReminderStatus(savedReminder, context, i18n),
     })
     await requestNotificationPermission(services)
   }

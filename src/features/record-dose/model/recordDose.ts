@@ -10,6 +10,7 @@ import {
   listDoseRecordsByIds,
   loadDayContext,
   loadDoseEntries,
+  reviseDueDoses,
   toDoseEntry,
   upsertDoseRecords,
   type DoseEntry,
@@ -17,6 +18,7 @@ import {
 } from '@/entities/dose-record'
 import {
   listReminders,
+  listRemindersByIds,
   reapplyRevisions,
   upsertReminders,
   type Dose,
@@ -100,6 +102,11 @@ async function clearRecords(transaction: Transaction, entries: DoseEntry[], now:
   const reminders = await listReminders(transaction)
   const context = await loadDayContext(transaction, now)
   await upsertReminders(transaction, reapplyRevisions(reminders, doses, context))
+  const reminderIds = doses.map(({ reminderId }) => reminderId)
+  for (const reminder of await listRemindersByIds(transaction, reminderIds)) {
+    const revised = await reviseDueDoses(transaction, reminder, now)
+    if (revised !== reminder) await upsertReminders(transaction, [revised])
+  }
 }
 
 async function loadTargetEntries(

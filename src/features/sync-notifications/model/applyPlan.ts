@@ -67,9 +67,9 @@ export async function applyPlan(
   }
 
   async function updateDisplayed(notification: LocalNotification) {
-    const current = device.displayed.find(({ id }) => id === notification.id)!
-    if (hasSameContent(current, notification)) return
-    const replacement = { ...notification, fireAt: current.fireAt }
+    const current = device.displayed.find(({ id }) => id === notification.id)
+    if (current && hasSameContent(current, notification)) return
+    const replacement = { ...notification, fireAt: (current ?? notification).fireAt }
     await attemptWrite(notifier.display(replacement, { isSilent: true }))
   }
 

@@ -3,7 +3,7 @@ import type { i18n as I18n } from 'i18next'
 import { DAY_MS, MINUTE_MS } from '@/shared/lib/date'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { MAX_PENDING_NOTIFICATIONS, type LocalNotification } from '@/shared/ports'
-import { filterAlerts, type AlertGroup, type AlertSources } from './alert'
+import { filterAlerts, listAlertKeys, type AlertGroup, type AlertSources } from './alert'
 import { iterateDoseGroups, listExpiryGroups, listSnoozeGroups } from './alertGroups'
 import {
   getLoggedKeys,
@@ -64,11 +64,18 @@ export function planNotifications(input: PlanInput, i18n: I18n): NotificationPla
   }
 }
 
+/** A change of person moves a dose to a group with another id, so alert keys match too. */
+function createGroupMatcher(notifications: readonly LocalNotification[]) {
+  const ids = new Set(notifications.map(({ id }) => id))
+  const keys = new Set(notifications.filter(({ kind }) => kind === 'dose').flatMap(listAlertKeys))
+  return ({ id, alerts }: AlertGroup) => ids.has(id) || alerts.some(({ key }) => keys.has(key))
+}
+
 function classifyGroups({ sources, device, log, now }: PlanInput) {
   const deliveredKeys = getLoggedKeys(log, 'delivered')
   const failedKeys = getLoggedKeys(log, 'failed')
-  const pendingIds = new Set(device.pending.map(({ id }) => id))
-  const displayedIds = new Set(device.displayed.map(({ id }) => id))
+  const isGroupPending = createGroupMatcher(device.pending)
+  const isGroupDisplayed = createGroupMatcher(device.displayed)
   const upcomingGroups: AlertGroup[] = []
   const overdueGroups: AlertGroup[] = []
   const displayedGroups: AlertGroup[] = []
@@ -83,13 +90,13 @@ function classifyGroups({ sources, device, log, now }: PlanInput) {
     for (const { key } of group.alerts) if (deliveredKeys.has(key)) openKeys.add(key)
 
     const isAwaited =
-      pendingIds.has(group.id) || (group.kind === 'dose' && ageMs < SCHEDULING_GRACE_MS)
+      isGroupPending(group) || (group.kind === 'dose' && ageMs < SCHEDULING_GRACE_MS)
     const isOverdue = (key: string) => !openKeys.has(key) && (isAwaited || failedKeys.has(key))
-    const isDisplayed = (key: string) => displayedIds.has(group.id) && openKeys.has(key)
+    const isDisplayed = (key: string) => isGroupDisplayed(group) && openKeys.has(key)
 
     if (ageMs >= 0 && ageMs < MAX_OVERDUE_MS && filterAlerts(group, isOverdue)) {
       overdueGroups.push(filterAlerts(group, key => isOverdue(key) || isDisplayed(key))!)
-    } else if (displayedIds.has(group.id)) {
+    } else if (isGroupDisplayed(group)) {
       const displayedGroup = filterAlerts(group, isDisplayed)
       if (displayedGroup) displayedGroups.push(displayedGroup)
     }
