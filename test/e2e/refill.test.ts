@@ -44,5 +44,6 @@ test('a different medicine stays apart until an edit makes it the same', async (
   await getTextField(page, 'Name').fill('Paracetamol X')
   await getTextField(page, 'Strength').fill('500mg')
   await pressButton(page, 'Save')
+  await pressButton(page, 'Yes, same as Paracetamol X 500 mg, tabletki')
   await expect.poll(() => getNextAlert(device)).toBe('Paracetamol X 500mg: 1 tablet')
 })

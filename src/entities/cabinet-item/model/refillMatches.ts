@@ -1,8 +1,6 @@
 import { uniqBy } from 'es-toolkit'
 import {
   areKeysCompatible,
-  compareMedicineKeys,
-  isFormSetByGroup,
   isManualKey,
   isSameBaseName,
   isSimilarName,
@@ -31,12 +29,9 @@ export function findRefillMatches(
     item.id !== refill.id &&
     areKeysCompatible(item.medicineKey, medicineKey) &&
     (item.medicineKey === previousKey || hasSameGtin(item) || hasMatchingName(item, refill))
+  // Typed fields prove nothing: plain and prolonged-release tablets can share a name and strength.
   // The register gives a few GTINs to two medicines, so the name must agree as well.
-  const isCertainMatch = (item: CabinetItem) =>
-    hasSameGtin(item)
-      ? hasMatchingName(item, refill)
-      : compareMedicineKeys(item.medicineKey, medicineKey) === 'same' &&
-        [item.medicineKey, medicineKey].every(isFormSetByGroup)
+  const isCertainMatch = (item: CabinetItem) => hasSameGtin(item) && hasMatchingName(item, refill)
 
   const matchingItems = itemsByMedicineKey.has(medicineKey) ? [] : items.filter(isMatch)
   const matches = uniqBy(matchingItems, item => item.medicineKey)

@@ -19,9 +19,6 @@ const FORM_TRAIT_PATTERNS = [
   /^(aerozol|zel|roztwor|plyn).*(ustnej|dziasl)/,
 ]
 
-/** What people mean by "tablets" and "capsules". Any other group holds unlike forms. */
-const PLAIN_FORM_PATTERN = /^(tablet|tabletki( powlekane)?|capsule|kapsulki)$/
-
 /** The name in a key has a space for a decimal separator: `bisocard 2 5 mg`. */
 const NAME_STRENGTH_PATTERN = /^\D+ (\d+(?: \d\d?)?) ?(?:mg|mcg)?$/
 
@@ -57,11 +54,6 @@ export function compareMedicineKeys(
     getFormGroup(first.form) === getFormGroup(second.form)
     ? 'same'
     : 'possible'
-}
-
-/** False when the group of the key's form leaves it open: cream or ointment, eye or ear drops. */
-export function isFormSetByGroup(medicineKey: string): boolean {
-  return PLAIN_FORM_PATTERN.test(parseMedicineKey(medicineKey).form)
 }
 
 /** A catalog key is the most specific, then a manual one with a strength, then one with a form. */
