@@ -46,15 +46,14 @@ export async function downloadBytes(
     let receivedBytes = 0
     for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
       restartIdleTimer()
-      chunks.push({ offset: receivedBytes, value: chunk.value })
       receivedBytes += chunk.value.length
       assertWithinLimit(receivedBytes)
+      chunks.push(chunk.value)
       onProgress?.({ receivedBytes, totalBytes })
       // In Node, a read that follows an abort during the last chunk never settles.
       controller.signal.throwIfAborted()
     }
-    const bytes = new Uint8Array(receivedBytes)
-    for (const { value, offset } of chunks) bytes.set(value, offset)
+    const bytes = new Uint8Array(await new Blob(chunks).arrayBuffer())
     return { bytes, headers: responseHeaders }
   } catch (error) {
     const cause: unknown = controller.signal.reason ?? error
