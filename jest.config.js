@@ -2,6 +2,9 @@ const baseConfig = require('./test/jest/baseConfig')
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
+  // Node retains the modules of each test file, so a worker grows until it is restarted.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...baseConfig,
