@@ -21,6 +21,8 @@ async function setClock(app, time) {
 describe.each(
   ['android', 'ios'].flatMap(platform => [
     [platform, 'back a day', '2027-01-12T12:00'],
+    [platform, 'forward 11 hours', '2027-01-13T23:00'],
+    [platform, 'forward a day', '2027-01-14T12:00'],
     [platform, 'forward a year', '2028-01-13T12:00'],
   ]),
 )('%s: the clock is set %s and then corrected', (platform, _offset, wrongTime) => {
@@ -112,6 +114,7 @@ describe.each(
   test('a dose that is confirmed late is deducted from a recount made meanwhile', async () => {
     await startCourse()
     await runWithWrongClock(() => recountItem(app.services, 'a', 1000))
+    await app.advanceTo('2027-01-15T11:00')
 
     await fixture.takeFirstDoses(reminder)
 
@@ -151,6 +154,41 @@ test.each([
   await setClock(app, wrongTime)
 
   expect(await getReminder(id)).toEqual(editedReminder)
+})
+
+describe('an edit of 20 January, after the clock is set back without dose records', () => {
+  async function createEditedCourse() {
+    const fixture = await createSyncFixture()
+    const { id } = await fixture.addReminder({ endDate: '2027-01-25' })
+    await fixture.app.advanceTo('2027-01-20T12:00')
+    const editedReminder = await fixture.editReminder(id, { times: ['09:00'] })
+    await setClock(fixture.app, '2027-01-16T12:00')
+    return { ...fixture, id, editedReminder }
+  }
+
+  test('gets its date back when the clock jumps forward again', async () => {
+    const { app, id, getReminder, editedReminder } = await createEditedCourse()
+    await setClock(app, '2027-01-12T12:00')
+
+    await setClock(app, '2027-01-20T12:05')
+
+    expect(await getReminder(id)).toEqual(editedReminder)
+    await expectDeviceToMatchReminders(app)
+  })
+
+  test.each([
+    ['the clock has run on', ({ app }) => app.advanceTo('2027-01-17T12:00')],
+    ['the reminder was changed', ({ app, id }) => pauseReminder(app.services, id)],
+  ])('keeps the earlier date when %s', async (_description, runStep) => {
+    const fixture = await createEditedCourse()
+    await runStep(fixture)
+    const expected = await fixture.getReminder(fixture.id)
+
+    await setClock(fixture.app, '2027-01-20T12:05')
+
+    expect(expected.revisions[1].effectiveDate).toBe('2027-01-16')
+    expect(await fixture.getReminder(fixture.id)).toEqual(expected)
+  })
 })
 
 test('an unanswered dose that sounded while the clock was a day ahead sounds again on time', async () => {

@@ -1,26 +1,35 @@
 import type { Transaction } from '@/shared/database'
 import type { IsoDate } from '@/shared/lib/date'
+import type { ZonedTime } from '@/shared/lib/zonedTime'
 import type { SqlExecutor } from '@/shared/ports'
 
 export interface FutureChange {
-  kind: 'revision' | 'cutoff'
+  kind: 'revision' | 'cutoff' | 'expiredSnapshot'
   reminderId: string
   date: IsoDate
 }
 
-/** The changes dated after `maxDate`, of the reminders that existed by then. */
-export function listFutureChanges(
-  executor: SqlExecutor,
-  maxDate: IsoDate,
-): Promise<FutureChange[]> {
+/**
+ * The changes dated after `now`, of the reminders that existed by today, and the snapshots of
+ * redated ones that have expired. An edit can append a revision without a time for the next day;
+ * the revision before that one dates the edit.
+ */
+export function listFutureChanges(executor: SqlExecutor, now: ZonedTime): Promise<FutureChange[]> {
   return executor.execute<FutureChange>(
-    `SELECT change.* FROM (
-       SELECT 'revision' AS kind, id AS reminderId, revisions ->> '$[#-1].effectiveDate' AS date
-       FROM doseReminders
-       UNION ALL SELECT 'cutoff', reminderId, date FROM historyCutoffs
-     ) AS change JOIN doseReminders ON id = reminderId
-     WHERE date > ? AND revisions ->> '$[0].effectiveDate' <= ?`,
-    [maxDate, maxDate],
+    `SELECT kind, reminderId, date FROM (
+       SELECT 'revision' AS kind, id AS reminderId,
+         revision ->> 'effectiveDate' AS date, revision ->> 'effectiveTime' AS time
+       FROM (
+         SELECT id, revisions -> iif(revisions ->> '$[#-1].effectiveTime' IS NULL, '$[#-2]', '$[#-1]')
+           AS revision
+         FROM doseReminders
+       )
+       UNION ALL SELECT 'cutoff', reminderId, date, '00:00' FROM historyCutoffs
+     ) JOIN doseReminders ON id = reminderId
+     WHERE (date, time) > (?, ?) AND revisions ->> '$[0].effectiveDate' <= ?
+     UNION ALL SELECT 'expiredSnapshot', reminderId, changeDate FROM revisionSnapshots
+     WHERE expiryTimestamp < ?`,
+    [now.date, now.time, now.date, now.timestamp],
   )
 }
 

@@ -1,5 +1,5 @@
 import { difference } from 'es-toolkit'
-import { listDoseRecords, loadDayContext } from '@/entities/dose-record'
+import { listDoseRecords, loadDayContext, reviseDueDoses } from '@/entities/dose-record'
 import {
   alignSteps,
   getReminderById,
@@ -17,17 +17,24 @@ import {
   setHistoryCutoff,
   type FutureChange,
 } from '../api/futureChangeRepository'
+import { insertRevisionSnapshot, releaseExpiredSnapshots } from '../api/revisionSnapshotRepository'
 
-/** An edit can add a revision for tomorrow, and a zone change can move the date back by a day. */
-const TOLERANCE_DAYS = 2
+/** A nearer date can be reached between two reconciliations without the clock being set. */
+const MIN_CLOCK_JUMP_DAYS = 3
 
 /**
  * Moves to today the edits and history deletions that were made while the clock was ahead. They
- * would otherwise silence their reminder until the date that the clock showed.
+ * would otherwise silence their reminder until the date that the clock showed. If the clock then
+ * jumps back to the date of an edit, it was behind instead, and the edit gets its date back.
  */
 export async function redateFutureChanges({ database, clock }: AppServices): Promise<void> {
   const now = getCurrentTime(clock)
-  for (const change of await listFutureChanges(database, addDays(now.date, TOLERANCE_DAYS))) {
+  let changes = await listFutureChanges(database, now)
+  if (changes.some(({ kind }) => kind === 'expiredSnapshot')) {
+    await database.runTransaction(transaction => releaseExpiredSnapshots(transaction, now))
+    changes = await listFutureChanges(database, now)
+  }
+  for (const change of changes) {
     await database.runTransaction(transaction =>
       change.kind === 'cutoff'
         ? setHistoryCutoff(transaction, change.reminderId, now.date)
@@ -39,7 +46,7 @@ export async function redateFutureChanges({ database, clock }: AppServices): Pro
 async function redateRevision(transaction: Transaction, change: FutureChange, now: ZonedTime) {
   // Records that are nearer to today than to the revision show that the clock is behind now.
   const laterRecords = await listDoseRecords(transaction, {
-    fromDate: addDays(now.date, TOLERANCE_DAYS + 1),
+    fromDate: addDays(now.date, MIN_CLOCK_JUMP_DAYS),
     toDate: addDays(now.date, Math.ceil(countDaysBetween(now.date, change.date) / 2)),
   })
   if (laterRecords.length > 0) return
@@ -47,8 +54,14 @@ async function redateRevision(transaction: Transaction, change: FutureChange, no
   const reminders = await listReminders(transaction)
   const reminder = getReminderById(reminders, change.reminderId)
   const context = await loadDayContext(transaction, now)
-  const steps = listSteps(reminders, reminder).map(step =>
-    step === reminder ? reviseReminder(step, {}, context) : step,
-  )
-  await upsertReminders(transaction, difference(alignSteps(steps, context), reminders))
+  const revised = await reviseDueDoses(transaction, reviseReminder(reminder, {}, context), now)
+  const steps = listSteps(reminders, reminder).map(step => (step === reminder ? revised : step))
+  const redatedSteps = difference(alignSteps(steps, context), reminders)
+  await upsertReminders(transaction, redatedSteps)
+
+  if (countDaysBetween(now.date, change.date) < MIN_CLOCK_JUMP_DAYS) return
+  for (const redated of redatedSteps) {
+    const original = getReminderById(reminders, redated.id)
+    await insertRevisionSnapshot(transaction, { original, redated, changeDate: change.date }, now)
+  }
 }

@@ -11,4 +11,12 @@ export const REMINDER_SCHEMA = [
   ) STRICT`,
   'CREATE INDEX doseRemindersByItem ON doseReminders (itemId)',
   'CREATE INDEX doseRemindersByPreviousReminder ON doseReminders (previousReminderId)',
+  // Allows a correction to be undone when the clock turns out to have been behind.
+  `CREATE TABLE revisionSnapshots (
+    reminderId TEXT NOT NULL REFERENCES doseReminders (id) ON DELETE CASCADE,
+    originalRevisions TEXT NOT NULL,
+    redatedRevisions TEXT NOT NULL,
+    changeDate TEXT NOT NULL,
+    expiryTimestamp INTEGER NOT NULL
+  ) STRICT`,
 ]
