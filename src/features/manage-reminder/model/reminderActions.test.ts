@@ -29,9 +29,34 @@ test('a pause of two days moves the end of a course and its next step by two day
   expect(getDateRange(secondId)).toEqual(['2027-01-20', '2027-01-22'])
 })
 
+test.each([
+  [0, '2027-01-13', [11, 13, 14, 15, 16, 17, 18, 19]],
+  [1, '2027-01-15', [11, 15, 16, 17, 18, 19]],
+])(
+  'a paused taper of dated steps has no alert until step %i is resumed on %s',
+  async (stepIndex, date, expectedDays) => {
+    const { app, createReminder, addStep } = await createReminderFixture()
+    const schedule = { endDate: '2027-01-13' }
+    const ids = [await createReminder(schedule)]
+    ids.push(await addStep(ids[0], schedule))
+    ids.push(await addStep(ids[1], schedule))
+
+    await app.advanceTo('2027-01-12T07:00')
+    await pauseReminder(app.services, ids[0])
+    await app.advanceTo(`${date}T07:00`)
+    await resumeReminder(app.services, ids[stepIndex])
+    await app.advanceTo('2027-01-25T07:00')
+
+    expect(app.device.notifier.alerts.map(({ shownAt }) => Number(shownAt.slice(8, 10)))).toEqual(
+      expectedDays,
+    )
+  },
+)
+
 test('resumeReminder leaves a separately paused step paused', async () => {
-  const { services, getStatus, firstId, secondId } = await createTaper()
+  const { app, services, getStatus, firstId, secondId } = await createTaper()
   await pauseReminder(services, secondId)
+  await app.advanceBy(HOUR_MS)
   await pauseReminder(services, firstId)
   await resumeReminder(services, firstId)
   expect([firstId, secondId].map(getStatus)).toEqual(['active', 'paused'])

@@ -4,12 +4,14 @@ import {
   alignSteps,
   deleteReminders,
   findFirstOccurrence,
+  getCurrentRevision,
   getReminderById,
   getReminderStatus,
   listReminders,
   listSteps,
   reviseReminder,
   upsertReminders,
+  type DoseReminder,
   type ReminderStatus,
 } from '@/entities/dose-reminder'
 import type { Transaction } from '@/shared/database'
@@ -62,10 +64,32 @@ async function changeState(transaction: Transaction, clock: Clock, id: string, s
   const storedSteps = listSteps(reminders, reminder)
   if (!SOURCE_STATUSES[state].includes(getReminderStatus(reminder, context.now))) return storedSteps
 
+  const index = storedSteps.indexOf(reminder)
+  const setState = (step: DoseReminder) => reviseReminder(step, { state }, context)
+  // Steps that follow an end date do not wait for a paused step, so they are paused with it.
+  const isLinkedStep = (step: DoseReminder) =>
+    state === 'paused'
+      ? getCurrentRevision(reminder).endDate !== null &&
+        getCurrentRevision(step).state === 'enabled'
+      : state === 'enabled' &&
+        getPauseTime(step) !== null &&
+        getPauseTime(step) === getPauseTime(reminder)
+  const alignedSteps = alignSteps(
+    storedSteps.map(step => (step === reminder ? setState(step) : step)),
+    context,
+  )
   const steps = alignSteps(
-    storedSteps.map(step => (step === reminder ? reviseReminder(step, { state }, context) : step)),
+    alignedSteps.map((step, stepIndex) =>
+      stepIndex > index && isLinkedStep(step) ? setState(step) : step,
+    ),
     context,
   )
   await upsertReminders(transaction, difference(steps, storedSteps))
   return steps
+}
+
+/** When the current pause began. Null when `reminder` is not paused. */
+function getPauseTime({ revisions }: DoseReminder): string | null {
+  const revision = revisions[revisions.findLastIndex(({ state }) => state !== 'paused') + 1]
+  return revision ? `${revision.effectiveDate}T${revision.effectiveTime}` : null
 }
