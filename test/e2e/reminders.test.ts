@@ -73,6 +73,19 @@ test('refuses chosen weekdays until a day is ticked', async ({ page, device }) =
   await expect(getButton(page, /On Fridays at 08:00/)).toContainText('Next dose 15 Jan at 08:00')
 })
 
+test('asks before saving a weekly dose for every day', async ({ page, device }) => {
+  await openNewReminder({ page, device })
+  await getField(page, 'Dose').fill('6 tablets once a week')
+  await getButton(page, 'Save').click()
+  await expect(page.getByText('this reminder is set for every day')).toBeVisible()
+  await getButton(page, 'Change the days').click()
+
+  await selectOption(page, /^Days/, 'Chosen weekdays')
+  await page.getByRole('checkbox', { name: 'Friday' }).click()
+  await getButton(page, 'Save').click()
+  await expect(getButton(page, /^6 tablets/)).toContainText('On Fridays at 08:00')
+})
+
 test('edits a time, refusing a repeated one and guarding the change', async ({ page, device }) => {
   async function selectSecondHour(hour) {
     await selectOption(page, /^Time 2/, `Hour ${hour}`)
@@ -122,7 +135,7 @@ test('applies a changed dose to the one that is due', async ({ page, device }) =
   await getButton(page, 'Edit').click()
   await getField(page, 'Dose').fill('2 tablets')
   await getButton(page, 'Save').click()
-  await expect(page.getByText('Reminder saved')).toBeVisible()
+  await expect(page.getByRole('status')).toHaveText('Reminder saved')
   await getButton(page, 'Back').click()
   await page.getByRole('tab', { name: 'Today' }).click()
   await expect(getButton(page, /08:00, 2 tablets.*Due now/)).toBeVisible()
@@ -153,6 +166,8 @@ test('finishes a course and starts it again with its length', async ({ page, dev
   await expect(getField(page, 'Person (optional)')).toHaveValue('Child')
   await expect(page.getByText('Last dose 24 Jan at 08:00. 14 doses in total.')).toBeVisible()
   await getButton(page, 'Save').click()
+  await expect(getButton(page, 'Pause')).toBeVisible()
+  await getButton(page, 'Back').click()
   await expect(getButton(page, /Next dose today at 08:00/)).toBeVisible()
   await expect(getButton(page, /Finished yesterday/)).toBeVisible()
 })

@@ -1,13 +1,14 @@
 import type { i18n } from 'i18next'
 import type { CabinetItem } from '@/entities/cabinet-item'
 import {
+  findLastOccurrence,
   getDefaultDose,
   getDoseUnit,
   getSchedule,
   type DoseReminder,
 } from '@/entities/dose-reminder'
 import { getFormatter } from '@/shared/i18n'
-import { countDaysBetween } from '@/shared/lib/date'
+import { addDays, countDaysBetween, type IsoDate } from '@/shared/lib/date'
 import type { ReminderEditorParams } from '@/shared/navigation'
 import { setQuantities, TIME_PRESETS, type DoseValues } from './doseTimeValues'
 import type { ReminderFormValues } from './reminderForm'
@@ -33,10 +34,11 @@ export interface FormSource {
   item: CabinetItem | undefined
   /** The reminder that is edited, started again or followed. */
   reminder: DoseReminder | undefined
+  today: IsoDate
 }
 
 export function getInitialFormValues(
-  { mode, item, reminder }: FormSource,
+  { mode, item, reminder, today }: FormSource,
   instance: i18n,
 ): ReminderFormValues {
   if (!item) return EMPTY_VALUES
@@ -59,9 +61,18 @@ export function getInitialFormValues(
     scheduleKind: schedule.scheduleKind,
     weekdays: schedule.weekdays,
     intervalDays: isInterval ? String(schedule.intervalDays) : values.intervalDays,
-    startDate: mode === 'edit' ? schedule.startDate : null,
+    startDate: getStartDate(reminder, mode, today),
     useCalendar: reminder.useCalendar,
   }
+}
+
+/** A course that is started again keeps a whole interval after its last dose. */
+function getStartDate(reminder: DoseReminder, mode: FormSource['mode'], today: IsoDate) {
+  const { startDate, intervalDays } = getSchedule(reminder)
+  if (mode === 'edit') return startDate
+  const lastDose = mode === 'restart' && intervalDays > 1 ? findLastOccurrence(reminder) : null
+  const nextDate = lastDose && addDays(lastDose.date, intervalDays)
+  return nextDate && nextDate > today ? nextDate : null
 }
 
 /** Gives a length instead of an end date wherever the start can move. */

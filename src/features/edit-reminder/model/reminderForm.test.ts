@@ -16,7 +16,10 @@ const now = parseZonedTime('2027-01-11 13:00')
 const createDoseTimes = (...times) => times.map(time => ({ time, quantity: '1' }))
 
 function parseForm(changes = {}, source = {}) {
-  const values = getInitialFormValues({ mode: 'create', item: buildCabinetItem(), ...source }, i18n)
+  const values = getInitialFormValues(
+    { mode: 'create', item: buildCabinetItem(), today: now.date, ...source },
+    i18n,
+  )
   return v.safeParse(createReminderFormSchema(now), { ...values, ...changes })
 }
 
@@ -50,6 +53,16 @@ describe('the initial values', () => {
       startDate: '2027-01-12',
       endDate: '2027-01-18',
     })
+  })
+
+  it('keep the interval between the last dose and a restarted course', () => {
+    const weeklyReminder = buildReminder({
+      scheduleKind: 'interval',
+      intervalDays: 7,
+      doseCount: 2,
+    })
+    const { output } = parseForm({}, { mode: 'restart', reminder: weeklyReminder })
+    expect(output.startDate).toBe('2027-01-15')
   })
 })
 

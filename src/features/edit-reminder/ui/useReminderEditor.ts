@@ -1,18 +1,19 @@
 import { valibotResolver } from '@hookform/resolvers/valibot'
-import { useNavigation } from '@react-navigation/native'
+import { StackActions, useNavigation } from '@react-navigation/native'
 import { useMemo, useRef, useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import * as v from 'valibot'
-import { useCabinetItem } from '@/entities/cabinet-item'
-import { useDayContext } from '@/entities/dose-record'
+import { useCabinet, useCabinetItem } from '@/entities/cabinet-item'
+import { useDayContext, useDueDoses } from '@/entities/dose-record'
 import { describeReminderStatus, useReminder, useReminders } from '@/entities/dose-reminder'
 import type { ReminderEditorParams } from '@/shared/navigation'
 import { requestNotificationPermission, useServices } from '@/shared/services'
-import { useAction, useDiscardGuard, useToast } from '@/shared/ui'
+import { useAction, useDialog, useDiscardGuard, useToast } from '@/shared/ui'
+import { describeFrequencyWarning } from '../model/frequencyWarning'
 import { getInitialFormValues } from '../model/initialFormValues'
 import { createReminderFormSchema } from '../model/reminderForm'
-import { planReminder, type ReminderInput } from '../model/reminderPlan'
+import { planReminder, type ReminderInput, type ReminderPlan } from '../model/reminderPlan'
 import { saveReminder } from '../model/saveReminder'
 import type { CalendarOptIn } from './CalendarField'
 import { useDuplicateConfirmation } from './useDuplicateConfirmation'
@@ -23,14 +24,17 @@ export function useReminderEditor(target: ReminderEditorParams, calendarOptIn: C
   const navigation = useNavigation()
   const showToast = useToast()
   const confirmDuplicates = useDuplicateConfirmation()
+  const { showDialog } = useDialog()
+  const { itemsById } = useCabinet()
   const context = useDayContext()
+  const dueDoses = useDueDoses()
   const reminders = useReminders()
   const reminder = useReminder(target.mode === 'create' ? undefined : target.reminderId)
   const item = useCabinetItem(target.mode === 'create' ? target.itemId : reminder?.itemId)
 
   const schema = useMemo(() => createReminderFormSchema(context.now), [context.now])
   const [defaultValues] = useState(() =>
-    getInitialFormValues({ mode: target.mode, item, reminder }, i18n),
+    getInitialFormValues({ mode: target.mode, item, reminder, today: context.now.date }, i18n),
   )
   const form = useForm({
     defaultValues,
@@ -43,21 +47,39 @@ export function useReminderEditor(target: ReminderEditorParams, calendarOptIn: C
 
   const createPlan = (input: ReminderInput) => planReminder(reminders, target, input, context)
 
+  async function confirmFrequency(plan: ReminderPlan) {
+    const { dosageNote } = itemsById.get(plan.reminder.itemId)!
+    const message = describeFrequencyWarning(plan, dosageNote, context, i18n)
+    if (!message) return true
+    return showDialog({
+      title: t('reminders.frequency.title'),
+      message,
+      choices: [
+        { value: false, label: t('reminders.frequency.change') },
+        { value: true, label: t('reminders.duplicate.confirm') },
+      ],
+    })
+  }
+
   async function submit(input: ReminderInput) {
     if (isSavedRef.current) return
     const plan = createPlan(input)
     if (plan.issue) return showToast({ title: t(`reminders.issues.${plan.issue}`), isError: true })
-    if (!(await confirmDuplicates(plan))) return
+    if (!(await confirmFrequency(plan)) || !(await confirmDuplicates(plan))) return
 
     const calendarWarning = input.useCalendar ? await calendarOptIn.getSaveWarning() : null
     const savedReminder = await saveReminder(services, target, input)
     isSavedRef.current = true
     allowLeaving()
-    navigation.goBack()
-    showToast({
-      title: t('reminders.toast.saved'),
-      message: calendarWarning ?? describeReminderStatus(savedReminder, context, i18n),
-    })
+    // The screen below would still show the finished course and offer to start it again.
+    if (target.mode === 'restart') {
+      navigation.dispatch(StackActions.popTo('ReminderDetail', { reminderId: savedReminder.id }))
+    } else navigation.goBack()
+    // "Next dose tomorrow" would suggest that nothing is due now.
+    const statusText = dueDoses.some(({ reminderId }) => reminderId === savedReminder.id)
+      ? undefined
+      : describeReminderStatus(savedReminder, context, i18n)
+    showToast({ title: t('reminders.toast.saved'), message: calendarWarning ?? statusText })
     await requestNotificationPermission(services)
   }
 
