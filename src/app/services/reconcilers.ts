@@ -1,6 +1,9 @@
 import { redateFutureChanges } from '@/features/correct-clock'
 import { reconcileCalendarEvents } from '@/features/sync-calendar'
-import { createNotificationReconciler } from '@/features/sync-notifications'
+import {
+  createNotificationReconciler,
+  hasDeliveredUpcomingDose,
+} from '@/features/sync-notifications'
 import type { ChangeTopic } from '@/shared/database'
 import type { AppServices } from '@/shared/services'
 
@@ -16,7 +19,7 @@ export const RECONCILED_TOPICS: readonly ChangeTopic[] = [
 /** Returns the reconcilers in the order in which they run. */
 export function createReconcilers(services: AppServices): (() => Promise<void>)[] {
   return [
-    () => redateFutureChanges(services),
+    () => redateFutureChanges(services, hasDeliveredUpcomingDose),
     createNotificationReconciler(services),
     () => reconcileCalendarEvents(services),
   ]

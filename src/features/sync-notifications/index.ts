@@ -1,5 +1,6 @@
 export { listNotifiedOccurrences } from './model/alert'
-export { createNotificationReconciler, logDelivery } from './model/notificationReconciler'
+export { hasDeliveredUpcomingDose, logDelivery } from './model/deliveries'
+export { createNotificationReconciler } from './model/notificationReconciler'
 export { setOpenedNotification } from './model/openedNotification'
 export { displayUnsavedNotice } from './model/statusNotices'
 export { AlertBanner } from './ui/AlertBanner'

@@ -58,7 +58,8 @@ export function reviseReminder(
   changes: RevisionChanges,
   context: DayContext,
 ): DoseReminder {
-  const today = context.now.date
+  const { now } = context
+  const today = now.date
   const tomorrow = addDays(today, 1)
   const currentRevision = getCurrentRevision(reminder)
   const schedule = { ...currentRevision, ...changes }
@@ -96,10 +97,10 @@ export function reviseReminder(
     return { ...base, revisions }
   }
 
-  const revised = appendRevision(reminder, {
-    effectiveDate: today,
-    effectiveTime: context.now.time,
-  })
+  // In a repeated DST hour, a dose that is already due can have a later time than `now`.
+  const dueDoses = day.currentDoses.filter(({ time }) => !isUpcoming({ date: today, time }, now))
+  const effectiveTime = dueDoses.findLast(({ time }) => time > now.time)?.time ?? now.time
+  const revised = appendRevision(reminder, { effectiveDate: today, effectiveTime })
   // Tomorrow differs from the schedule if a dose was answered early or moved across midnight.
   const extended = appendRevision(revised, { effectiveDate: tomorrow, effectiveTime: null })
   const isRegular = isEqual(listDayDoses(extended, tomorrow), listDayDoses(revised, tomorrow))

@@ -1,5 +1,6 @@
+import { isUpcoming } from '@/entities/dose-reminder'
 import type { Transaction } from '@/shared/database'
-import type { IsoDate } from '@/shared/lib/date'
+import type { IsoDate, TimeOfDay } from '@/shared/lib/date'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import type { SqlExecutor } from '@/shared/ports'
 
@@ -7,6 +8,7 @@ export interface FutureChange {
   kind: 'revision' | 'cutoff' | 'expiredSnapshot'
   reminderId: string
   date: IsoDate
+  time: TimeOfDay
 }
 
 /**
@@ -14,9 +16,12 @@ export interface FutureChange {
  * redated ones that have expired. An edit can append a revision without a time for the next day;
  * the revision before that one dates the edit.
  */
-export function listFutureChanges(executor: SqlExecutor, now: ZonedTime): Promise<FutureChange[]> {
-  return executor.execute<FutureChange>(
-    `SELECT kind, reminderId, date FROM (
+export async function listFutureChanges(
+  executor: SqlExecutor,
+  now: ZonedTime,
+): Promise<FutureChange[]> {
+  const changes = await executor.execute<FutureChange>(
+    `SELECT kind, reminderId, date, time FROM (
        SELECT 'revision' AS kind, id AS reminderId,
          revision ->> 'effectiveDate' AS date, revision ->> 'effectiveTime' AS time
        FROM (
@@ -27,10 +32,12 @@ export function listFutureChanges(executor: SqlExecutor, now: ZonedTime): Promis
        UNION ALL SELECT 'cutoff', reminderId, date, '00:00' FROM historyCutoffs
      ) JOIN doseReminders ON id = reminderId
      WHERE (date, time) > (?, ?) AND revisions ->> '$[0].effectiveDate' <= ?
-     UNION ALL SELECT 'expiredSnapshot', reminderId, changeDate FROM revisionSnapshots
+     UNION ALL SELECT 'expiredSnapshot', reminderId, changeDate, '00:00' FROM revisionSnapshots
      WHERE expiryTimestamp < ?`,
     [now.date, now.time, now.date, now.timestamp],
   )
+  // In a repeated DST hour, a wall-clock time after `now.time` has already passed once.
+  return changes.filter(change => change.kind === 'expiredSnapshot' || isUpcoming(change, now))
 }
 
 export async function setHistoryCutoff(

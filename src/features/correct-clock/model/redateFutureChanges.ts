@@ -11,6 +11,7 @@ import {
 import type { Transaction } from '@/shared/database'
 import { addDays, countDaysBetween } from '@/shared/lib/date'
 import { getCurrentTime, type ZonedTime } from '@/shared/lib/zonedTime'
+import type { SqlExecutor } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
 import {
   listFutureChanges,
@@ -26,14 +27,21 @@ const MIN_CLOCK_JUMP_DAYS = 3
  * Moves to today the edits and history deletions that were made while the clock was ahead. They
  * would otherwise silence their reminder until the date that the clock showed. If the clock then
  * jumps back to the date of an edit, it was behind instead, and the edit gets its date back.
+ *
+ * A westward zone change also dates recent changes in the future. They stay as they are while
+ * `hasDeliveredUpcomingDose` is true, because redating would apply them to that dose.
  */
-export async function redateFutureChanges({ database, clock }: AppServices): Promise<void> {
+export async function redateFutureChanges(
+  { database, clock }: AppServices,
+  hasDeliveredUpcomingDose: (executor: SqlExecutor, now: ZonedTime) => Promise<boolean>,
+): Promise<void> {
   const now = getCurrentTime(clock)
   let changes = await listFutureChanges(database, now)
   if (changes.some(({ kind }) => kind === 'expiredSnapshot')) {
     await database.runTransaction(transaction => releaseExpiredSnapshots(transaction, now))
     changes = await listFutureChanges(database, now)
   }
+  if (changes.length === 0 || (await hasDeliveredUpcomingDose(database, now))) return
   for (const change of changes) {
     await database.runTransaction(transaction =>
       change.kind === 'cutoff'

@@ -65,3 +65,9 @@ export function listNotifiedOccurrences(notification: LocalNotification): Occurr
     return { reminderId, doseTimeId, date }
   })
 }
+
+/** Null for the key of a snooze or an expiry notice. */
+export function parseDoseAlertTime(key: string): Pick<Occurrence, 'date' | 'time'> | null {
+  const [, date, time] = /\/([\d-]+)\/(\d\d:\d\d)$/.exec(key) ?? []
+  return date && time ? { date, time } : null
+}

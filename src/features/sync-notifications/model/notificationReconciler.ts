@@ -1,25 +1,15 @@
 import { uniq } from 'es-toolkit'
 import { DAY_MS } from '@/shared/lib/date'
 import { getCurrentTime, toZonedTime } from '@/shared/lib/zonedTime'
-import type { LocalNotification } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
-import type { StoreDefinition } from '@/shared/store'
 import { listAlertLog, pruneAlertLog, upsertAlertLog } from '../api/alertLogRepository'
 import { loadAlertSources } from '../api/alertSourceQueries'
-import {
-  CLOCK_TOLERANCE_MS,
-  createLogEntries,
-  inferDeliveries,
-  selectRecentNotifications,
-  type AlertLogEntry,
-} from './alertLog'
+import { inferDeliveries, selectRecentNotifications } from './alertLog'
 import { alertStatusStore } from './alertStatus'
 import { applyPlan } from './applyPlan'
+import { listUnloggedDeliveries } from './deliveries'
 import { planNotifications } from './notificationPlan'
 import { configureNotifier } from './statusNotices'
-
-/** The deliveries that this process could not log, as on a full disk. */
-const unloggedDeliveryStore: StoreDefinition<readonly AlertLogEntry[]> = { initialState: [] }
 
 /** Returns a function that makes the device's notifications match the database. */
 export function createNotificationReconciler(services: AppServices): () => Promise<void> {
@@ -50,11 +40,7 @@ export function createNotificationReconciler(services: AppServices): () => Promi
       log: await listAlertLog(transaction, now.timestamp),
     }))
     const deliveries = inferDeliveries(log, device, now.timestamp)
-    const unloggedDeliveries = services.stores
-      .getStore(unloggedDeliveryStore)
-      .getState()
-      .filter(({ timestamp }) => timestamp <= now.timestamp + CLOCK_TOLERANCE_MS)
-    const knownEntries = [...log, ...deliveries, ...unloggedDeliveries]
+    const knownEntries = [...log, ...deliveries, ...listUnloggedDeliveries(services, now)]
     const plan = planNotifications({ sources, device, log: knownEntries, now }, i18n)
 
     const { logEntries, unscheduledKeys, hasFailure } = await applyPlan(services, plan, {
@@ -82,18 +68,4 @@ export function createNotificationReconciler(services: AppServices): () => Promi
       statusStore.setState({ hasFailure: true })
       throw error
     })
-}
-
-/** Call it for each notification event, which proves that the notification was displayed. */
-export async function logDelivery(
-  { database, clock, stores }: AppServices,
-  notification: LocalNotification,
-): Promise<void> {
-  const entries = createLogEntries(notification, 'delivered', clock.getTimestamp())
-  try {
-    await database.runTransaction(transaction => upsertAlertLog(transaction, entries))
-  } catch (error) {
-    stores.getStore(unloggedDeliveryStore).setState(state => [...state, ...entries], true)
-    throw error
-  }
 }
