@@ -1,5 +1,11 @@
 /// <reference lib="es2023.array" />
-import type { IsoDate, IsoDateTime, TimeOfDay, Weekday } from '@/shared/lib/date'
+import {
+  WEEKDAYS,
+  type IsoDate,
+  type IsoDateTime,
+  type TimeOfDay,
+  type Weekday,
+} from '@/shared/lib/date'
 import type { Hundredths, Unit } from '@/shared/lib/quantity'
 import type { ScheduledDose } from './occurrence'
 
@@ -21,6 +27,11 @@ export interface Recurrence {
 }
 
 export const DAILY_RECURRENCE: Recurrence = { scheduleKind: 'daily', weekdays: [], intervalDays: 1 }
+
+/** Also true for an interval of one day and for all seven weekdays. */
+export function isDailyRecurrence({ weekdays, intervalDays }: Recurrence): boolean {
+  return weekdays.length === 0 ? intervalDays === 1 : weekdays.length === WEEKDAYS.length
+}
 
 export interface DoseTime {
   /** Survives a change of `time`. */

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit'
 import { toMinuteOfDay, type TimeOfDay } from '@/shared/lib/date'
-import type { Recurrence } from './doseReminder'
+import { isDailyRecurrence, type Recurrence } from './doseReminder'
 import type { ScheduledDose } from './occurrence'
 
 const MAX_SAME_DATE_DISTANCE_MINUTES = 20 * 60
@@ -14,10 +14,10 @@ type Candidate = Pick<ScheduledDose, 'doseTimeId' | 'time'>
 export function isCloseAcrossMidnight(
   eveningTime: TimeOfDay,
   morningTime: TimeOfDay,
-  { scheduleKind }: Recurrence,
+  recurrence: Recurrence,
 ): boolean {
   const distance = toMinuteOfDay(eveningTime) - toMinuteOfDay(morningTime)
-  return scheduleKind === 'daily' && distance >= MAX_SAME_DATE_DISTANCE_MINUTES
+  return isDailyRecurrence(recurrence) && distance >= MAX_SAME_DATE_DISTANCE_MINUTES
 }
 
 /**

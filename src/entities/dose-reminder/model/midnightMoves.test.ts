@@ -1,4 +1,5 @@
 import { recordDose } from '@/features/record-dose'
+import { WEEKDAYS } from '@/shared/lib/date'
 import { createSyncFixture } from '../../../../test/helpers/syncFixture'
 import { listOccurrences } from './occurrenceQueries'
 
@@ -50,6 +51,29 @@ test.each([
   await fixture.editReminder(id, { times })
   await fixture.app.advanceTo('2027-01-12T06:00')
   expect(fixture.listAlertTimes()).toEqual(expectedTimes)
+})
+
+test('a dose that kept its old time for one night stays due after another edit', async () => {
+  const fixture = await createSyncFixture({ now: '2027-01-09T12:00' })
+  const { id } = await fixture.addReminder({ times: ['00:30'] })
+  await fixture.app.advanceTo('2027-01-11T23:45')
+  await fixture.editReminder(id, { times: ['23:30'] })
+  await fixture.app.advanceTo('2027-01-12T00:40')
+  await fixture.editReminder(id, { times: ['23:30'], quantity: 200 })
+  expect(await fixture.listDisplayed()).toMatchObject([
+    { id: 'dose/2027-01-12/00:30', body: 'Alfa 5 mg: 2 tablets' },
+  ])
+})
+
+test.each([
+  ['an interval of one day', { scheduleKind: 'interval', intervalDays: 1 }],
+  ['all seven weekdays', { scheduleKind: 'weekdays', weekdays: WEEKDAYS }],
+])('with %s, a due 23:30 dose is not repeated at 00:30', async (_description, recurrence) => {
+  const fixture = await createSyncFixture()
+  const { id } = await fixture.addReminder({ times: ['23:30'], ...recurrence })
+  await fixture.app.advanceTo('2027-01-11T23:45')
+  await fixture.editReminder(id, { times: ['00:30'] })
+  expect((await fixture.listPendingTimes())[0]).toBe('01-13 00:30')
 })
 
 test('a 00:30 dose that is taken at 23:00 and moved to 23:30 is not asked for again', async () => {

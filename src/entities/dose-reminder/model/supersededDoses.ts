@@ -56,11 +56,16 @@ export function applyCurrentDose(reminder: DoseReminder, occurrence: Occurrence)
 /** The doses of `revision` that can have replaced `occurrence`. */
 function listCounterparts(reminder: DoseReminder, revision: Revision, occurrence: Occurrence) {
   // A time that moved across midnight, or was replaced in two edits, has a new id.
-  const dayStartRevision = getRevisionOnDate(reminder, addDays(occurrence.date, -1))
+  // A dose that kept its old time for one night can have been replaced on the day before.
+  const isRetained = !hasDoseTime(getRevisionAtTime(reminder, occurrence), occurrence)
+  const earlierRevision = getRevisionOnDate(
+    reminder,
+    addDays(occurrence.date, isRetained ? -2 : -1),
+  )
   return listScheduledDoses(revision).filter(dose =>
     hasDoseTime(revision, occurrence)
       ? dose.doseTimeId === occurrence.doseTimeId
-      : !hasDoseTime(dayStartRevision, dose),
+      : !hasDoseTime(earlierRevision, dose),
   )
 }
 
