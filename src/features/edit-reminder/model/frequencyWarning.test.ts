@@ -1,4 +1,5 @@
 import { createI18n } from '@/shared/i18n'
+import { WEEKDAYS } from '@/shared/lib/date'
 import { buildReminder } from '../../../../test/helpers/buildReminder'
 import { parseZonedTime, reviseAt } from '../../../../test/helpers/scheduling'
 import { describeFrequencyWarning } from './frequencyWarning'
@@ -17,12 +18,19 @@ test.each([
   '1x/week',
   'every other day',
   'every 3 days',
+  '15 mg per week',
+  '6 tablets on Mondays',
   'raz w tygodniu',
   '1x w tyg.',
   '2 razy na tydzień',
   'co drugi dzień',
   'co 2. dzień',
   'co miesiąc',
+  '15 mg/tydzień',
+  '6 tabletek tygodniowo',
+  'raz na 2 tygodnie',
+  'w każdą środę',
+  'w piątki',
 ])('"%s" in the dose or the dosage note conflicts with a daily schedule only', text => {
   const reminder = buildReminder({ doseText: text })
   expect(getWarning(reminder)).toContain(text)
@@ -40,8 +48,18 @@ test.each([
   '2 razy dziennie przez tydzień',
   'co 12 godzin',
   'co dzień',
+  'raz na dzień',
+  'w środku dnia',
 ])('"%s" agrees with a daily schedule', doseText => {
   expect(getWarning(buildReminder({ doseText }))).toBeNull()
+})
+
+test.each([
+  { scheduleKind: 'interval', intervalDays: 1 },
+  { scheduleKind: 'weekdays', weekdays: WEEKDAYS },
+])('"once a week" conflicts with scheduleKind $scheduleKind on every day', recurrence => {
+  const reminder = buildReminder({ doseText: 'once a week', ...recurrence })
+  expect(getWarning(reminder)).toContain('once a week')
 })
 
 test('moving a weekly dose to the next day names both dates, and moving its time does not', () => {

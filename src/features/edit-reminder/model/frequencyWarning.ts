@@ -4,6 +4,7 @@ import {
   findNextUnansweredOccurrence,
   findOccurrenceAt,
   getSchedule,
+  isDailyRecurrence,
   type DayContext,
   type DoseReminder,
 } from '@/entities/dose-reminder'
@@ -14,11 +15,15 @@ import type { ReminderPlan } from './reminderPlan'
 
 /** Matches normalized text. A duration, as in "for a week" or "przez tydzień", does not match. */
 const LESS_THAN_DAILY_PATTERNS = [
-  /\b(weekly|fortnightly|monthly|alternate days|cotygodniowo)\b/,
-  /(\b(once|twice|times)|\d ?x) ?(a|per|\/) ?(week|month)\b/,
+  /\b(weekly|fortnightly|monthly|alternate days|(co)?tygodniowo)\b/,
+  /(\b(once|twice|times)|\d ?x) ?a (week|month)\b/,
+  /(\bper|\/) ?(week|month|tyg|tydz|mies)/,
   /\bevery (week|month|(other|second|third|two|three|[2-9]|\d\d) (day|week|month))/,
-  /(\brazy?|\d ?x) ?(w|na|\/) ?(tyg|tydz|mies)/,
+  /(\brazy?|\d ?x) ?(w|na) ?(\d+ |dwa |trzy )?(tyg|tydz|mies)/,
   /\bco (tydzien|miesiac|(drugi|trzeci|dwa|trzy|[2-9]|\d\d)\.? (dni|dzien|tyg|tydz|mies))/,
+  /\b((every|each) (mon|tues|wednes|thurs|fri|satur|sun)day|(mon|tues|wednes|thurs|fri|satur|sun)days)\b/,
+  /\b(co|w kazd[ay]) (poniedzialek|wtorek|srode|czwartek|piatek|sobote|niedziele)\b/,
+  /\bwe? (poniedzialki|wtorki|srody|czwartki|piatki|soboty|niedziele)\b/,
 ]
 
 /**
@@ -40,7 +45,7 @@ export function describeFrequencyWarning(
 
 function describeTextConflict(reminder: DoseReminder, dosageNote: string | null, instance: i18n) {
   const schedule = getSchedule(reminder)
-  if (schedule.scheduleKind !== 'daily') return null
+  if (!isDailyRecurrence(schedule)) return null
   const text = [schedule.doseText, dosageNote ?? ''].find(candidate =>
     LESS_THAN_DAILY_PATTERNS.some(pattern => pattern.test(normalizeText(candidate))),
   )
