@@ -7,7 +7,7 @@ import { createStyles, MAX_BAR_FONT_SCALE } from '@/shared/theme'
 import { ButtonRow, MaxLabelFontScaleContext } from '../controls/Button'
 import { DoubleTapGuard } from '../primitives/DoubleTapGuard'
 import { ActionBarHeightContext, BottomInsetContext } from './contentInsets'
-import { ScreenToast } from './ScreenToast'
+import { ScreenToast, useToastInset } from './ScreenToast'
 import { StackHeader, type StackHeaderProps } from './StackHeader'
 import { useScreenStyle } from './useScreenStyle'
 
@@ -21,18 +21,19 @@ export function StackLayout({ actions, children, ...headerProps }: StackLayoutPr
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
   const [actionBarHeight, setActionBarHeight] = useState(0)
+  const [toastInset, setToastHeight] = useToastInset()
   const keyboardOffset = { opened: bottom }
   return (
     <View style={useScreenStyle()}>
       <StackHeader {...headerProps} />
       <View style={styles.body}>
-        <BottomInsetContext value={actions ? 0 : bottom}>
+        <BottomInsetContext value={(actions ? 0 : bottom) + toastInset}>
           <ActionBarHeightContext value={actions ? actionBarHeight : 0}>
             {children}
           </ActionBarHeightContext>
         </BottomInsetContext>
         <KeyboardStickyView offset={keyboardOffset} style={[styles.toast, !actions && { bottom }]}>
-          <ScreenToast />
+          <ScreenToast onHeightChange={setToastHeight} />
         </KeyboardStickyView>
       </View>
       {actions && (

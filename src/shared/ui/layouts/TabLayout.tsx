@@ -5,7 +5,7 @@ import type { LabelledAction } from '../controls/Button'
 import { FLOATING_BUTTON_SIZE, IconButton } from '../controls/IconButton'
 import { Text } from '../primitives/Text'
 import { BottomInsetContext } from './contentInsets'
-import { ScreenToast } from './ScreenToast'
+import { ScreenToast, useToastInset } from './ScreenToast'
 import { useScreenStyle } from './useScreenStyle'
 
 interface TabLayoutProps {
@@ -16,6 +16,8 @@ interface TabLayoutProps {
 }
 
 export function TabLayout({ title, addAction, children }: TabLayoutProps) {
+  const [toastInset, setToastHeight] = useToastInset()
+  const buttonInset = addAction ? FLOATING_BUTTON_SIZE + SPACING.md : 0
   return (
     <View style={useScreenStyle()}>
       <View style={styles.header}>
@@ -24,12 +26,12 @@ export function TabLayout({ title, addAction, children }: TabLayoutProps) {
         </Text>
       </View>
       <View style={styles.flexible}>
-        <BottomInsetContext value={addAction ? FLOATING_BUTTON_SIZE + SPACING.md : 0}>
+        <BottomInsetContext value={Math.max(buttonInset, toastInset)}>
           {children}
         </BottomInsetContext>
         <View style={styles.floatingRow}>
           <View style={styles.flexible}>
-            <ScreenToast />
+            <ScreenToast onHeightChange={setToastHeight} />
           </View>
           {addAction && <IconButton {...addAction} icon="plus" variant="floating" />}
         </View>
