@@ -13,14 +13,7 @@ import {
 import { upsertDoseRecords } from '@/entities/dose-record'
 import { listOccurrences, upsertReminders } from '@/entities/dose-reminder'
 import type { Transaction } from '@/shared/database'
-import {
-  addDays,
-  getLastDayOfMonth,
-  getMonth,
-  HOUR_MS,
-  toIsoDateTime,
-  type IsoDate,
-} from '@/shared/lib/date'
+import { addDays, getLastDayOfMonth, getMonth, HOUR_MS, type IsoDate } from '@/shared/lib/date'
 import { getCurrentTime, toTimestamp, type ZonedTime } from '@/shared/lib/zonedTime'
 import type { AppServices } from '@/shared/services'
 import { buildCabinetItem } from '../../test/helpers/buildCabinetItem'
@@ -71,7 +64,7 @@ export async function loadSampleHousehold({
   notifier,
 }: AppServices): Promise<void> {
   const now = getCurrentTime(clock)
-  const parser = createReportParser(toIsoDateTime(now.timestamp))
+  const parser = createReportParser(now.date)
   const products = [...parser.parseChunk(reportText), ...parser.parseRemainder()]
   await Promise.all([notifier.requestPermission(), calendar.requestPermission()])
 

@@ -14,7 +14,7 @@ const chunkLengthArbitrary = fc.integer({ min: 1, max: 400 })
 
 /** Null for a report that is refused. */
 function parseReport(text, chunkLength = text.length) {
-  const parser = createReportParser('2027-01-11T06:00:00.000Z')
+  const parser = createReportParser('2027-01-11')
   const products = []
   try {
     for (let offset = 0; offset < text.length; offset += chunkLength) {

@@ -9,7 +9,7 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 150 }
 const offsetArbitrary = fc.nat(REPORT.length)
 
 function parseReport(text, splitOffsets = []) {
-  const parser = createReportParser('2027-01-11T06:00:00.000Z')
+  const parser = createReportParser('2027-01-11')
   const offsets = [0, ...splitOffsets].sort((first, second) => first - second)
   const chunks = offsets.map((offset, index) => text.slice(offset, offsets[index + 1]))
   return [...chunks.flatMap(parser.parseChunk), ...parser.parseRemainder()]

@@ -1,6 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit'
 import Papa from 'papaparse'
-import type { IsoDateTime } from '@/shared/lib/date'
+import type { IsoDate } from '@/shared/lib/date'
 import {
   PRESCRIPTION_CATEGORIES,
   type CatalogPack,
@@ -68,7 +68,7 @@ function parsePacks(cell: string): CatalogPack[] {
   return uniqBy(sortBy(packLines.flatMap(parsePack), ['isDeregistered']), pack => pack.gtin)
 }
 
-function parseProduct(getCell: (column: string) => string, fetchedAt: IsoDateTime): CatalogProduct {
+function parseProduct(getCell: (column: string) => string, reportDate: IsoDate): CatalogProduct {
   const reportId = getCell(COLUMNS.id)
   if (!REPORT_ID_PATTERN.test(reportId)) {
     throw new InvalidReportError(
@@ -91,11 +91,11 @@ function parseProduct(getCell: (column: string) => string, fetchedAt: IsoDateTim
     leafletKind: LEAFLET_SOURCES.find(({ column }) => getCell(column) !== '')?.kind ?? null,
     hasCharacteristics: getCell(COLUMNS.characteristics) !== '',
     hasDetails: true,
-    fetchedAt,
+    fetchedAt: reportDate,
   }
 }
 
-function createRecordParser(header: string[], fetchedAt: IsoDateTime) {
+function createRecordParser(header: string[], reportDate: IsoDate) {
   const columnIndexes = new Map(header.map((column, index) => [column.trim(), index]))
   const missingColumn = Object.values(COLUMNS).find(column => !columnIndexes.has(column))
   if (missingColumn) throw new InvalidReportError(`header must have the column ${missingColumn}`)
@@ -107,7 +107,7 @@ function createRecordParser(header: string[], fetchedAt: IsoDateTime) {
       )
     }
     const getCell = (column: string) => cells[columnIndexes.get(column) ?? -1]?.trim() ?? ''
-    return isVeterinary(getCell(COLUMNS.specimenType)) ? [] : [parseProduct(getCell, fetchedAt)]
+    return isVeterinary(getCell(COLUMNS.specimenType)) ? [] : [parseProduct(getCell, reportDate)]
   }
 }
 
@@ -115,7 +115,7 @@ function createRecordParser(header: string[], fetchedAt: IsoDateTime) {
  * Reads the human medicines from a report that arrives in chunks, split anywhere. Each method
  * returns the products that it completed, and throws `InvalidReportError` for a damaged report.
  */
-export function createReportParser(fetchedAt: IsoDateTime) {
+export function createReportParser(reportDate: IsoDate) {
   let parseRecord: ReturnType<typeof createRecordParser> | undefined
   let remainder = ''
   let recordCount = 0
@@ -140,7 +140,7 @@ export function createReportParser(fetchedAt: IsoDateTime) {
       if (error) throw new InvalidReportError(`record must be valid CSV, received ${error.code}`)
       if (cells.every(cell => cell.trim() === '')) return []
       if (!parseRecord) {
-        parseRecord = createRecordParser(cells, fetchedAt)
+        parseRecord = createRecordParser(cells, reportDate)
         return []
       }
       recordCount++

@@ -1,4 +1,5 @@
-import type { IsoDate, IsoDateTime } from '@/shared/lib/date'
+import { isIsoDate, type IsoDate, type IsoDateTime } from '@/shared/lib/date'
+import { toZonedTime } from '@/shared/lib/zonedTime'
 import { getMedicineKey } from './medicineKey'
 
 /** Selects the register's URL for a product's leaflet. */
@@ -33,13 +34,19 @@ export interface CatalogProduct {
   hasCharacteristics: boolean
   /** False for a search result: its packs are unknown and its documents are assumed. */
   hasDetails: boolean
-  fetchedAt: IsoDateTime
+  /** The instant of the register's response, or the date of the report that held the product. */
+  fetchedAt: IsoDateTime | IsoDate
 }
 
 /** Describes the last report that was imported. */
 export interface OfflineCatalog {
   reportDate: IsoDate
   productCount: number
+}
+
+/** The date on which the product's data was current in the register. */
+export function getSourceDate({ fetchedAt }: CatalogProduct, timeZone: string): IsoDate {
+  return isIsoDate(fetchedAt) ? fetchedAt : toZonedTime(Date.parse(fetchedAt), timeZone).date
 }
 
 /** True when the pack is part of the medicine's identity, as for syringes of several volumes. */

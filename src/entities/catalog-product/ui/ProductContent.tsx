@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { toZonedTime } from '@/shared/lib/zonedTime'
 import { useCurrentTime } from '@/shared/services'
 import { EmptyState, ErrorState, LoadingState, ScrollContent } from '@/shared/ui'
-import type { CatalogProduct } from '../model/catalogProduct'
+import { getSourceDate, type CatalogProduct } from '../model/catalogProduct'
 import type { useProductWithDetails } from '../model/catalogQueries'
 import { SourceNote } from './SourceNote'
 
@@ -44,7 +43,7 @@ export function ProductContent({ query, children }: ProductContentProps) {
   return (
     <ScrollContent>
       {product ? children(product) : <ProductStatus query={query} />}
-      {product && <SourceNote date={toZonedTime(Date.parse(product.fetchedAt), timeZone).date} />}
+      {product && <SourceNote date={getSourceDate(product, timeZone)} />}
     </ScrollContent>
   )
 }

@@ -2,6 +2,7 @@ import { upsertCabinetItems } from '@/entities/cabinet-item'
 import {
   getOfflineCatalog,
   getProduct,
+  getSourceDate,
   hasStagedRows,
   lookUpGtin,
 } from '@/entities/catalog-product'
@@ -15,6 +16,7 @@ import {
   deleteInterruptedImport,
   downloadCatalog,
 } from './downloadCatalog'
+import { importReport } from './importReport'
 
 const RENAMED_REPORT = buildReport(rows =>
   rows.map(row => ({ ...row, 'Nazwa Produktu Leczniczego': 'Renamed' })),
@@ -51,6 +53,21 @@ test('after a download, current, deregistered and foreign codes resolve without 
     productCount: 39,
   })
   await expectNoLeftovers()
+})
+
+test('an imported product has the date of its report in every time zone', async () => {
+  await app.device.files.writeFile('report.csv', Buffer.from(buildReport()))
+
+  await importReport(app.services, {
+    path: 'report.csv',
+    reportDate: '2026-12-23',
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+  })
+
+  const product = await getProduct(app.database, '100123')
+  expect(getSourceDate(product, 'Pacific/Auckland')).toBe('2026-12-23')
+  expect(getSourceDate(product, 'America/Los_Angeles')).toBe('2026-12-23')
 })
 
 test('an update removes the products that left the register, unless an item is linked to them', async () => {

@@ -35,7 +35,7 @@ export async function importReport(
 ): Promise<void> {
   const { database, fileStore, clock, stores } = services
   const startedAt = toIsoDateTime(clock.getTimestamp())
-  const parser = createReportParser(startedAt)
+  const parser = createReportParser(reportDate)
   const pendingProducts: CatalogProduct[] = []
   let productCount = 0
 
