@@ -31,8 +31,9 @@ export function DraftSteps({
 }: DraftStepsProps) {
   const [photoPath, setPhotoPath] = usePhotoDraft(null)
   const form = useItemForm(draft)
+  const { isDirty, isSubmitting } = form.formState
   const allowLeaving = useDiscardGuard(
-    form.formState.isDirty || photoPath !== null,
+    { isDirty: isDirty || photoPath !== null, isSubmitting },
     step === 'details' && hasPhotoStep
       ? { open: () => onStepChange('photo'), keepsInput: true }
       : onReturnToScan && { open: onReturnToScan },

@@ -25,7 +25,10 @@ export function LookupStep({ source, onReturnToScan, onDone }: LookupStepProps) 
   const { t } = useTranslation()
   const services = useServices()
   const showToast = useToast()
-  useDiscardGuard(false, onReturnToScan && { open: onReturnToScan })
+  useDiscardGuard(
+    { isDirty: false, isSubmitting: false },
+    onReturnToScan && { open: onReturnToScan },
+  )
   const { data, isError, refetch } = useQuery({
     queryKey: ['itemDraft', source],
     queryFn: ({ signal }) => lookUpDraft(services, source, signal),

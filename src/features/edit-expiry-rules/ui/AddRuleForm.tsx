@@ -1,12 +1,9 @@
-import { valibotResolver } from '@hookform/resolvers/valibot'
-import { useEffect } from 'react'
-import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import * as v from 'valibot'
 import { DaysBeforeSchema, MAX_DAYS_BEFORE } from '@/entities/settings'
 import { IntegerTextSchema } from '@/shared/lib/schemas'
 import { useServices } from '@/shared/services'
-import { Button, FormTextField, useAction, useDiscardGuard } from '@/shared/ui'
+import { Button, FormTextField, useInlineForm } from '@/shared/ui'
 import { saveExpiryRule } from '../model/expiryRuleActions'
 
 const RuleFormSchema = v.object({ daysBefore: v.pipe(IntegerTextSchema, DaysBeforeSchema) })
@@ -14,17 +11,11 @@ const RuleFormSchema = v.object({ daysBefore: v.pipe(IntegerTextSchema, DaysBefo
 export function AddRuleForm() {
   const { t } = useTranslation()
   const services = useServices()
-  const { control, formState, handleSubmit, reset } = useForm({
-    resolver: valibotResolver(RuleFormSchema),
-    defaultValues: { daysBefore: '' },
-  })
-  useDiscardGuard(formState.isDirty)
-  const [submitRule] = useAction(
-    handleSubmit(({ daysBefore }) => saveExpiryRule(services, { daysBefore, enabled: true })),
+  const { control, submitForm } = useInlineForm(
+    RuleFormSchema,
+    { daysBefore: '' },
+    ({ daysBefore }) => saveExpiryRule(services, { daysBefore, enabled: true }),
   )
-  useEffect(() => {
-    if (formState.isSubmitSuccessful) reset()
-  }, [formState.isSubmitSuccessful, reset])
 
   return (
     <>
@@ -36,14 +27,9 @@ export function AddRuleForm() {
         errorValues={{ maxDays: MAX_DAYS_BEFORE }}
         inputMode="numeric"
         enterKeyHint="done"
-        onSubmitEditing={() => submitRule()}
+        onSubmitEditing={submitForm}
       />
-      <Button
-        label={t('settings.expiry.add')}
-        icon="plus"
-        variant="outline"
-        onPress={() => submitRule()}
-      />
+      <Button label={t('settings.expiry.add')} icon="plus" variant="outline" onPress={submitForm} />
     </>
   )
 }

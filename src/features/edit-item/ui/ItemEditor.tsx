@@ -30,9 +30,10 @@ export function ItemEditor({ item, onSaved }: { item: CabinetItem; onSaved: () =
   const [isSaved, setIsSaved] = useState(false)
   const form = useItemForm(initialItem)
   const [photoPath, setPhotoPath] = usePhotoDraft(initialItem.photoPath)
-  const allowLeaving = useDiscardGuard(
-    form.formState.isDirty || photoPath !== initialItem.photoPath,
-  )
+  const allowLeaving = useDiscardGuard({
+    isDirty: form.formState.isDirty || photoPath !== initialItem.photoPath,
+    isSubmitting: form.formState.isSubmitting,
+  })
 
   const [submitForm, isSaving] = useAction(
     form.handleSubmit(async details => {

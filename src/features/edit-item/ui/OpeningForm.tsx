@@ -29,7 +29,7 @@ export function OpeningForm({ item, onClose }: { item: CabinetItem; onClose: () 
     },
     resolver: valibotResolver(OpeningFormSchema),
   })
-  useDialogDiscardGuard(formState.isDirty)
+  useDialogDiscardGuard(formState)
   const { field: dateField } = useController({ control, name: 'openedDate' })
   const parsedOpening = v.safeParse(OpeningFormSchema, useWatch({ control }))
 

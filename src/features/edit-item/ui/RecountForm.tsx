@@ -19,7 +19,7 @@ export function RecountForm({ item, onClose }: { item: CabinetItem; onClose: () 
     defaultValues: { amount: formatQuantityInput(getAmountLeft(item)) },
     resolver: valibotResolver(createRecountFormSchema(maxAmount)),
   })
-  useDialogDiscardGuard(formState.isDirty)
+  useDialogDiscardGuard(formState)
   const submitForm = handleSubmit(async ({ amount }) => {
     await recountItem(services, item.id, amount)
     onClose()

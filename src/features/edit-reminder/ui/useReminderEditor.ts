@@ -41,7 +41,7 @@ export function useReminderEditor(target: ReminderEditorParams, calendarOptIn: C
     resolver: valibotResolver(schema),
     criteriaMode: 'all',
   })
-  const allowLeaving = useDiscardGuard(form.formState.isDirty)
+  const allowLeaving = useDiscardGuard(form.formState)
   // The screen still takes taps while it slides out.
   const isSavedRef = useRef(false)
 

@@ -44,7 +44,10 @@ export function UnscheduledDoseForm({ item, onDone }: UnscheduledDoseFormProps) 
       personName: '',
     },
   })
-  useDialogDiscardGuard(formState.isDirty || takenTime !== undefined)
+  useDialogDiscardGuard({
+    isDirty: formState.isDirty || takenTime !== undefined,
+    isSubmitting: formState.isSubmitting,
+  })
   const { submitDose, isSaving, refusedTime } = useSubmitDose(records => {
     onDone()
     showAnswerToast(records)

@@ -1,8 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useCallback, useContext, useEffect, useRef } from 'react'
+import { use, useCallback, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { DismissalGuardContext } from '../overlays/overlayStore'
 import { useDialog } from '../overlays/useDialog'
+
+/** The `formState` of react-hook-form satisfies it. */
+interface InputState {
+  isDirty: boolean
+  /** Back is ignored meanwhile, because the result of the save decides whether input is unsaved. */
+  isSubmitting: boolean
+}
 
 /** Where Back leads in a screen that has several steps. */
 interface PreviousStep {
@@ -14,19 +21,21 @@ interface PreviousStep {
  * Asks before the screen is left with unsaved input. Returns `allowLeaving`; call it after a
  * successful save, before navigating.
  */
-export function useDiscardGuard(hasUnsavedInput: boolean, previousStep?: PreviousStep): () => void {
+export function useDiscardGuard(
+  { isDirty, isSubmitting }: InputState,
+  previousStep?: PreviousStep,
+): () => void {
   const navigation = useNavigation()
   const confirmDiscard = useDiscardConfirmation()
   const isLeavingAllowedRef = useRef(false)
 
-  usePreventRemove(hasUnsavedInput || !!previousStep, async ({ data }) => {
-    const step = ['GO_BACK', 'POP'].includes(data.action.type) ? previousStep : undefined
-    const canLeave =
-      !hasUnsavedInput ||
-      step?.keepsInput ||
-      isLeavingAllowedRef.current ||
-      (await confirmDiscard())
-    if (!canLeave) return
+  usePreventRemove(isDirty || !!previousStep, async ({ data }) => {
+    const isBackAction = ['GO_BACK', 'POP'].includes(data.action.type)
+    const step = isBackAction ? previousStep : undefined
+    if (!isLeavingAllowedRef.current) {
+      if (isBackAction && isSubmitting) return
+      if (isDirty && !step?.keepsInput && !(await confirmDiscard())) return
+    }
     if (step) step.open()
     else navigation.dispatch(data.action)
   })
@@ -37,11 +46,11 @@ export function useDiscardGuard(hasUnsavedInput: boolean, previousStep?: Previou
 }
 
 /** Asks before the system's back action closes the enclosing dialog with unsaved input. */
-export function useDialogDiscardGuard(hasUnsavedInput: boolean): void {
-  const guardRef = useContext(DismissalGuardContext)
+export function useDialogDiscardGuard({ isDirty, isSubmitting }: InputState): void {
+  const guardRef = use(DismissalGuardContext)
   const confirmDiscard = useDiscardConfirmation()
   useEffect(() => {
-    guardRef.current = hasUnsavedInput ? confirmDiscard : null
+    guardRef.current = isDirty ? async () => !isSubmitting && confirmDiscard() : null
   })
 }
 
