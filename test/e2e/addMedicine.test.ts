@@ -1,6 +1,14 @@
 import { FIXTURE_GTINS } from '../register/fixtureGtins'
-import { fillManualItem, getItemRows, getTextField, pressButton, scanPack } from './cabinetSteps'
 import { expect, test } from './fixtures'
+import {
+  chooseFile,
+  fillManualItem,
+  getButton,
+  getItemRows,
+  getTextField,
+  pressButton,
+  scanPack,
+} from './steps'
 
 const DATA_MATRIX = `010${FIXTURE_GTINS.paracetamol}1727050010AB12`
 const STORED_ITEM = {
@@ -11,11 +19,7 @@ const STORED_ITEM = {
 
 async function pickPhoto(page) {
   const buffer = await page.screenshot()
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose from gallery'),
-  ])
-  await chooser.setFiles({ name: 'box.png', mimeType: 'image/png', buffer })
+  await chooseFile(page, 'Choose from gallery', { name: 'box.png', mimeType: 'image/png', buffer })
   await expect(page.getByLabel('Photo of the pack')).toBeVisible()
 }
 
@@ -26,7 +30,7 @@ test('a scanned pack is saved once with its catalog data and survives a reload',
   await scanPack(page, device, FIXTURE_GTINS.paracetamol)
   await getTextField(page, 'Expiry date').fill('05/2027')
   await pressButton(page, 'Increase: Pack count')
-  await page.getByRole('button', { name: 'Save', exact: true }).dblclick()
+  await getButton(page, 'Save').dblclick()
 
   await expect(page.getByText('Added to your cabinet')).toBeVisible()
   await page.reload()
@@ -41,7 +45,7 @@ test('a DataMatrix prefills the expiry and batch, and a double tap on Skip does 
 }) => {
   await pressButton(page, 'Scan')
   await device.scanCode(DATA_MATRIX)
-  await page.getByRole('button', { name: 'Skip' }).dblclick({ position: { x: 320, y: 20 } })
+  await getButton(page, 'Skip').dblclick({ position: { x: 320, y: 20 } })
   await device.waitUntilIdle()
 
   await expect(getTextField(page, 'Expiry date')).toHaveValue('05/2027')
@@ -92,7 +96,7 @@ test('manual entry during a slow lookup aborts the request and keeps the scanned
 test('the user chooses between two medicines that share a code', async ({ page, device }) => {
   await pressButton(page, 'Scan')
   await device.scanCode(`010${FIXTURE_GTINS.sharedByTwoProducts}17270500`)
-  await page.getByRole('button', { name: /Okulatan/ }).click()
+  await pressButton(page, /Okulatan/)
   await pressButton(page, 'Skip')
   await pressButton(page, 'Save')
   await expect(getItemRows(page)).toHaveText([/Okulatan/])
@@ -127,7 +131,7 @@ test('Back returns step by step, and asks before it loses input', async ({ page,
   await getTextField(page, 'Expiry date').fill('07/2028')
 
   await pressButton(page, 'Back')
-  await expect(page.getByRole('button', { name: 'Skip' })).toBeVisible()
+  await expect(getButton(page, 'Skip')).toBeVisible()
   await pressButton(page, 'Back')
   await pressButton(page, 'Keep editing')
   await pressButton(page, 'Skip')

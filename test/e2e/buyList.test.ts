@@ -1,7 +1,6 @@
 import { FIXTURE_GTINS } from '../register/fixtureGtins'
 import { expect, test } from './fixtures'
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click()
+import { getButton, getTextField, pressButton } from './steps'
 
 test.beforeEach(async ({ page, device }) => {
   await device.seedDatabase({
@@ -43,13 +42,11 @@ test('dismisses a line and undoes the dismissal', async ({ page }) => {
 
 test('clears a line when its medicine is added to the cabinet', async ({ page }) => {
   await pressButton(page, /^Bought Dolvira/)
-  await page.getByRole('textbox', { name: /Expiry/ }).fill('05/2029')
+  await getTextField(page, 'Expiry date').fill('05/2029')
   await pressButton(page, /^Save$/)
 
   await pressButton(page, /To buy/)
-  await expect(page.getByRole('button', { name: /^Dismiss/ })).toHaveAccessibleName(
-    'Dismiss Glikoren 500',
-  )
+  await expect(getButton(page, /^Dismiss/)).toHaveAccessibleName('Dismiss Glikoren 500')
 })
 
 test('clears a line that is marked as bought once a box of any name is saved', async ({
@@ -65,5 +62,5 @@ test('clears a line that is marked as bought once a box of any name is saved', a
   await pressButton(page, 'Skip')
   await pressButton(page, /^Save$/)
 
-  await expect(page.getByRole('button', { name: '2 To buy' })).toBeVisible()
+  await expect(getButton(page, '2 To buy')).toBeVisible()
 })

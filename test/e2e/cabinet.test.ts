@@ -1,11 +1,12 @@
+import { expect, test } from './fixtures'
 import {
   chooseOption,
   fillManualItem,
+  getButton,
   getItemRows,
   getTextField,
   pressButton,
-} from './cabinetSteps'
-import { expect, test } from './fixtures'
+} from './steps'
 
 const ITEMS = [
   {
@@ -32,7 +33,7 @@ async function swipeRow(page, name) {
 test('a fresh install shows the empty state', async ({ page }) => {
   await expect(page.getByText('Your cabinet is empty')).toBeVisible()
   for (const name of ['Scan', 'Add manually', 'Do I have it?']) {
-    await expect(page.getByRole('button', { name, exact: true })).toBeVisible()
+    await expect(getButton(page, name)).toBeVisible()
   }
 })
 
@@ -59,13 +60,13 @@ test('a search updates the rows below the screen and closes a reused row', async
   )
   await device.seedDatabase({ items })
   await swipeRow(page, 'Alerzyna 10')
-  await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible()
+  await expect(getButton(page, 'Delete')).toBeVisible()
 
   await getTextField(page, 'Search your cabinet').fill('dolvira')
 
   await expect(getItemRows(page, 'Dolvira 20')).toHaveCount(1)
   await expect(getItemRows(page, 'Alerzyna')).toHaveCount(0)
-  await expect(page.getByRole('button', { name: 'Delete' })).toBeHidden()
+  await expect(getButton(page, 'Delete')).toBeHidden()
   const listOffsets = () =>
     getItemRows(page).evaluateAll(rows => rows.map(row => row.getBoundingClientRect().left))
   await expect.poll(async () => new Set(await listOffsets()).size).toBe(1)
@@ -133,13 +134,13 @@ test.describe('with items', () => {
   test('a swipe offers Delete, which asks for confirmation', async ({ page }) => {
     await swipeRow(page, 'Dolvira')
     await pressButton(page, 'Delete')
-    await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
+    await pressButton(page.getByRole('dialog'), 'Delete')
     await expect(getItemRows(page)).toHaveCount(2)
-    await expect(page.getByRole('button', { name: 'Delete' })).toBeHidden()
+    await expect(getButton(page, 'Delete')).toBeHidden()
   })
 
   test('a tap on a swiped row closes it, and the next tap opens the item', async ({ page }) => {
-    const editButton = page.getByRole('button', { name: 'Edit' })
+    const editButton = getButton(page, 'Edit')
     const tapRow = () => getItemRows(page, 'Alerzyna').click({ position: { x: 300, y: 30 } })
     await swipeRow(page, 'Alerzyna')
     await expect(editButton).toBeVisible()
@@ -152,7 +153,7 @@ test.describe('with items', () => {
   test('the stepper and a recount change the amount, down to out of stock', async ({ page }) => {
     await getItemRows(page, 'Alerzyna').click()
     await expect(page.getByText('Expires in 140 days')).toBeVisible()
-    await page.getByRole('button', { name: 'Increase: Pack count' }).dblclick()
+    await getButton(page, 'Increase: Pack count').dblclick()
     await expect(page.getByText('120 tablets left')).toBeVisible()
 
     await pressButton(page, 'Recount')
@@ -162,7 +163,7 @@ test.describe('with items', () => {
 
     await pressButton(page, 'Decrease: Pack count')
     await pressButton(page, 'Yes, nothing is left')
-    await expect(page.getByRole('button', { name: 'Remove?' })).toBeVisible()
+    await expect(getButton(page, 'Remove?')).toBeVisible()
   })
 
   test('opening one of two packs lists it separately with a shorter expiry', async ({ page }) => {

@@ -1,22 +1,22 @@
 import { CALENDAR_IDS } from '../../dev/fakes/deviceState'
 import { expect, test } from './fixtures'
+import { openRemindersSegment, openSetting, pressButton } from './steps'
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true })
 const getCalendarSwitch = page => page.getByRole('switch', { name: 'Add to phone calendar' })
 const listCalendarIds = async device =>
   (await device.listCalendarEvents()).map(({ calendarId }) => calendarId)
 
 async function saveReminder(page) {
-  await getButton(page, 'Save').click()
+  await pressButton(page, 'Save')
   await expect(page.getByText('Reminder saved')).toBeVisible()
 }
 
-const openReminder = page => page.getByRole('button', { name: /Every day at 08:00/ }).click()
+const openReminder = page => pressButton(page, /Every day at 08:00/)
 
 test.beforeEach(async ({ page, device }) => {
   await device.seedDatabase({ items: [{ name: 'Dolvira', strength: '200 mg' }] })
-  await page.getByRole('button', { name: /^Dolvira/ }).click()
-  await getButton(page, 'Add reminder').click()
+  await pressButton(page, /^Dolvira/)
+  await pressButton(page, 'Add reminder')
   await page.getByText('Twice a day').click()
   await getCalendarSwitch(page).click()
 })
@@ -46,9 +46,8 @@ test('a reminder at 08:00 and 20:00 gives two events and notifications that surv
 
 test('events move to the calendar that is chosen in Settings', async ({ page, device }) => {
   await saveReminder(page)
-  await getButton(page, 'Back').click()
-  await page.getByRole('tab', { name: 'Settings' }).click()
-  await getButton(page, 'Calendar').click()
+  await pressButton(page, 'Back')
+  await openSetting(page, 'Calendar')
   await page.getByRole('radio', { name: /^Personal, Syncs to Cloud account/ }).click()
   expect(await listCalendarIds(device)).toEqual(Array(2).fill(CALENDAR_IDS.synced))
 })
@@ -61,16 +60,15 @@ test('the reminder offers the fix for a deleted event and for a deleted calendar
   const [event] = await device.listCalendarEvents()
 
   await device.deleteCalendarEvent(event.id)
-  await getButton(page, 'Back').click()
-  await page.getByRole('tab', { name: 'Reminders' }).click()
-  await page.getByRole('tab', { name: 'Medicines' }).click()
+  await pressButton(page, 'Back')
+  await openRemindersSegment(page, 'Medicines')
   await page.getByText('No longer in your calendar').click()
-  await getButton(page, 'Add again').click()
+  await pressButton(page, 'Add again')
   expect(await device.listCalendarEvents()).toHaveLength(2)
 
   await device.deleteCalendar(event.calendarId)
   expect(await device.listCalendarEvents()).toEqual([])
-  await getButton(page, 'Choose').click()
+  await pressButton(page, 'Choose')
   await page.getByRole('radio', { name: 'Phone, On this phone only' }).click()
   await expect(page.getByText('Phone · on this phone only')).toBeVisible()
   expect(await listCalendarIds(device)).toEqual(Array(2).fill(CALENDAR_IDS.local))
@@ -83,10 +81,10 @@ test('events that cannot be removed are reported until access returns', async ({
   await saveReminder(page)
   await device.setPermission('calendar', false)
   await page.getByRole('switch', { name: /Dolvira/ }).click()
-  await getButton(page, 'Back').click()
+  await pressButton(page, 'Back')
 
-  await getButton(page, 'Remove old events').click()
-  await getButton(page, 'Allow access').click()
+  await pressButton(page, 'Remove old events')
+  await pressButton(page, 'Allow access')
   await expect.poll(() => device.listOpenedSettingsPages()).toEqual(['app'])
 
   await device.setPermission('calendar', true)
@@ -127,7 +125,7 @@ test.describe('on ios', () => {
       page.getByRole('radio', { name: /^Personal, Syncs to Cloud account/ }),
     ).toBeVisible()
     await expect(page.getByRole('radio', { name: /Holidays/ })).toBeHidden()
-    await getButton(page, 'Close').click()
+    await pressButton(page, 'Close')
     await expect(getCalendarSwitch(page)).not.toBeChecked()
 
     await getCalendarSwitch(page).click()

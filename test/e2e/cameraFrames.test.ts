@@ -4,6 +4,7 @@ import { FIXTURE_GTINS } from '../register'
 import { expect, test } from './fixtures'
 import { findChromium } from './fixtures/findChromium'
 import { writeCodeVideo } from './fixtures/writeCodeVideo'
+import { getButton, getTextField, pressButton } from './steps'
 
 const VIDEO_PATH = path.resolve('build/packCode.y4m')
 
@@ -31,18 +32,18 @@ test('a DataMatrix in the camera frames prefills the item, and its photo survive
   const app = page.getByRole('main')
   await page.getByLabel('Use the webcam').check()
 
-  await app.getByRole('button', { name: 'Scan', exact: true }).click()
-  await app.getByRole('button', { name: 'Take photo' }).click()
+  await pressButton(app, 'Scan')
+  await pressButton(app, 'Take photo')
   await page.waitForFunction(() => document.querySelector('video')?.videoWidth)
-  await app.getByRole('button', { name: 'Capture' }).click()
-  await app.getByRole('button', { name: 'Next', exact: true }).click()
+  await pressButton(app, 'Capture')
+  await pressButton(app, 'Next')
 
-  await expect(app.getByRole('textbox', { name: 'Expiry date' })).toHaveValue('05/2027')
-  await expect(app.getByRole('textbox', { name: 'Batch' })).toHaveValue('AB12')
-  await app.getByRole('button', { name: 'Save', exact: true }).click()
+  await expect(getTextField(app, 'Expiry date')).toHaveValue('05/2027')
+  await expect(getTextField(app, 'Batch')).toHaveValue('AB12')
+  await pressButton(app, 'Save')
   await expect(page.getByText('Added to your cabinet')).toBeVisible()
 
   await page.reload()
-  const photo = app.getByRole('button', { name: 'Paracetamol X' }).locator('img')
+  const photo = getButton(app, /^Paracetamol X/).locator('img')
   await expect(photo).toHaveJSProperty('naturalWidth', 800)
 })

@@ -1,12 +1,6 @@
 import { FIXTURE_GTINS } from '../register'
 import { expect, test } from './fixtures'
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true })
-
-async function searchCatalog(page, query) {
-  await page.getByRole('tab', { name: 'Catalog' }).click()
-  await page.getByLabel('Name or active substance').fill(query)
-}
+import { getButton, getTextField, pressButton, searchCatalog, selectTab } from './steps'
 
 async function openProduct(page, name) {
   await searchCatalog(page, name)
@@ -19,13 +13,13 @@ test('a leaflet that was opened online reopens offline from the local file', asy
   register,
 }) => {
   await openProduct(page, 'Paracetamol X')
-  await getButton(page, 'Leaflet').click()
+  await pressButton(page, 'Leaflet')
   await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible()
 
   await device.setOnline(false)
   await page.reload()
   await openProduct(page, 'Paracetamol X')
-  await getButton(page, 'Leaflet').click()
+  await pressButton(page, 'Leaflet')
 
   await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible()
   expect(register.requests.filter(request => request.endpoint === 'document')).toHaveLength(1)
@@ -37,16 +31,16 @@ test('a product shows its packs, description and characteristics with an XMP pre
   await openProduct(page, 'Febrinol')
   await expect(page.getByText(`GTIN ${FIXTURE_GTINS.paracetamolOtherBrand}`)).toBeVisible()
 
-  await getButton(page, 'Description').click()
+  await pressButton(page, 'Description')
   await expect(page.getByText('Nervous system (N02BE01)')).toBeVisible()
-  await getButton(page, 'Product characteristics').click()
+  await pressButton(page, 'Product characteristics')
 
   await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible()
 })
 
 test('a product without a leaflet says so and offers no retry', async ({ page }) => {
   await openProduct(page, 'Semavora')
-  await getButton(page, 'Leaflet').click()
+  await pressButton(page, 'Leaflet')
 
   await expect(page.getByText('The register has no leaflet for this medicine')).toBeVisible()
   await expect(getButton(page, 'Try again')).toBeHidden()
@@ -58,15 +52,15 @@ test('an error page and a damaged PDF are refused, and a retry opens the leaflet
 }) => {
   register.setFault({ kind: 'html' }, 'document')
   await openProduct(page, 'Kardisal')
-  await getButton(page, 'Leaflet').click()
+  await pressButton(page, 'Leaflet')
   await expect(page.getByText('Leaflet unavailable, try again')).toBeVisible()
 
   register.setFault({ kind: 'body', body: '%PDF-1.4 damaged' }, 'document')
-  await getButton(page, 'Try again').click()
+  await pressButton(page, 'Try again')
   await expect(page.getByText('The file is damaged')).toBeVisible()
 
   register.clearFaults()
-  await getButton(page, 'Try again').click()
+  await pressButton(page, 'Try again')
   await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible()
 })
 
@@ -78,10 +72,8 @@ test('a search by substance marks the results that are in the cabinet', async ({
 
   await searchCatalog(page, 'metformina')
 
-  await expect(page.getByRole('button', { name: 'Glikoren XR' })).not.toContainText(
-    'In your cabinet',
-  )
-  await expect(page.getByRole('button', { name: 'Glikoren 500' })).toContainText('In your cabinet')
+  await expect(getButton(page, /^Glikoren XR/)).not.toContainText('In your cabinet')
+  await expect(getButton(page, /^Glikoren 500/)).toContainText('In your cabinet')
 })
 
 test('a slow answer to an earlier query does not replace the results of a later one', async ({
@@ -93,12 +85,12 @@ test('a slow answer to an earlier query does not replace the results of a later 
   await searchCatalog(page, 'febrinol')
   const sendResponse = await requestArrival
   await searchCatalog(page, 'kardisal')
-  await expect(page.getByRole('button', { name: 'Kardisal' })).toBeVisible()
+  await expect(getButton(page, /^Kardisal/)).toBeVisible()
 
   sendResponse()
   await device.waitUntilIdle()
 
-  await expect(page.getByRole('button', { name: /Kardisal|Febrinol/ })).toHaveText([/Kardisal/])
+  await expect(getButton(page, /Kardisal|Febrinol/)).toHaveText([/Kardisal/])
 })
 
 test('offline, only cached products are found, and a banner says so', async ({ page, device }) => {
@@ -120,17 +112,17 @@ test('a download can be cancelled, survives leaving the screen and enables offli
   register,
 }) => {
   register.setFault({ kind: 'partial', ending: 'stall' })
-  await page.getByRole('tab', { name: 'Catalog' }).click()
+  await selectTab(page, 'Catalog')
   await expect(page.getByText('about 17 MB')).toBeVisible()
-  await getButton(page, 'Download catalog').click()
+  await pressButton(page, 'Download catalog')
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '25')
-  await getButton(page, 'Cancel').click()
+  await pressButton(page, 'Cancel')
 
   register.clearFaults()
   const requestArrival = register.delayNextResponse('report')
-  await getButton(page, 'Download catalog').click()
+  await pressButton(page, 'Download catalog')
   const sendResponse = await requestArrival
-  await page.getByRole('tab', { name: 'Cabinet' }).click()
+  await selectTab(page, 'Cabinet')
   sendResponse()
   await expect(page.getByText('Catalog ready')).toBeVisible()
 
@@ -141,19 +133,19 @@ test('a download can be cancelled, survives leaving the screen and enables offli
 
 test('"Add to cabinet" opens the details step prefilled', async ({ page }) => {
   await openProduct(page, 'Paracetamol X')
-  await getButton(page, 'Add to cabinet').click()
-  await page.getByRole('textbox', { name: 'Expiry' }).fill('05/2027')
-  await getButton(page, 'Save').click()
+  await pressButton(page, 'Add to cabinet')
+  await getTextField(page, 'Expiry date').fill('05/2027')
+  await pressButton(page, 'Save')
 
-  await expect(page.getByRole('button', { name: /Paracetamol X.*31 May 2027/ })).toBeVisible()
+  await expect(getButton(page, /Paracetamol X.*31 May 2027/)).toBeVisible()
 })
 
 test('"Add to cabinet" asks for the pack when the pack sets the dose', async ({ page }) => {
   await openProduct(page, 'Metodelm')
-  await getButton(page, 'Add to cabinet').click()
+  await pressButton(page, 'Add to cabinet')
   await page.getByRole('radio', { name: '0,6 ml' }).click()
 
-  await expect(page.getByRole('textbox', { name: 'per pack' })).toHaveValue('4')
+  await expect(getTextField(page, /per pack/)).toHaveValue('4')
 })
 
 test('an item whose product is not cached opens its description and leaflet', async ({
@@ -165,10 +157,10 @@ test('an item whose product is not cached opens its description and leaflet', as
   })
   await page.getByText('Glikoren 500').click()
 
-  await getButton(page, 'Description').click()
+  await pressButton(page, 'Description')
   await expect(page.getByText('Prescription only')).toBeVisible()
-  await getButton(page, 'Back').click()
-  await getButton(page, 'Leaflet').click()
+  await pressButton(page, 'Back')
+  await pressButton(page, 'Leaflet')
 
   await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible()
 })
@@ -177,8 +169,8 @@ test('the catalog shows its source and date, and offers an update after 30 days'
   page,
   device,
 }) => {
-  await page.getByRole('tab', { name: 'Catalog' }).click()
-  await getButton(page, 'Download catalog').click()
+  await selectTab(page, 'Catalog')
+  await pressButton(page, 'Download catalog')
   await expect(page.getByText(/Rejestr Produktów Leczniczych.* as of 11 Jan 2027/)).toBeVisible()
   await expect(getButton(page, 'Update catalog')).toBeHidden()
 
@@ -193,11 +185,11 @@ test('a refresh links an item that was added offline, and is disabled offline', 
 }) => {
   await device.seedDatabase({ items: [{ name: 'Glikoren 500', gtin: FIXTURE_GTINS.metformin }] })
   await device.setOnline(false)
-  await page.getByRole('tab', { name: 'Settings' }).click()
+  await selectTab(page, 'Settings')
   await expect(getButton(page, 'Refresh catalog data')).toBeDisabled()
 
   await device.setOnline(true)
-  await getButton(page, 'Refresh catalog data').click()
+  await pressButton(page, 'Refresh catalog data')
 
   await expect(page.getByText('Now linked to the catalog: Glikoren 500')).toBeVisible()
 })

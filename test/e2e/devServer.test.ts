@@ -1,6 +1,7 @@
 import { createServer } from 'vite'
 import { FIXTURE_GTINS } from '../register'
 import { test as base, expect } from './fixtures'
+import { pressButton } from './steps'
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
@@ -25,7 +26,7 @@ test('the dev server boots the app from an empty cache without reloading it', as
 }) => {
   await expect(page.getByText('Your cabinet is empty')).toBeVisible()
 
-  await page.getByRole('button', { name: 'Scan', exact: true }).click()
+  await pressButton(page, 'Scan')
   await device.scanCode(FIXTURE_GTINS.paracetamol)
 
   await expect(page.getByText('Paracetamol X').first()).toBeVisible()

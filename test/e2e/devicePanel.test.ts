@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures'
+import { pressButton, selectTab } from './steps'
 
 test.use({ viewport: { width: 1280, height: 900 }, now: '2027-01-14T13:00' })
 
@@ -6,11 +7,11 @@ test('the panel delivers the next notification and its action reaches the app', 
   page,
 }) => {
   const notifications = page.getByRole('region', { name: 'Notifications' })
-  await page.getByRole('button', { name: 'Load sample household' }).click()
+  await pressButton(page, 'Load sample household')
 
-  await notifications.getByRole('button', { name: 'Jump to the first' }).click()
-  await page.getByRole('tab', { name: 'Reminders' }).click()
-  await notifications.getByRole('button', { name: 'Taken' }).click()
+  await pressButton(notifications, 'Jump to the first')
+  await selectTab(page, 'Reminders')
+  await pressButton(notifications, 'Taken')
 
   await expect(page.getByText('Taken 14:00')).toBeVisible()
   await expect(notifications).toContainText('Delivered: 0')

@@ -1,5 +1,5 @@
-import { pressButton } from './cabinetSteps'
 import { expect, test } from './fixtures'
+import { getButton, pressButton } from './steps'
 
 /** Presses `name`, and taps the button `nextName` as soon as `selector` matches. */
 async function pressTwice(page, name, selector, nextName) {
@@ -34,7 +34,7 @@ test('a double tap does not answer the dialog that it opens', async ({ page, dev
   await page.getByText('Dolvira', { exact: true }).click()
   await pressTwice(page, 'Delete', '[role=dialog]', 'Delete with reminders')
   await device.waitUntilIdle()
-  await expect(page.getByRole('button', { name: 'Delete with reminders' })).toBeVisible()
+  await expect(getButton(page, 'Delete with reminders')).toBeVisible()
 })
 
 test('a double tap on "Add reminder" does not save one', async ({ page, device }) => {

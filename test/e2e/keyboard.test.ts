@@ -1,5 +1,5 @@
-import { getItemRows } from './cabinetSteps'
 import { expect, test } from './fixtures'
+import { getButton, getItemRows } from './steps'
 
 test('a dialog takes the keyboard focus and keeps it from the screen below', async ({
   page,
@@ -7,15 +7,15 @@ test('a dialog takes the keyboard focus and keeps it from the screen below', asy
 }) => {
   await device.seedDatabase({ items: [{ name: 'Dolvira' }] })
   await getItemRows(page).press('Enter')
-  await page.getByRole('button', { name: 'Delete' }).press('Enter')
+  await getButton(page, 'Delete').press('Enter')
   const dialog = page.getByRole('dialog')
   await expect(dialog).toBeFocused()
 
   await page.keyboard.press('Tab')
-  await expect(dialog.getByRole('button', { name: 'Delete' })).toBeFocused()
+  await expect(getButton(dialog, 'Delete')).toBeFocused()
   await page.keyboard.press('Shift+Tab')
   await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0)
 
-  await dialog.getByRole('button', { name: 'Cancel' }).press('Enter')
+  await getButton(dialog, 'Cancel').press('Enter')
   await expect(dialog).toBeHidden()
 })

@@ -1,19 +1,17 @@
 import { expect, test } from './fixtures'
+import { getButton, pressButton, selectTab } from './steps'
 
 const ITEM = { id: 'item', name: 'Dolvira', strength: '200 mg' }
 const HOUSEHOLD = { items: [ITEM], reminders: [{ itemId: ITEM.id, personName: 'Mum' }] }
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true })
-const openTab = (page, name) => page.getByRole('tab', { name }).click()
 
 test('an item that expires in 20 days gets the 7-day notice only, and permission is asked', async ({
   page,
   device,
 }) => {
-  await getButton(page, 'Scan').click()
+  await pressButton(page, 'Scan')
   await device.scanCode('010590123412345717270100')
-  await getButton(page, 'Skip').click()
-  await getButton(page, 'Save').click()
+  await pressButton(page, 'Skip')
+  await pressButton(page, 'Save')
   await expect(page.getByText('Soon', { exact: true })).toBeVisible()
 
   expect(await device.listPendingNotifications()).toMatchObject([
@@ -32,9 +30,9 @@ test('saving the first reminder asks for permission, so its dose sounds', async 
 }) => {
   await device.seedDatabase({ items: [ITEM] })
   await expect(getButton(page, 'Allow notifications')).toBeVisible()
-  await page.getByRole('button', { name: /^Dolvira/ }).click()
-  await getButton(page, 'Add reminder').click()
-  await getButton(page, 'Save').click()
+  await pressButton(page, /^Dolvira/)
+  await pressButton(page, 'Add reminder')
+  await pressButton(page, 'Save')
   await expect(page.getByText('Reminder saved')).toBeVisible()
 
   await device.setNow('2027-01-11T08:00')
@@ -44,7 +42,7 @@ test('saving the first reminder asks for permission, so its dose sounds', async 
 test('a banner asks for permission once something is planned', async ({ page, device }) => {
   await expect(getButton(page, 'Allow notifications')).toBeHidden()
   await device.seedDatabase(HOUSEHOLD)
-  await getButton(page, 'Allow notifications').click()
+  await pressButton(page, 'Allow notifications')
   await expect(getButton(page, 'Allow notifications')).toBeHidden()
   await device.setNow('2027-01-11T08:00')
   expect(await device.listDisplayedNotifications()).toHaveLength(1)
@@ -64,8 +62,8 @@ test.describe('with notification permission', () => {
     }) => {
       await device.setPermission(permission, false)
       await expect(page.getByText(title)).toBeVisible()
-      await openTab(page, 'Reminders')
-      await getButton(page, 'Open settings').click()
+      await selectTab(page, 'Reminders')
+      await pressButton(page, 'Open settings')
       expect(await device.listOpenedSettingsPages()).toEqual([permission])
 
       await device.setPermission(permission, true)
@@ -74,7 +72,7 @@ test.describe('with notification permission', () => {
   }
 
   test('a dose is snoozed and then taken from its notification', async ({ page, device }) => {
-    await openTab(page, 'Reminders')
+    await selectTab(page, 'Reminders')
     for (const [time, actionId] of [
       ['08:00', 'snooze'],
       ['08:15', 'take'],
@@ -91,7 +89,7 @@ test.describe('with notification permission', () => {
     page,
     device,
   }) => {
-    await page.getByRole('button', { name: /^Dolvira/ }).click()
+    await pressButton(page, /^Dolvira/)
     await device.setNow('2027-01-12T07:00')
     const [notification] = await device.listDisplayedNotifications()
     await device.pressNotification(notification.id)
@@ -104,11 +102,11 @@ test.describe('with notification permission', () => {
     page,
     device,
   }) => {
-    await openTab(page, 'Settings')
+    await selectTab(page, 'Settings')
     await expect(page.getByText('Alerts scheduled through 13 Mar')).toBeVisible()
-    await getButton(page, 'Alerts').click()
-    await getButton(page, 'Battery settings').click()
-    await getButton(page, 'Send a test notification').click()
+    await pressButton(page, 'Alerts')
+    await pressButton(page, 'Battery settings')
+    await pressButton(page, 'Send a test notification')
 
     expect(await device.listDisplayedNotifications()).toMatchObject([
       { title: 'Test notification' },

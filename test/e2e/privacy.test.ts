@@ -1,10 +1,23 @@
 import { difference } from 'es-toolkit'
 import { FIXTURE_GTINS } from '../register'
-import { fillManualItem, getItemRows, getTextField, pressButton, scanPack } from './cabinetSteps'
 import { test as base, expect } from './fixtures'
+import {
+  chooseFile,
+  deleteAllData,
+  exportBackup,
+  fillManualItem,
+  getButton,
+  getItemRows,
+  getTextField,
+  openSetting,
+  pressButton,
+  scanPack,
+  searchCatalog,
+  selectTab,
+} from './steps'
 
 const API_PATH = '/api/rpl/medicinal-products'
-const PRIVATE_TEXT = 'Grandma Zofia'
+const PRIVATE_TEXT = 'Private remark'
 const PRODUCT_ID = '100123'
 /** Chromium adds all of them but `accept` to every request. */
 const ALLOWED_HEADER_PATTERN =
@@ -52,8 +65,6 @@ const test = base.extend({
   },
 })
 
-const selectTab = (page, name) => page.getByRole('tab', { name }).click()
-
 /** Also runs the timers that the text starts, so that a debounced request would be sent. */
 async function typePrivateText(page, fieldName) {
   await getTextField(page, fieldName).fill(PRIVATE_TEXT)
@@ -61,20 +72,8 @@ async function typePrivateText(page, fieldName) {
 }
 
 async function refreshCatalog(page) {
-  await selectTab(page, 'Settings')
-  await pressButton(page, 'Refresh catalog data')
+  await openSetting(page, 'Refresh catalog data')
   await pressButton(page, 'Close')
-}
-
-async function exportBackup(page) {
-  await selectTab(page, 'Settings')
-  await pressButton(page, 'Backup')
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Export a CSV backup'),
-  ])
-  await pressButton(page, 'Back')
-  return download.path()
 }
 
 test.beforeEach(async ({ page }) => {
@@ -117,12 +116,11 @@ test('the main flows send the register only a GTIN, a product id or the search t
   await pressButton(page, 'Back')
   await device.setNow('2027-01-11T08:00')
   await selectTab(page, 'Reminders')
-  await page.getByRole('button', { name: /^Take:/ }).click()
+  await pressButton(page, /^Take:/)
   await expect(page.getByText('Taken 08:00')).toBeVisible()
   await expectRequests([])
 
-  await selectTab(page, 'Catalog')
-  await getTextField(page, 'Name or active substance').fill('febrinol')
+  await searchCatalog(page, 'febrinol')
   await expect(page.getByText('Febrinol Junior')).toBeVisible()
   await expectRequests(['name=febrinol', 'commonName=febrinol'].map(getSearchPath))
 
@@ -133,9 +131,8 @@ test('the main flows send the register only a GTIN, a product id or the search t
   await expect(page.getByText('Catalog ready')).toBeVisible()
   await expectRequests(['/public-pl-report/get-csv', '/search/public?page=0&size=1'])
 
-  await selectTab(page, 'Catalog')
-  await getTextField(page, 'Name or active substance').fill('kardisal')
-  await expect(page.getByRole('button', { name: 'Kardisal' })).toBeVisible()
+  await searchCatalog(page, 'kardisal')
+  await expect(getButton(page, /^Kardisal/)).toBeVisible()
   await exportBackup(page)
   await expectRequests([])
 })
@@ -180,16 +177,10 @@ test('a refresh after a restore does not send the name that the user gave to an 
   await pressButton(page, 'Back')
 
   const backupPath = await exportBackup(page)
-  await pressButton(page, 'Delete all data')
-  await page.getByRole('textbox').fill('DELETE')
-  await pressButton(page, 'Delete everything')
-  await selectTab(page, 'Settings')
-  await pressButton(page, 'Backup')
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose a backup file'),
-  ])
-  await fileChooser.setFiles(backupPath)
+  await pressButton(page, 'Back')
+  await deleteAllData(page)
+  await openSetting(page, 'Backup')
+  await chooseFile(page, 'Choose a backup file', backupPath)
   await pressButton(page, 'Replace and restore')
   // When a GTIN has no match, a refresh falls back to a search by name.
   register.removeProduct(PRODUCT_ID)

@@ -1,6 +1,6 @@
 import { FIXTURE_GTINS } from '../register/fixtureGtins'
-import { getItemRows, getTextField, pressButton, scanPack } from './cabinetSteps'
 import { expect, test } from './fixtures'
+import { getButton, getItemRows, getTextField, pressButton, scanPack } from './steps'
 
 const getNextAlert = async device => (await device.listPendingNotifications())[0].body
 
@@ -18,7 +18,7 @@ test('a scanned refill continues the treatment of a manual item', async ({ page,
   await pressButton(page, 'Save')
   await pressButton(page, 'Yes, same as Paracetamol, tablets')
 
-  await expect(page.getByRole('button', { name: '0 To buy' })).toBeVisible()
+  await expect(getButton(page, '0 To buy')).toBeVisible()
   await expect.poll(() => getNextAlert(device)).toBe('Paracetamol: 1 tablet')
 
   await page.getByText('Paracetamol', { exact: true }).click()
@@ -36,7 +36,7 @@ test('a different medicine stays apart until an edit makes it the same', async (
   await scanPack(page, device, `010${FIXTURE_GTINS.paracetamol}17280500`)
   await pressButton(page, 'Save')
 
-  await expect(page.getByRole('button', { name: '1 To buy' })).toBeVisible()
+  await expect(getButton(page, '1 To buy')).toBeVisible()
   expect(await getNextAlert(device)).toContain('no usable stock')
 
   await page.getByText('Paracetamol', { exact: true }).click()

@@ -1,33 +1,23 @@
 import { readFile } from 'node:fs/promises'
-import { getItemRows, getTextField, pressButton } from './cabinetSteps'
 import { expect, test } from './fixtures'
+import {
+  chooseFile,
+  deleteAllData,
+  exportBackup,
+  getButton,
+  getItemRows,
+  getTextField,
+  openSetting,
+  pressButton,
+  searchCatalog,
+  selectTab,
+} from './steps'
 
 test.use({ deviceOptions: { permissions: { notifications: 'granted', calendar: 'granted' } } })
 
-async function openSetting(page, name) {
-  await page.getByRole('tab', { name: 'Settings' }).click()
-  await pressButton(page, name)
-}
-
-async function deleteAllData(page) {
-  await openSetting(page, 'Delete all data')
-  await getTextField(page, 'Type DELETE to confirm').fill('DELETE')
-  await pressButton(page, 'Delete everything')
-}
-
-async function exportBackup(page) {
-  await openSetting(page, 'Backup')
-  const download = page.waitForEvent('download')
-  await pressButton(page, 'Export a CSV backup')
-  return readFile(await (await download).path(), 'utf8')
-}
-
-async function chooseBackup(page, content) {
-  const fileChooser = page.waitForEvent('filechooser')
-  await pressButton(page, 'Choose a backup file')
-  await (
-    await fileChooser
-  ).setFiles({ name: 'backup.csv', mimeType: 'text/csv', buffer: Buffer.from(content) })
+function chooseBackup(page, content) {
+  const file = { name: 'backup.csv', mimeType: 'text/csv', buffer: Buffer.from(content) }
+  return chooseFile(page, 'Choose a backup file', file)
 }
 
 test.beforeEach(async ({ device }) => {
@@ -62,7 +52,7 @@ test('edits the expiry rules and the notification time', async ({ page, device }
 })
 
 test('shows the version, the data credit and the privacy note', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Settings' }).click()
+  await selectTab(page, 'Settings')
   await expect(page.getByText(/^Doseshelf \d+\.\d+\.\d+$/)).toBeVisible()
   await expect(page.getByText('Rejestr Produktów Leczniczych')).toBeVisible()
 
@@ -75,20 +65,19 @@ test('shows the version, the data credit and the privacy note', async ({ page })
 test('deletes all data only after DELETE is typed', async ({ page, device }) => {
   expect(await device.listCalendarEvents()).toHaveLength(1)
   expect(await device.listPendingNotifications()).not.toEqual([])
-  await page.getByRole('tab', { name: 'Catalog' }).click()
-  await getTextField(page, 'Name or active substance').fill('do')
+  await searchCatalog(page, 'do')
   await openSetting(page, 'Delete all data')
   await getTextField(page, 'Type DELETE to confirm').fill('DELET')
-  await expect(page.getByRole('button', { name: 'Delete everything' })).toBeDisabled()
+  await expect(getButton(page, 'Delete everything')).toBeDisabled()
 
   await getTextField(page, 'Type DELETE to confirm').fill('DELETE')
   await pressButton(page, 'Delete everything')
 
   await expect(page.getByText('All data deleted')).toBeVisible()
-  await expect(page.getByRole('button', { name: 'Add manually' })).toBeVisible()
+  await expect(getButton(page, 'Add manually')).toBeVisible()
   expect(await device.listPendingNotifications()).toEqual([])
   expect(await device.listCalendarEvents()).toEqual([])
-  await page.getByRole('tab', { name: 'Catalog' }).click()
+  await selectTab(page, 'Catalog')
   await expect(getTextField(page, 'Name or active substance')).toHaveValue('')
 })
 
@@ -106,7 +95,7 @@ test('says that calendar events remain after a wipe without permission', async (
 })
 
 test('restores an exported backup after a wipe', async ({ page, device }) => {
-  const content = await exportBackup(page)
+  const content = await readFile(await exportBackup(page), 'utf8')
   await pressButton(page, 'Back')
   await deleteAllData(page)
   await expect(page.getByText('All data deleted')).toBeVisible()
@@ -126,7 +115,7 @@ test('changes nothing when a backup is malformed or the restore is cancelled', a
   page,
   device,
 }) => {
-  const content = await exportBackup(page)
+  const content = await readFile(await exportBackup(page), 'utf8')
   await device.seedDatabase({
     items: [{ id: 'febrinol', name: 'Febrinol' }],
     reminders: [{ itemId: 'febrinol' }],
@@ -141,6 +130,6 @@ test('changes nothing when a backup is malformed or the restore is cancelled', a
   await pressButton(page, 'Cancel')
 
   await pressButton(page, 'Back')
-  await page.getByRole('tab', { name: 'Cabinet' }).click()
+  await selectTab(page, 'Cabinet')
   await expect(getItemRows(page)).toHaveCount(3)
 })

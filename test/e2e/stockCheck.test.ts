@@ -1,5 +1,6 @@
 import { FIXTURE_GTINS } from '../register/fixtureGtins'
 import { expect, test } from './fixtures'
+import { getButton, getTextField, pressButton, searchCatalog, selectTab } from './steps'
 
 const OWNED_ITEM = {
   name: 'Paracetamol X',
@@ -13,7 +14,6 @@ const OWNED_ITEM = {
   usedUnitCount: 200,
 }
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click()
 const getVerdict = (page, kind) => page.getByTestId(`stock-verdict-${kind}`)
 const getSearchField = page => page.getByLabel('Or type a name or substance')
 
@@ -36,9 +36,7 @@ test('answers for one box after another in a pharmacy without signal', async ({
   await expect(getVerdict(page, 'same-substances')).toContainText(
     'You have the same active substance',
   )
-  await expect(page.getByRole('button', { name: /Paracetamol X/ })).toContainText(
-    '38 tablets · 31 May 2027',
-  )
+  await expect(getButton(page, /Paracetamol X/)).toContainText('38 tablets · 31 May 2027')
 
   await device.scanCode(FIXTURE_GTINS.paracetamolLargePack)
   await expect(getVerdict(page, 'in-stock')).toContainText('At home: 38 tablets, until 31 May 2027')
@@ -51,16 +49,16 @@ test('answers for one box after another in a pharmacy without signal', async ({
   await device.scanCode(`010${FIXTURE_GTINS.ibuprofen}1729030010AB12`)
   await expect(getVerdict(page, 'not-owned')).toContainText('Not in your cabinet')
   await pressButton(page, 'Add to buy list')
-  await expect(page.getByRole('button', { name: 'On your buy list' })).toBeVisible()
+  await expect(getButton(page, 'On your buy list')).toBeVisible()
 
   await pressButton(page, 'Add to cabinet')
-  await expect(page.getByRole('textbox', { name: /Batch/ })).toHaveValue('AB12')
+  await expect(getTextField(page, 'Batch')).toHaveValue('AB12')
   await pressButton(page, /^Save$/)
-  await expect(page.getByRole('button', { name: /Dolvira/ }).first()).toContainText('31 Mar 2029')
+  await expect(getButton(page, /Dolvira/).first()).toContainText('31 Mar 2029')
   await pressButton(page, 'Do I have it?')
   await device.scanCode(FIXTURE_GTINS.ibuprofen)
   await expect(getVerdict(page, 'in-stock')).toBeVisible()
-  await expect(page.getByRole('button', { name: 'Add to buy list' })).toBeVisible()
+  await expect(getButton(page, 'Add to buy list')).toBeVisible()
   expect(register.requests).toHaveLength(requestCount)
 })
 
@@ -105,7 +103,7 @@ test('keeps the typed name when the unidentified box is scanned again', async ({
 
   await device.scanCode(`010${FIXTURE_GTINS.unregistered}17290300`)
   await expect(getSearchField(page)).toHaveValue('magne')
-  await expect(page.getByRole('button', { name: 'Add to cabinet' })).toBeHidden()
+  await expect(getButton(page, 'Add to cabinet')).toBeHidden()
 
   await device.scanCode(FIXTURE_GTINS.paracetamol)
   await expect(getVerdict(page, 'in-stock')).toBeVisible()
@@ -113,7 +111,7 @@ test('keeps the typed name when the unidentified box is scanned again', async ({
 
 test('lets the user choose between two products with one code', async ({ page, device }) => {
   await device.scanCode(FIXTURE_GTINS.sharedByTwoProducts)
-  await expect(page.getByRole('button', { name: /Nosalen/ })).toBeVisible()
+  await expect(getButton(page, /Nosalen/)).toBeVisible()
   await pressButton(page, /Okulatan/)
   await expect(getVerdict(page, 'not-owned')).toContainText('Scanned: Okulatan')
 })
@@ -141,12 +139,11 @@ test('withdraws a cached answer when the register has a second medicine for the 
   device,
 }) => {
   await pressButton(page, 'Back')
-  await page.getByRole('tab', { name: 'Catalog' }).click()
-  await page.getByLabel('Name or active substance').fill('Nosalen')
+  await searchCatalog(page, 'Nosalen')
   await pressButton(page, /Nosalen/)
   await expect(page.getByText(`GTIN ${FIXTURE_GTINS.sharedByTwoProducts}`)).toBeVisible()
   await pressButton(page, 'Back')
-  await page.getByRole('tab', { name: 'Cabinet' }).click()
+  await selectTab(page, 'Cabinet')
   await pressButton(page, 'Do I have it?')
 
   await device.setOnline(false)

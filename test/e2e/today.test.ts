@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures'
+import { getButton, pressButton, selectTab } from './steps'
 
 const ITEMS = [
   { id: 'glikoren', name: 'Glikoren', strength: null, unitsPerPack: 1400 },
@@ -7,11 +8,9 @@ const ITEMS = [
 const GLIKOREN = { itemId: 'glikoren', times: ['08:00', '20:00'], startDate: '2027-01-11' }
 const BISOVERA = { itemId: 'bisovera', startDate: '2027-01-02', doseCount: 21 }
 
-const getButton = (page, name) => page.getByRole('button', { name })
-
 async function openToday({ page, device }, data = {}) {
   await device.seedDatabase({ items: ITEMS, reminders: [GLIKOREN, BISOVERA], ...data })
-  await page.getByRole('tab', { name: 'Reminders' }).click()
+  await selectTab(page, 'Reminders')
 }
 
 test.use({ now: '2027-01-11T08:04' })
@@ -25,14 +24,14 @@ test('takes, undoes and skips a dose, and keeps the answer after a reload', asyn
   await expect(page.getByText('dose 10 of 21')).toBeVisible()
   await expect(page.getByText('lasts through 17 Jan')).toHaveCount(2)
 
-  await getButton(page, 'Take: Glikoren, 08:00').click()
+  await pressButton(page, /^Take: Glikoren, 08:00/)
   await expect(page.getByText('Taken 08:04')).toBeVisible()
-  await getButton(page, 'Undo').click()
-  await getButton(page, 'Skip: Glikoren, 08:00').click()
+  await pressButton(page, 'Undo')
+  await pressButton(page, /^Skip: Glikoren, 08:00/)
   await expect(getButton(page, /^Glikoren, 08:00.*Skipped/)).toBeVisible()
 
   await page.reload()
-  await page.getByRole('tab', { name: 'Reminders' }).click()
+  await selectTab(page, 'Reminders')
   await expect(getButton(page, /^Glikoren, 08:00.*Skipped/)).toBeVisible()
 })
 
@@ -41,21 +40,21 @@ test('"Take all" answers one time of day, and each dose can be cleared', async (
   device,
 }) => {
   await openToday({ page, device })
-  await getButton(page, 'Take all').click()
+  await pressButton(page, /^Take all/)
   await expect(page.getByText('Taken 08:04')).toHaveCount(2)
 
-  await getButton(page, /^Bisovera/).click()
-  await getButton(page, 'Clear the answer').click()
-  await expect(getButton(page, 'Take: Bisovera')).toBeVisible()
+  await pressButton(page, /^Bisovera/)
+  await pressButton(page, 'Clear the answer')
+  await expect(getButton(page, /^Take: Bisovera/)).toBeVisible()
   await expect(page.getByText('Taken 08:04')).toHaveCount(1)
 })
 
 test('a double tap records one dose and opens nothing', async ({ page, device }) => {
   await openToday({ page, device })
-  await getButton(page, 'Take: Glikoren, 08:00').dblclick()
+  await getButton(page, /^Take: Glikoren, 08:00/).dblclick()
   await expect(page.getByText('Taken 08:04')).toHaveCount(1)
-  await page.getByRole('tab', { name: 'Cabinet' }).click()
-  await getButton(page, /^Glikoren/).click()
+  await selectTab(page, 'Cabinet')
+  await pressButton(page, /^Glikoren/)
   await expect(page.getByText('13 tablets').first()).toBeVisible()
 })
 
@@ -64,10 +63,10 @@ test('asks before taking a dose hours early, and offers no tick on later days', 
   device,
 }) => {
   await openToday({ page, device })
-  await getButton(page, 'Take: Glikoren, 20:00').click()
+  await pressButton(page, /^Take: Glikoren, 20:00/)
   await expect(page.getByRole('dialog', { name: 'Not due until 20:00' })).toBeVisible()
-  await getButton(page, 'Cancel').click()
-  await expect(getButton(page, 'Take: Glikoren, 20:00')).toBeVisible()
+  await pressButton(page, 'Cancel')
+  await expect(getButton(page, /^Take: Glikoren, 20:00/)).toBeVisible()
 
   await page.getByRole('radio', { name: '12 January' }).click()
   await expect(page.getByText('Planned')).toHaveCount(3)
@@ -79,9 +78,9 @@ test('marks a dose of an earlier week at its own time, and later returns to toda
   device,
 }) => {
   await openToday({ page, device })
-  await getButton(page, 'Previous week').click()
+  await pressButton(page, 'Previous week')
   await expect(page.getByText('Unconfirmed')).toBeVisible()
-  await getButton(page, 'Take: Bisovera').click()
+  await pressButton(page, /^Take: Bisovera/)
   await expect(page.getByText('Taken 08:00')).toBeVisible()
   await expect(page.getByRole('radio', { name: '4 January: all doses taken' })).toBeChecked()
 
@@ -93,7 +92,7 @@ test("lists yesterday's late dose after midnight", async ({ page, device }) => {
   await openToday({ page, device }, { reminders: [{ ...GLIKOREN, times: ['23:55'] }] })
   await device.setNow('2027-01-12T00:10')
   const lateGroup = page.getByRole('group', { name: 'Yesterday, 23:55' })
-  await getButton(lateGroup, 'Take: Glikoren').click()
+  await pressButton(lateGroup, /^Take: Glikoren/)
   await expect(lateGroup).toContainText('Taken 12 Jan, 00:10')
   await expect(page.getByRole('radio', { name: '11 January: all doses taken' })).toBeVisible()
   await expect(page.getByRole('radio', { name: '12 January: doses planned' })).toBeChecked()
@@ -103,7 +102,7 @@ test('opens a long day at the dose that is due', async ({ page, device }) => {
   const times = ['06:00', '09:00', '12:00', '15:00', '18:00', '22:00']
   await device.setNow('2027-01-11T22:05')
   await openToday({ page, device }, { reminders: ITEMS.map(({ id }) => ({ itemId: id, times })) })
-  await expect(getButton(page, 'Take all: 22:00')).toBeInViewport()
+  await expect(getButton(page, /^Take all: 22:00/)).toBeInViewport()
 })
 
 test('says when no usable pack is at home', async ({ page, device }) => {
@@ -120,7 +119,7 @@ test('after a zone change, shows the last doses until dismissed', async ({ page,
   await device.setTimeZone('Europe/London')
   await openToday({ page, device }, { doseRecords: [{ itemId: 'glikoren', time: '20:00' }] })
   await expect(page.getByText('Last taken yesterday at 19:00, 12 h 4 min ago')).toBeVisible()
-  await getButton(page, 'Got it').click()
+  await pressButton(page, 'Got it')
   await expect(page.getByText('Your time zone changed')).toBeHidden()
 })
 
@@ -137,6 +136,6 @@ test('a pressed notification scrolls to its dose, and a snoozed dose says so', a
 
   await device.pressNotificationAction(findId('08:30'), 'snooze')
   await device.pressNotification(findId('08:35'))
-  await expect(getButton(page, 'Take: Glikoren, 08:35')).toBeInViewport()
+  await expect(getButton(page, /^Take: Glikoren, 08:35/)).toBeInViewport()
   await expect(page.getByRole('group', { name: '08:30' })).toContainText('snoozed until 08:50')
 })

@@ -1,3 +1,4 @@
+import { chooseFile, downloadFile } from '../steps'
 import { seedHousehold, type Tour } from './tour'
 
 export const visitSettings: Tour = async ({ app, page, device, inspectScreen }) => {
@@ -27,14 +28,7 @@ export const visitSettings: Tour = async ({ app, page, device, inspectScreen }) 
 
   await app.pressButton('settings.backup.title')
   await inspectScreen('backup', 'settings.backup.export.title')
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    app.pressButton('settings.backup.export.action'),
-  ])
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    app.pressButton('settings.backup.restore.action'),
-  ])
-  await fileChooser.setFiles(await download.path())
+  const backupPath = await downloadFile(page, app.t('settings.backup.export.action'))
+  await chooseFile(page, app.t('settings.backup.restore.action'), backupPath)
   await inspectScreen('restore dialog', 'settings.backup.restore.confirmTitle')
 }
