@@ -45,6 +45,7 @@ test('parseQuantity reads back the result of formatQuantityInput', () => {
     fc.property(fc.nat(99_999_999), fc.constantFrom(english, polish), (quantity, formatter) => {
       expect(parseQuantity(formatter.formatQuantityInput(quantity))).toBe(quantity)
     }),
+    { seed: 1 },
   )
 })
 
@@ -55,7 +56,7 @@ test('compareNames orders Polish words as Intl.Collator does', () => {
     fc.property(word, word, (first, second) => {
       expect(polish.compareNames(first, second)).toBe(collator.compare(first, second))
     }),
-    { numRuns: 2000 },
+    { seed: 1, numRuns: 2000 },
   )
 })
 

@@ -103,6 +103,7 @@ describe('returnStock', () => {
           )
         },
       ),
+      { seed: 1 },
     )
   })
 })
