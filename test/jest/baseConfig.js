@@ -7,6 +7,22 @@ module.exports = {
   testEnvironment: '<rootDir>/test/jest/sqliteEnvironment.js',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/jest/mockUiLibraries.js'],
+  // Each read of a global crosses Node's vm boundary. `Date` is absent: fake timers replace it.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Boolean',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Promise',
+    'Reflect',
+    'RegExp',
+    'Set',
+    'String',
+    'Symbol',
+  ],
   transform: {
     // A slice's index.ts exports its components too. With lazy imports, a test that renders nothing
     // does not load their libraries.
