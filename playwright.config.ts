@@ -21,11 +21,13 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: TEST_TIME_ZONE,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // The full browser starts a window and its toolbar's renderer for each test, even when headless.
+    launchOptions: { executablePath: findChromium(['chromium-headless-shell']) },
   },
   webServer: {
     command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions}`,
     url: baseURL,
+    timeout: 240_000,
     env: { PORT: port, REGISTER_URL: '', VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
   },
 })

@@ -63,7 +63,7 @@ test('a day is corrected from the month grid, and the forecast follows', async (
   await expect(page.getByText('May be less: 2 doses are unconfirmed')).toBeVisible()
 
   await pressButton(page, 'Sunday, 10 January: has unconfirmed doses')
-  await pressButton(page, 'Taken on time')
+  await pressButton(page, /^Taken on time/)
   await expect(getButton(page, 'Sunday, 10 January: all doses taken')).toBeVisible()
   await expect(page.getByText('1 of 2 doses taken')).toBeVisible()
   await expect(page.getByText('29 tablets left')).toBeVisible()
