@@ -10,7 +10,7 @@ declare module 'i18next' {
   }
 }
 
-const RESOURCES = { en: { translation: en }, pl: { translation: pl } }
+export const RESOURCES = { en: { translation: en }, pl: { translation: pl } }
 
 export type Language = keyof typeof RESOURCES
 

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next'
 import {
   countDaysBetween,
   getWeekday,
@@ -6,6 +5,7 @@ import {
   type IsoMonth,
   type Weekday,
 } from '@/shared/lib/date'
+import { RESOURCES, type Language } from './createI18n'
 
 const getYearText = (date: IsoDate | IsoMonth) => date.slice(0, 4)
 const getMonthIndex = (date: IsoDate | IsoMonth) => Number(date.slice(5, 7)) - 1
@@ -15,13 +15,11 @@ function appendYear(text: string, date: IsoDate | IsoMonth, today?: IsoDate): st
 }
 
 /** A method that takes `today` leaves out the year when it is the current one. */
-export function createDateFormatter(t: TFunction) {
-  const monthNames = t('common.months', { returnObjects: true })
-  const weekdayNames = t('common.weekdays', { returnObjects: true })
-  const relativeDayNames = t('common.relativeDays', { returnObjects: true })
+export function createDateFormatter(language: Language) {
+  const { months, weekdays, relativeDays } = RESOURCES[language].translation.common
 
   function formatDayAndMonth(date: IsoDate, width: 'short' | 'long') {
-    return `${Number(date.slice(8))} ${monthNames[width][getMonthIndex(date)]}`
+    return `${Number(date.slice(8))} ${months[width][getMonthIndex(date)]}`
   }
 
   /** `31 May 2027`, `17 Jan`. */
@@ -31,12 +29,12 @@ export function createDateFormatter(t: TFunction) {
 
   /** `Monday`, `Mon` or `M`. Polish long and short names are lower case. */
   function formatWeekday(weekday: Weekday, width: 'long' | 'short' | 'narrow'): string {
-    return weekdayNames[width][weekday - 1]!
+    return weekdays[width][weekday - 1]!
   }
 
   /** `January`. */
   function formatMonthName(month: IsoMonth): string {
-    return monthNames.standalone[getMonthIndex(month)]!
+    return months.standalone[getMonthIndex(month)]!
   }
 
   return {
@@ -52,7 +50,7 @@ export function createDateFormatter(t: TFunction) {
       ),
     /** `yesterday`, `today` or `tomorrow` in lower case; otherwise as `formatDate`. */
     formatRelativeDate: (date: IsoDate, today: IsoDate): string =>
-      relativeDayNames[countDaysBetween(today, date) + 1] ?? formatDate(date, today),
+      relativeDays[countDaysBetween(today, date) + 1] ?? formatDate(date, today),
     /** `05/2027`. */
     formatMonthYear: (date: IsoDate | IsoMonth): string =>
       `${date.slice(5, 7)}/${getYearText(date)}`,

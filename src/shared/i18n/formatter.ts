@@ -12,7 +12,7 @@ function createFormatter(instance: i18n) {
   const language = instance.language as Language
   const t = instance.getFixedT(language)
   return {
-    ...createDateFormatter(t),
+    ...createDateFormatter(language),
     ...createNumberFormatter(t, language),
     compareNames: createNameComparator(language),
     /** `a, b and c`. */

@@ -10,6 +10,8 @@ import { ActionBarHeightContext, BottomInsetContext } from './contentInsets'
 const CARET_CLEARANCE = 48
 /** By default FlashList follows the first visible row, which scrolls a list that is re-sorted. */
 const FIXED_SCROLL_OFFSET = { disabled: true }
+/** How far rows are rendered beyond the screen. FlashList's default differs by platform. */
+const DRAW_DISTANCE = 250
 
 function useContentPadding() {
   const bottomInset = use(BottomInsetContext)
@@ -56,6 +58,7 @@ export function ListContent<Item>(props: FlashListProps<Item> & { ref?: Ref<Flas
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={RowGap}
       ListHeaderComponentStyle={styles.listHeader}
       contentContainerStyle={useContentPadding()}
