@@ -1,8 +1,11 @@
-import { cleanup, fireEvent, render, screen } from '@testing-library/react-native/pure'
+import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native/pure'
 import { Text } from '@/shared/ui'
 import { createTestApp } from '../../../test/helpers'
 import { AppProviders } from './AppProviders'
 import { StartupGate } from './StartupGate'
+
+// The first render transforms the modules that it imports, which can exceed the default of 1 s.
+configure({ asyncUtilTimeout: 50_000 })
 
 afterEach(cleanup)
 
