@@ -13,7 +13,7 @@ export interface Bundle {
 }
 
 /** The `dependencies` field of the output of `react-native config`. */
-export type LinkedPackages = Record<string, { platforms: Record<PlatformName, object | null> }>
+type LinkedPackages = Record<string, { platforms: Record<PlatformName, object | null> }>
 
 export function listBundleErrors(platform: PlatformName, { code, sourcePaths }: Bundle): string[] {
   const errors = sourcePaths

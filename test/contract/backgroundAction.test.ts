@@ -3,9 +3,8 @@ import { toNotifeeNotification } from '@/native/notifications/notificationConten
 import { notifier } from '@/native/notifications/notifier'
 import { createDoseFixture } from '../helpers/doseFixture'
 import { createNodeSqliteEngine } from '../helpers/nodeSqliteEngine'
-import { isAndroid } from './implementations'
 import { emitBackgroundEvent } from './nativeModules/notifee'
-import { phone, setAppState } from './nativeModules/phone'
+import { isAndroid, phone, setAppState } from './nativeModules/phone'
 import { sqliteFile } from './nativeModules/sqlite'
 
 async function selectRows(sql) {

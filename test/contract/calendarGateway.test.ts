@@ -1,6 +1,6 @@
 import { CALENDAR_IDS } from '../helpers'
-import { describePlatform, getAdapters, IMPLEMENTATIONS, isAndroid } from './implementations'
-import { phone } from './nativeModules/phone'
+import { describePlatform, getAdapters, IMPLEMENTATIONS } from './implementations'
+import { isAndroid, phone } from './nativeModules/phone'
 
 const request = {
   calendarId: CALENDAR_IDS.local,

@@ -2,9 +2,9 @@ import { realpathSync } from 'node:fs'
 import { openDatabase } from '@/shared/database'
 import { createTestDatabase } from '../helpers'
 import { createNodeSqliteEngine } from '../helpers/nodeSqliteEngine'
-import { getAdapters, IMPLEMENTATIONS, isAndroid } from './implementations'
+import { getAdapters, IMPLEMENTATIONS } from './implementations'
 import { DIRECTORIES } from './nativeModules/fileSystem'
-import { phone } from './nativeModules/phone'
+import { isAndroid, phone } from './nativeModules/phone'
 import { NitroSQLite, sqliteFile } from './nativeModules/sqlite'
 
 beforeAll(async () => {

@@ -4,9 +4,9 @@ import { createServer } from 'node:http'
 import { setImmediate as flushMicrotasks } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
 import { createTestDevice } from '../helpers'
-import { getAdapters, IMPLEMENTATIONS, isAndroid } from './implementations'
+import { getAdapters, IMPLEMENTATIONS } from './implementations'
 import { DIRECTORIES, listSandboxFiles, writeSandboxFile } from './nativeModules/fileSystem'
-import { phone } from './nativeModules/phone'
+import { isAndroid, phone } from './nativeModules/phone'
 
 const server = createServer((request, response) => handleRequest(response, request))
 let handleRequest

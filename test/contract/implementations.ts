@@ -2,8 +2,6 @@ import { Platform } from 'react-native'
 import { createNativeDependencies } from '@/native'
 import { phone } from './nativeModules/phone'
 
-export const isAndroid = Platform.OS === 'android'
-
 let adapters
 
 export function getAdapters() {

@@ -1,9 +1,9 @@
 import { setImmediate as flushMicrotasks } from 'node:timers/promises'
 import { AlarmType, AndroidImportance, AndroidVisibility, EventType } from '@notifee/react-native'
 import { HOUR_MS, toIsoDateTime } from '@/shared/lib/date'
-import { describePlatform, getAdapters, IMPLEMENTATIONS, isAndroid } from './implementations'
+import { describePlatform, getAdapters, IMPLEMENTATIONS } from './implementations'
 import { emitBackgroundEvent, emitForegroundEvent } from './nativeModules/notifee'
-import { phone } from './nativeModules/phone'
+import { isAndroid, phone } from './nativeModules/phone'
 
 const LABELS = {
   channels: { dose: 'Doses', expiry: 'Expiry dates', status: 'Status' },

@@ -5,7 +5,7 @@ import { BarcodeScannerFactory, CameraFactory } from './nativeModules/camera'
 import * as deviceModules from './nativeModules/device'
 import { blobUtilNetwork } from './nativeModules/network'
 import { NotifeeApiModule } from './nativeModules/notifee'
-import { resetPhone } from './nativeModules/phone'
+import { isAndroid, resetPhone } from './nativeModules/phone'
 import * as pickerModules from './nativeModules/pickers'
 import { NitroSQLite, NitroSQLiteOnLoad } from './nativeModules/sqlite'
 
@@ -24,7 +24,7 @@ const hybridObjects = {
   CameraFactory,
   FrameConverter: {},
   NitroSQLite,
-  ...(Platform.OS === 'android' && { BarcodeScannerFactory, NitroSQLiteOnLoad }),
+  ...(isAndroid && { BarcodeScannerFactory, NitroSQLiteOnLoad }),
 }
 
 globalThis.NitroModulesProxy = {

@@ -24,7 +24,7 @@ import { buildReport, FIXTURE_GTINS } from '../register'
 import { isUnsavedNotice } from './deviceInspection'
 import type { FaultFixture } from './faultFixture'
 
-export interface WriteFlow {
+interface WriteFlow {
   /** Runs without faults. */
   prepare?(fixture: FaultFixture): Promise<unknown>
   /** Rejects or resolves false when the user is told that the action failed. */

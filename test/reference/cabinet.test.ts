@@ -5,13 +5,13 @@ import { createI18n } from '@/shared/i18n'
 import { createTestApp } from '../helpers'
 import { buildCabinetItem } from '../helpers/buildCabinetItem'
 import { createFakeRegisterServer } from '../register'
-import { getReferencePath } from './referenceData'
+import { REPORT_PATH } from './referenceData'
 
 let register
 
 beforeAll(async () => {
   register = await createFakeRegisterServer({
-    reportPath: getReferencePath('register/report-2026-12-23.csv'),
+    reportPath: REPORT_PATH,
   })
 })
 afterAll(() => register.close())

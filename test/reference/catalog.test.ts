@@ -10,9 +10,7 @@ import { downloadCatalog } from '@/features/download-catalog'
 import { openDocument } from '@/features/open-leaflet/model/openDocument'
 import { createConnectedApp } from '../helpers'
 import { loadRegisterData } from '../register/registerData'
-import { getReferencePath } from './referenceData'
-
-const reportPath = getReferencePath('register/report-2026-12-23.csv')
+import { getReferencePath, REPORT_PATH } from './referenceData'
 
 /** GTIN, product ids, leaflet kind. */
 const REGISTER_CASES = [
@@ -32,7 +30,7 @@ const REGISTER_CASES = [
 let app, register
 
 beforeEach(async () => {
-  ;({ app, register } = await createConnectedApp({ reportPath }))
+  ;({ app, register } = await createConnectedApp({ reportPath: REPORT_PATH }))
 })
 
 async function listMatches(gtin) {
@@ -53,7 +51,7 @@ async function expectRegisterCases() {
 
 function listProductIdsByGtin() {
   const idsByGtin = new Map()
-  for (const [id, { searchItem, packs }] of loadRegisterData(reportPath).productsById) {
+  for (const [id, { searchItem, packs }] of loadRegisterData(REPORT_PATH).productsById) {
     if (searchItem.specimenType !== 'Ludzki') continue
     const gtins = packs.flatMap(pack => [pack.gtin, ...pack.foreignGtins]).map(normalizeGtin)
     for (const gtin of new Set(gtins.filter(Boolean)))

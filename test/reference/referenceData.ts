@@ -13,3 +13,5 @@ export function getReferencePath(relativePath: string): string {
   }
   return absolutePath
 }
+
+export const REPORT_PATH = getReferencePath('register/report-2026-12-23.csv')

@@ -16,7 +16,7 @@ import { createI18n } from '@/shared/i18n'
 import { createTestApp } from '../helpers'
 import { buildCabinetItem } from '../helpers/buildCabinetItem'
 import { createFakeRegisterServer } from '../register'
-import { getReferencePath } from './referenceData'
+import { getReferencePath, REPORT_PATH } from './referenceData'
 
 /** Model-labelled: form group, description, count and unit. */
 const PACK_SAMPLES = [
@@ -54,7 +54,7 @@ let packs
 
 beforeAll(async () => {
   const register = await createFakeRegisterServer({
-    reportPath: getReferencePath('register/report-2026-12-23.csv'),
+    reportPath: REPORT_PATH,
   })
   const { services } = await createTestApp({ registerOrigin: register.origin })
   await downloadCatalog(services)
@@ -71,7 +71,7 @@ const getSubject = gtin =>
   createProductSubject(packs.find(pack => pack.gtin === gtin).product, gtin)
 
 describe('parsePackAmount', () => {
-  it('gives an amount for at least 95% of active packs', () => {
+  test('gives an amount for at least 95% of active packs', () => {
     const activePacks = packs.filter(pack => !pack.isDeregistered)
     const parsedPacks = activePacks.filter(pack =>
       parsePackAmount(pack.description, pack.product.form),
@@ -80,7 +80,7 @@ describe('parsePackAmount', () => {
     expect(parsedPacks.length / activePacks.length).toBeGreaterThanOrEqual(0.95)
   })
 
-  it.each(FORM_GROUPS)('reads the samples of the %s group', formGroup => {
+  test.each(FORM_GROUPS)('reads the samples of the %s group', formGroup => {
     expect.hasAssertions()
     for (const [group, description, count, unit] of PACK_SAMPLES) {
       if (group !== formGroup) continue
@@ -98,7 +98,7 @@ describe('parsePackAmount', () => {
 describe('compareSubstances', () => {
   const LABELS = { same: 'same-substances', shared: 'shared-substance', unrelated: 'unrelated' }
 
-  it.each(require(getReferencePath('register/substance-pairs.json')))(
+  test.each(require(getReferencePath('register/substance-pairs.json')))(
     'labels $owned.name and $scanned.name $expected',
     ({ owned, scanned, expected }) => {
       const [first, second] = [owned, scanned].map(({ gtin }) => getSubject(gtin).activeSubstances)
@@ -106,7 +106,7 @@ describe('compareSubstances', () => {
     },
   )
 
-  it('gives one key to at least 95% of the ATC codes of single substances, vaccines aside', () => {
+  test('gives one key to at least 95% of the ATC codes of single substances, vaccines aside', () => {
     const groups = Object.values(
       groupBy(
         products.filter(
@@ -132,7 +132,7 @@ describe('getStockVerdict', () => {
       '2027-01-11',
     )
 
-  it.each([
+  test.each([
     ['another pack size of Apap', '5909990296026', '5909990296040', 'in-stock', /have this$/],
     [
       'another brand of paracetamol',
@@ -172,7 +172,7 @@ describe('getStockVerdict', () => {
     )
   })
 
-  it('gives similar-name for Apap entered by hand without a strength', () => {
+  test('gives similar-name for Apap entered by hand without a strength', () => {
     const manualFields = { name: 'Apap', strength: null, form: 'tablet' }
     expect(checkStock(manualFields, '5909990296026').kind).toBe('similar-name')
   })

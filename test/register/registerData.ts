@@ -32,7 +32,7 @@ const PACK_PATTERN = /^(.*\d)\n(.*)(\n¦.*)?/gm
 export type RegisterProduct = ReturnType<typeof createProduct>
 export type RegisterPack = RegisterProduct['packs'][number]
 
-export interface RegisterData {
+interface RegisterData {
   report: Buffer
   /** From the file name; null when it has none. */
   reportDate: string | null

@@ -1,10 +1,8 @@
 import { mapValues } from 'es-toolkit'
-import { Platform } from 'react-native'
 import { RRule } from 'rrule'
 import { CALENDAR_IDS } from '../../../dev/fakes/deviceState'
-import { getSystemSettings, phone } from './phone'
+import { getSystemSettings, isAndroid, phone } from './phone'
 
-const isAndroid = Platform.OS === 'android'
 const STATUSES = {
   granted: 'authorized',
   undetermined: 'undetermined',

@@ -1,7 +1,6 @@
 import { EventEmitter } from 'node:events'
-import { Platform } from 'react-native'
 import { DIRECTORIES, writeSandboxFile } from './fileSystem'
-import { phone } from './phone'
+import { getSystemSettings, isAndroid, phone } from './phone'
 
 function createSession() {
   const events = new EventEmitter()
@@ -54,7 +53,7 @@ export function showCodes(payloadsByFormat) {
 
 export const CameraFactory = {
   get cameraPermissionStatus() {
-    const { camera } = phone.device.store.getState().permissions
+    const { camera } = getSystemSettings().permissions
     return { granted: 'authorized', undetermined: 'not-determined', denied: 'denied' }[camera]
   },
   requestCameraPermission: async () =>
@@ -73,7 +72,7 @@ export const CameraFactory = {
     },
   }),
   createObjectOutput({ enabledObjectTypes }) {
-    if (Platform.OS === 'android') throw new Error('CameraObjectOutput is not available on Android')
+    if (isAndroid) throw new Error('CameraObjectOutput is not available on Android')
     let onObjectsScanned
     return {
       setOnObjectsScannedCallback: callback => (onObjectsScanned = callback),

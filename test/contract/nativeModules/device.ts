@@ -1,5 +1,4 @@
-import { Platform } from 'react-native'
-import { eventEmitterMethods, getSystemSettings, phone } from './phone'
+import { eventEmitterMethods, getSystemSettings, isAndroid, phone } from './phone'
 
 export const PlatformConstants = {
   getConstants: () => ({
@@ -37,7 +36,7 @@ export const RNCNetInfo = {
     return {
       type: isOnline ? 'wifi' : 'none',
       isConnected: isOnline,
-      ...(Platform.OS === 'android' && { isInternetReachable: isOnline }),
+      ...(isAndroid && { isInternetReachable: isOnline }),
     }
   },
 }

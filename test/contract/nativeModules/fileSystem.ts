@@ -1,10 +1,8 @@
 import fs from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
-import { Platform } from 'react-native'
-import { eventEmitterMethods, phone } from './phone'
+import { eventEmitterMethods, isAndroid, phone } from './phone'
 
-const isAndroid = Platform.OS === 'android'
 const sandboxDirectory = fs.mkdtempSync(path.join(tmpdir(), 'doseshelf-sandbox-'))
 
 export const DIRECTORIES = {

@@ -1,7 +1,6 @@
-import { DeviceEventEmitter, Platform } from 'react-native'
-import { eventEmitterMethods, getSystemSettings, phone, runHeadlessTask } from './phone'
+import { DeviceEventEmitter } from 'react-native'
+import { eventEmitterMethods, getSystemSettings, isAndroid, phone, runHeadlessTask } from './phone'
 
-const isAndroid = Platform.OS === 'android'
 const EVENT_NAME = 'app.notifee.notification-event'
 const DISPLAYED_TYPE = 1
 const FIRST_EXACT_ALARM_TYPE = 2

@@ -1,4 +1,6 @@
-import { AppRegistry, DeviceEventEmitter } from 'react-native'
+import { AppRegistry, DeviceEventEmitter, Platform } from 'react-native'
+
+export const isAndroid = Platform.OS === 'android'
 
 /**
  * The state behind the native module stand-ins, which are written from the libraries' Java, Kotlin,

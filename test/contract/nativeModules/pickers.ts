@@ -1,11 +1,8 @@
 import fs from 'node:fs'
 import path from 'node:path'
 import { fileURLToPath, pathToFileURL } from 'node:url'
-import { Platform } from 'react-native'
 import { DIRECTORIES, writeSandboxFile } from './fileSystem'
-import { phone } from './phone'
-
-const isAndroid = Platform.OS === 'android'
+import { isAndroid, phone } from './phone'
 
 function createCodedError(code) {
   return Object.assign(new Error(code), { code })
