@@ -1,2 +1,2 @@
-export { useAcknowledgedTimeZone } from './model/timeZoneChange'
+export { useAcknowledgedTimeZone } from './model/acknowledgedTimeZone'
 export { TodayDoses } from './ui/TodayDoses'

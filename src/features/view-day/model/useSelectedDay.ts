@@ -2,7 +2,7 @@ import { useCallback, useLayoutEffect, useState } from 'react'
 import { MINUTE_MS, type IsoDate } from '@/shared/lib/date'
 import { useCurrentTime, useServices } from '@/shared/services'
 
-/** Someone who returns to the app later expects today, and could tick a dose of the wrong day. */
+/** Someone who returns to the app later expects today, and could answer a dose of the wrong day. */
 const SELECTION_TIMEOUT_MS = 30 * MINUTE_MS
 
 export interface DayTarget {

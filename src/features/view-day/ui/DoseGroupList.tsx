@@ -1,16 +1,14 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { useMemo, useRef, type ComponentType, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { type DoseEntry, type DoseGroup, type DoseGroupCardProps } from '@/entities/dose-record'
+import type { DoseEntry, DoseGroup, DoseGroupCardProps } from '@/entities/dose-record'
 import type { IsoDate } from '@/shared/lib/date'
 import { useCurrentTime } from '@/shared/services'
-import { ListContent, useDebouncedValue } from '@/shared/ui'
+import { DoubleTapGuard, ListContent } from '@/shared/ui'
 import { listDayGroups } from '../model/dayGroups'
-import { useAcknowledgedTimeZone } from '../model/timeZoneChange'
+import { useAcknowledgedTimeZone } from '../model/acknowledgedTimeZone'
 import { EmptyDay } from './EmptyDay'
 import { TimeZoneNotice } from './TimeZoneNotice'
-
-const DOUBLE_TAP_INTERVAL_MS = 400
 
 export interface DoseGroupListProps extends Pick<DoseGroupCardProps, 'forecasts'> {
   date: IsoDate
@@ -35,9 +33,6 @@ export function DoseGroupList({
   const listRef = useRef<FlashListRef<DoseGroup>>(null)
   const hasZoneChanged = (useAcknowledgedTimeZone() ?? now.timeZone) !== now.timeZone
   const groups = useMemo(() => listDayGroups(entries, date, now), [entries, date, now])
-  // An answer moves the rows, and the second half of a double tap must not reach another dose.
-  const answerCount = entries.filter(({ record }) => record).length
-  const isSettled = useDebouncedValue(answerCount, DOUBLE_TAP_INTERVAL_MS) === answerCount
 
   const isHighlighted = (group: DoseGroup) =>
     group.date === date &&
@@ -46,7 +41,7 @@ export function DoseGroupList({
     )
 
   /** Scrolls to the highlighted or else the first due dose, unless that would hide the notice. */
-  function revealCurrentGroup() {
+  function scrollToCurrentGroup() {
     const list = listRef.current
     const index = groups.findIndex(highlightedDoseTimeIds ? isHighlighted : hasDueDose)
     if (list && !hasZoneChanged && index > 0 && index >= list.computeVisibleIndices().endIndex) {
@@ -56,12 +51,12 @@ export function DoseGroupList({
   }
 
   return (
-    <View style={[styles.container, !isSettled && styles.inert]}>
+    <View style={styles.container}>
       <ListContent
         ref={listRef}
         data={groups}
         keyExtractor={group => group.key}
-        onLoad={revealCurrentGroup}
+        onLoad={scrollToCurrentGroup}
         ListHeaderComponent={
           <>
             {header}
@@ -79,8 +74,10 @@ export function DoseGroupList({
           />
         )}
       />
+      {/* An answer moves the rows. */}
+      <DoubleTapGuard key={entries.filter(({ record }) => record).length} />
     </View>
   )
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 }, inert: { pointerEvents: 'none' } })
+const styles = StyleSheet.create({ container: { flex: 1 } })

@@ -11,7 +11,7 @@ import { getCurrentRevision, getReminderStatus } from '@/entities/dose-reminder'
 import { useCurrentTime, useServices } from '@/shared/services'
 import { SPACING } from '@/shared/theme'
 import { Button, Card, Column, Decoration, Icon, Row, Text, useAction } from '@/shared/ui'
-import { acknowledgeTimeZone } from '../model/timeZoneChange'
+import { acknowledgeTimeZone } from '../model/acknowledgedTimeZone'
 
 export function TimeZoneNotice() {
   const { t, i18n } = useTranslation()
