@@ -1,2 +1,2 @@
 export { App } from './App'
-export { createAppServices, type RootServices } from './services'
+export { createAppServices } from './services'

@@ -53,14 +53,8 @@ async function monitorDownload(task: DownloadTask, stagingPath: string, request:
 
 export function downloadFile(request: DownloadRequest): Promise<DownloadResult> {
   return runWithStagingFile(async stagingPath => {
-    const task = BlobUtil.config({ path: stagingPath, followRedirect: false }).fetch(
-      'GET',
-      request.url,
-      {
-        ...request.headers,
-        ...CONSTANT_HEADERS,
-      },
-    )
+    const client = BlobUtil.config({ path: stagingPath, followRedirect: false })
+    const task = client.fetch('GET', request.url, { ...request.headers, ...CONSTANT_HEADERS })
     const result = await monitorDownload(task, stagingPath, request).catch((error: unknown) => {
       task.cancel()
       throw error

@@ -9,8 +9,9 @@ export function ReminderEditorScreen({ route, navigation }: StackScreenProps<'Re
   const { t } = useTranslation()
   const { items } = useCabinet()
   const calendarOptIn = useCalendarOptIn()
-  if (items.length > 0)
+  if (items.length > 0) {
     return <ReminderEditor target={route.params} calendarOptIn={calendarOptIn} />
+  }
 
   return (
     <StackLayout title={t('reminders.editor.titles.create')}>

@@ -11,7 +11,7 @@ export const CHANGE_TOPICS = [
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number]
 
 /** The ids of the rows that were inserted, updated or deleted, or `all` when they are unknown. */
-export type ChangedIds = ReadonlySet<string> | 'all'
+type ChangedIds = ReadonlySet<string> | 'all'
 
 export type ChangeSet = ReadonlyMap<ChangeTopic, ChangedIds>
 

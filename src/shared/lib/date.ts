@@ -12,6 +12,12 @@ export type IsoDateTime = string
 /** 1 is Monday. */
 export type Weekday = 1 | 2 | 3 | 4 | 5 | 6 | 7
 
+/** A local date and time without a zone. */
+export interface WallClockTime {
+  date: IsoDate
+  time: TimeOfDay
+}
+
 export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7]
 
 export const MINUTE_MS = 60_000

@@ -1,12 +1,17 @@
 import moment from 'moment-timezone'
 import type { Clock } from '@/shared/ports'
-import { MINUTE_MS, toIsoDateTime, toMinuteOfDay, type IsoDate, type TimeOfDay } from './date'
+import {
+  MINUTE_MS,
+  toIsoDateTime,
+  toMinuteOfDay,
+  type IsoDate,
+  type TimeOfDay,
+  type WallClockTime,
+} from './date'
 
 /** An instant together with its wall-clock reading in one zone. */
-export interface ZonedTime {
+export interface ZonedTime extends WallClockTime {
   timestamp: number
-  date: IsoDate
-  time: TimeOfDay
   timeZone: string
 }
 

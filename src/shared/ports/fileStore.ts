@@ -24,7 +24,7 @@ export interface DownloadResult {
   headers: Record<string, string>
 }
 
-export type DownloadFailure = 'network' | 'timeout' | 'too-large' | 'http-status' | 'cancelled'
+type DownloadFailure = 'network' | 'timeout' | 'too-large' | 'http-status' | 'cancelled'
 
 export class DownloadError extends Error {
   override readonly name = 'DownloadError'

@@ -1,7 +1,7 @@
 import { toZonedTime, type ZonedTime } from '@/shared/lib/zonedTime'
 import type { StoreDefinition } from './storeRegistry'
 
-export interface DeviceState {
+interface DeviceState {
   /** Updated each minute and on foreground. Actions read the clock instead. */
   now: ZonedTime
   isOnline: boolean

@@ -4,9 +4,9 @@ import {
   type DoseReminder,
   type Occurrence,
 } from '@/entities/dose-reminder'
-import { HOUR_MS } from '@/shared/lib/date'
+import { HOUR_MS, type WallClockTime } from '@/shared/lib/date'
 import { toZonedTime, type ZonedTime } from '@/shared/lib/zonedTime'
-import type { DoseRecordStatus, DoseSnapshot, DoseSnooze } from './doseRecord'
+import type { DoseRecordStatus, DoseSnooze } from './doseRecord'
 
 /** How long an unanswered dose is due before it becomes unconfirmed. */
 const DUE_PERIOD_MS = 2 * HOUR_MS
@@ -16,7 +16,7 @@ type UnansweredStatus = 'upcoming' | 'due' | 'snoozed' | 'unconfirmed'
 export type DoseStatus = DoseRecordStatus | UnansweredStatus
 
 /** An unanswered dose is due when it is after `start` and not after `end`. */
-export interface DuePeriod {
+interface DuePeriod {
   start: ZonedTime
   end: ZonedTime
 }
@@ -26,7 +26,7 @@ export function getDuePeriod(now: ZonedTime): DuePeriod {
 }
 
 export function getUnansweredStatus(
-  dose: Pick<DoseSnapshot, 'date' | 'time'>,
+  dose: WallClockTime,
   snooze: DoseSnooze | null,
   { start, end }: DuePeriod,
 ): UnansweredStatus {

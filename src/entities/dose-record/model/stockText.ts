@@ -1,15 +1,15 @@
-import type { i18n, TFunction } from 'i18next'
+import type { i18n as I18n, TFunction } from 'i18next'
 import { isUsableItem, type CabinetItem } from '@/entities/cabinet-item'
 import { getFormatter } from '@/shared/i18n'
 import type { IsoDate } from '@/shared/lib/date'
 import type { StockForecast } from './stockForecast'
 
 /** `lasts through 17 Jan`. */
-export function describeForecast(forecast: StockForecast, today: IsoDate, instance: i18n) {
-  const { t } = instance
+export function describeForecast(forecast: StockForecast, today: IsoDate, i18n: I18n) {
+  const { t } = i18n
   if (forecast.kind === 'coversHorizon') return null
   if (forecast.kind !== 'runsOut') return t(`doses.stock.${forecast.kind}`)
-  const { formatDate, formatRelativeDate } = getFormatter(instance)
+  const { formatDate, formatRelativeDate } = getFormatter(i18n)
   const { lastsThroughDate, shortageDate } = forecast
   return lastsThroughDate !== null && lastsThroughDate >= today
     ? t('doses.stock.lastsThrough', { date: formatDate(lastsThroughDate, today) })

@@ -1,4 +1,4 @@
-import type { i18n } from 'i18next'
+import type { i18n as I18n } from 'i18next'
 import type { CabinetItem } from '@/entities/cabinet-item'
 import { getDefaultUnit, getFormGroup } from '@/entities/catalog-product'
 import { getFormatter } from '@/shared/i18n'
@@ -13,11 +13,11 @@ export function getDoseUnit({ unit, form }: CabinetItem): Unit {
 }
 
 /** Follows the dosage note. Assumes one tablet or the like only when the note has no amount. */
-export function getDefaultDose(item: CabinetItem, instance: i18n): Dose & { unit: Unit } {
+export function getDefaultDose(item: CabinetItem, i18n: I18n): Dose & { unit: Unit } {
   const unit = getDoseUnit(item)
   const note = (item.dosageNote ?? '').replace(/\s+/g, ' ').trim()
   const unspecifiedDose = {
-    doseText: instance.t('reminders.unspecifiedDose'),
+    doseText: i18n.t('reminders.unspecifiedDose'),
     quantity: null,
     unit,
   }
@@ -30,5 +30,5 @@ export function getDefaultDose(item: CabinetItem, instance: i18n): Dose & { unit
     return note ? { doseText: note, quantity: null, unit } : unspecifiedDose
   }
   const quantity = HUNDREDTHS_PER_UNIT
-  return { doseText: note || getFormatter(instance).formatQuantity(quantity, unit), quantity, unit }
+  return { doseText: note || getFormatter(i18n).formatQuantity(quantity, unit), quantity, unit }
 }

@@ -4,6 +4,7 @@ import {
   type IsoDate,
   type IsoDateTime,
   type TimeOfDay,
+  type WallClockTime,
   type Weekday,
 } from '@/shared/lib/date'
 import type { Hundredths, Unit } from '@/shared/lib/quantity'
@@ -11,12 +12,12 @@ import type { ScheduledDose } from './occurrence'
 
 export const SCHEDULE_KINDS = ['daily', 'weekdays', 'interval'] as const
 
-export type ScheduleKind = (typeof SCHEDULE_KINDS)[number]
+type ScheduleKind = (typeof SCHEDULE_KINDS)[number]
 
 /** Only `enabled` yields doses. A step is `waiting` while the step before it has no known end. */
 export const REVISION_STATES = ['enabled', 'paused', 'waiting', 'finished'] as const
 
-export type RevisionState = (typeof REVISION_STATES)[number]
+type RevisionState = (typeof REVISION_STATES)[number]
 
 export interface Recurrence {
   scheduleKind: ScheduleKind
@@ -33,7 +34,7 @@ export function isDailyRecurrence({ weekdays, intervalDays }: Recurrence): boole
   return weekdays.length === 0 ? intervalDays === 1 : weekdays.length === WEEKDAYS.length
 }
 
-export interface DoseTime {
+interface DoseTime {
   /** Survives a change of `time`. */
   id: string
   time: TimeOfDay
@@ -96,7 +97,7 @@ export function getRevisionOnDate({ revisions }: DoseReminder, date: IsoDate): R
 /** Returns the revision that applied when a dose at `date` and `time` fell due. */
 export function getRevisionAtTime(
   { revisions }: DoseReminder,
-  { date, time }: { date: IsoDate; time: TimeOfDay },
+  { date, time }: WallClockTime,
 ): Revision {
   const isEarlier = ({ effectiveDate, effectiveTime }: Revision) =>
     effectiveDate === date ? effectiveTime === null || effectiveTime < time : effectiveDate < date

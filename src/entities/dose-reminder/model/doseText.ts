@@ -67,8 +67,9 @@ export function parseDoseAmount(
   packUnit: Unit,
 ): { quantity: Hundredths; unit: Unit } | 'none' | 'unclear' {
   const bareQuantity = parseQuantity(doseText)
-  if (bareQuantity && COUNTED_UNITS.includes(packUnit))
+  if (bareQuantity && COUNTED_UNITS.includes(packUnit)) {
     return { quantity: bareQuantity, unit: packUnit }
+  }
 
   const amounts = listTextAmounts(doseText)
   if (amounts.length === 0) return 'none'

@@ -8,7 +8,7 @@ import {
 import { normalizeText } from '@/shared/lib/text'
 
 /** A number in a dose text that states, or may state, how much to take. */
-export interface TextAmount {
+interface TextAmount {
   quantity: Hundredths | null
   /** `other` is a measure in which no stock is kept, such as mg. Null when it is unclear. */
   unit: Unit | 'other' | null

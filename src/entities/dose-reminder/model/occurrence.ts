@@ -1,4 +1,4 @@
-import type { IsoDate, TimeOfDay } from '@/shared/lib/date'
+import type { IsoDate, TimeOfDay, WallClockTime } from '@/shared/lib/date'
 import type { Hundredths, Unit } from '@/shared/lib/quantity'
 import { toTimestamp, type ZonedTime } from '@/shared/lib/zonedTime'
 
@@ -48,13 +48,13 @@ export function isSameDose(first: Dose, second: Dose): boolean {
 }
 
 /** Compares instants on the current date, where DST can put wall-clock times out of order. */
-export function isUpcoming({ date, time }: Pick<Occurrence, 'date' | 'time'>, now: ZonedTime) {
+export function isUpcoming({ date, time }: WallClockTime, now: ZonedTime) {
   return date === now.date ? toTimestamp(date, time, now.timeZone) > now.timestamp : date > now.date
 }
 
 /** No change alters a dose that is due or answered. */
 export function isOccurrenceFixed(
-  occurrence: OccurrenceRef & Pick<Occurrence, 'time'>,
+  occurrence: OccurrenceRef & WallClockTime,
   { now, answeredKeys }: DayContext,
 ): boolean {
   return !isUpcoming(occurrence, now) || answeredKeys.has(getOccurrenceKey(occurrence))

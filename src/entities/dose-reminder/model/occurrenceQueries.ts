@@ -42,8 +42,10 @@ export function* iterateOccurrencesByDate(
     let nextDate: IsoDate | undefined
     for (let index = 0; index < heads.length; index++) {
       let head = heads[index]
-      for (; head && head.date === date; head = iterators[index]!.next().value)
+      while (head && head.date === date) {
         occurrences.push(head)
+        head = iterators[index]!.next().value
+      }
       heads[index] = head
       if (head && (!nextDate || head.date < nextDate)) nextDate = head.date
     }
@@ -62,7 +64,7 @@ export function findNextOccurrence(reminder: DoseReminder, now: ZonedTime): Occu
   return findNextUnansweredOccurrence(reminder, { now, answeredKeys: new Set() })
 }
 
-/** As `findNextOccurrence`, but passes over the doses that were answered early. */
+/** As `findNextOccurrence`, but skips the doses that were answered early. */
 export function findNextUnansweredOccurrence(
   reminder: DoseReminder,
   context: DayContext,
@@ -78,6 +80,11 @@ export function findOccurrence(
   { doseTimeId, date }: OccurrenceRef,
 ): Occurrence | null {
   return listOccurrences(reminder, date, date).find(dose => dose.doseTimeId === doseTimeId) ?? null
+}
+
+/** The last occurrence on a date before `date`. */
+export function findOccurrenceBefore(reminder: DoseReminder, date: IsoDate): Occurrence | null {
+  return findOccurrenceAt(reminder, countOccurrencesBefore(reminder, date) - 1)
 }
 
 export function findFirstOccurrence(reminder: DoseReminder): Occurrence | null {

@@ -13,10 +13,10 @@ import {
 } from './doseReminder'
 import { pairDoseTimes } from './doseTimePairing'
 import { isOccurrenceFixed, isUpcoming, type DayContext } from './occurrence'
-import { listOccurrences } from './occurrenceQueries'
-import { countOccurrencesBefore, findOccurrenceAt } from './timeline'
+import { findOccurrenceBefore, listOccurrences } from './occurrenceQueries'
+import { countOccurrencesBefore } from './timeline'
 
-export type ReminderDraft = Pick<DoseReminder, 'itemId' | 'previousReminderId' | 'useCalendar'> & {
+type ReminderDraft = Pick<DoseReminder, 'itemId' | 'previousReminderId' | 'useCalendar'> & {
   schedule: ReminderSchedule
 }
 
@@ -115,6 +115,6 @@ function selectAnchorDate(reminder: DoseReminder, schedule: ReminderSchedule, co
   const tomorrow = addDays(context.now.date, 1)
   const latestDose =
     listOccurrences(reminder, tomorrow, tomorrow).find(dose => isOccurrenceFixed(dose, context)) ??
-    findOccurrenceAt(reminder, countOccurrencesBefore(reminder, tomorrow) - 1)
+    findOccurrenceBefore(reminder, tomorrow)
   return latestDose?.date ?? startDate
 }

@@ -1,19 +1,18 @@
 import { compact, uniq, upperFirst } from 'es-toolkit'
-import type { i18n } from 'i18next'
+import type { i18n as I18n } from 'i18next'
 import { getFormatter, type Formatter } from '@/shared/i18n'
-import type { IsoDate } from '@/shared/lib/date'
+import type { IsoDate, WallClockTime } from '@/shared/lib/date'
 import type { ReminderSchedule } from './doseReminder'
 import { describeDose } from './doseText'
-import type { Occurrence } from './occurrence'
 
 /** `Every day at 08:00 and 20:00`. */
 export function describeSchedule(
   { scheduleKind, weekdays, intervalDays, doseTimes }: ReminderSchedule,
-  instance: i18n,
+  i18n: I18n,
 ): string {
-  const { formatList } = getFormatter(instance)
-  const weekdayNames = instance.t('reminders.schedule.weekdayNames', { returnObjects: true })
-  const sentence = instance.t(`reminders.schedule.${scheduleKind}`, {
+  const { formatList } = getFormatter(i18n)
+  const weekdayNames = i18n.t('reminders.schedule.weekdayNames', { returnObjects: true })
+  const sentence = i18n.t(`reminders.schedule.${scheduleKind}`, {
     count: intervalDays,
     weekdays: formatList(weekdays.map(weekday => weekdayNames[weekday - 1]!)),
     times: formatList(doseTimes.map(({ time }) => time)),
@@ -38,11 +37,11 @@ export function describeDosage(
 }
 
 /** `today at 20:00`, `18 Jan at 06:00`. */
-export function describeOccurrenceTime(
-  { date, time }: Occurrence,
+export function describeDateTime(
+  { date, time }: WallClockTime,
   today: IsoDate,
-  instance: i18n,
+  i18n: I18n,
 ): string {
-  const dateText = getFormatter(instance).formatRelativeDate(date, today)
-  return instance.t('reminders.dateTime', { date: dateText, time })
+  const dateText = getFormatter(i18n).formatRelativeDate(date, today)
+  return i18n.t('reminders.dateTime', { date: dateText, time })
 }

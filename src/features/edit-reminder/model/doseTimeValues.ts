@@ -34,7 +34,7 @@ export function setQuantities(doseTimes: readonly DoseTimeValues[], quantity: st
 }
 
 /**
- * Keeps the quantities in step with a changed dose text: a new amount replaces them, and numbers
+ * Keeps the quantities consistent with a changed dose text: a new amount replaces them, and numbers
  * that cannot be read as an amount clear them. Any other change of wording leaves them.
  */
 export function applyDoseText(

@@ -1,5 +1,6 @@
 import type { CabinetItem } from '@/entities/cabinet-item'
 import { compareMedicineKeys, compareSubstances } from '@/entities/catalog-product'
+import type { DoseSources } from '@/entities/dose-record'
 import {
   findLastOccurrence,
   findNextOccurrence,
@@ -18,18 +19,13 @@ export interface DuplicateReminder {
   isSameMedicine: boolean
 }
 
-interface Household {
-  reminders: readonly DoseReminder[]
-  itemsById: ReadonlyMap<string, CabinetItem>
-}
-
 /**
  * Lists the reminders that could give the same person the same substance while the planned one
  * runs. For an edit it leaves out those that were duplicates already, and so were accepted.
  */
 export function listDuplicateReminders(
   { reminder, storedReminder, steps }: ReminderPlan,
-  { reminders, itemsById }: Household,
+  { reminders, itemsById }: DoseSources,
   now: ZonedTime,
 ): DuplicateReminder[] {
   const plannedItem = itemsById.get(reminder.itemId)
@@ -50,13 +46,13 @@ export function listDuplicateReminders(
 function isConcurrent(first: DoseReminder, second: DoseReminder, now: ZonedTime): boolean {
   return (
     isSamePerson(getCurrentRevision(first).personName, getCurrentRevision(second).personName) &&
-    !isOverBefore(first, second, now) &&
-    !isOverBefore(second, first, now)
+    !isEndedBefore(first, second, now) &&
+    !isEndedBefore(second, first, now)
   )
 }
 
-/** A paused reminder can be resumed at any time, so it is never known to be over. */
-function isOverBefore(reminder: DoseReminder, other: DoseReminder, now: ZonedTime): boolean {
+/** A paused reminder can be resumed at any time, so it has no known end. */
+function isEndedBefore(reminder: DoseReminder, other: DoseReminder, now: ZonedTime): boolean {
   if (getReminderStatus(reminder, now) === 'finished') return true
   const isEnabled = getCurrentRevision(reminder).state === 'enabled'
   const lastOccurrence = findLastOccurrence(reminder)

@@ -1,8 +1,7 @@
-import type { i18n } from 'i18next'
+import type { i18n as I18n } from 'i18next'
 import {
-  countOccurrencesBefore,
   findNextUnansweredOccurrence,
-  findOccurrenceAt,
+  findOccurrenceBefore,
   getSchedule,
   isDailyRecurrence,
   type DayContext,
@@ -34,34 +33,32 @@ export function describeFrequencyWarning(
   { reminder, storedReminder }: ReminderPlan,
   dosageNote: string | null,
   context: DayContext,
-  instance: i18n,
+  i18n: I18n,
 ): string | null {
   const describeWarning = (version: DoseReminder) =>
-    describeTextConflict(version, dosageNote, instance) ??
-    describeShortInterval(version, context, instance)
+    describeTextConflict(version, dosageNote, i18n) ?? describeShortInterval(version, context, i18n)
   const warning = describeWarning(reminder)
   return storedReminder && describeWarning(storedReminder) === warning ? null : warning
 }
 
-function describeTextConflict(reminder: DoseReminder, dosageNote: string | null, instance: i18n) {
+function describeTextConflict(reminder: DoseReminder, dosageNote: string | null, i18n: I18n) {
   const schedule = getSchedule(reminder)
   if (!isDailyRecurrence(schedule)) return null
   const text = [schedule.doseText, dosageNote ?? ''].find(candidate =>
     LESS_THAN_DAILY_PATTERNS.some(pattern => pattern.test(normalizeText(candidate))),
   )
-  return text ? instance.t('reminders.frequency.textConflict', { text }) : null
+  return text ? i18n.t('reminders.frequency.textConflict', { text }) : null
 }
 
 /** Moving the day of a weekly dose can put two doses into one week. */
-function describeShortInterval(reminder: DoseReminder, context: DayContext, instance: i18n) {
+function describeShortInterval(reminder: DoseReminder, context: DayContext, i18n: I18n) {
   const { weekdays, intervalDays } = getSchedule(reminder)
   const next = findNextUnansweredOccurrence(reminder, context)
-  const previous =
-    next && findOccurrenceAt(reminder, countOccurrencesBefore(reminder, next.date) - 1)
+  const previous = next && findOccurrenceBefore(reminder, next.date)
   const regularDayCount = weekdays.length === 1 ? WEEKDAYS.length : intervalDays
   if (!previous || countDaysBetween(previous.date, next.date) >= regularDayCount) return null
-  const { formatDate } = getFormatter(instance)
-  return instance.t('reminders.frequency.shortInterval', {
+  const { formatDate } = getFormatter(i18n)
+  return i18n.t('reminders.frequency.shortInterval', {
     previousDate: formatDate(previous.date, context.now.date),
     nextDate: formatDate(next.date, context.now.date),
   })

@@ -1,4 +1,4 @@
-import type { i18n } from 'i18next'
+import type { i18n as I18n } from 'i18next'
 import type { CabinetItem } from '@/entities/cabinet-item'
 import {
   findLastOccurrence,
@@ -29,7 +29,7 @@ const EMPTY_VALUES: ReminderFormValues = {
   useCalendar: false,
 }
 
-export interface FormSource {
+interface FormSource {
   mode: ReminderEditorParams['mode']
   item: CabinetItem | undefined
   /** The reminder that is edited, started again or followed. */
@@ -39,14 +39,14 @@ export interface FormSource {
 
 export function getInitialFormValues(
   { mode, item, reminder, today }: FormSource,
-  instance: i18n,
+  i18n: I18n,
 ): ReminderFormValues {
   if (!item) return EMPTY_VALUES
   const values = { ...EMPTY_VALUES, itemId: item.id }
-  if (!reminder) return { ...values, ...applyDefaultDose(values, item, instance) }
+  if (!reminder) return { ...values, ...applyDefaultDose(values, item, i18n) }
 
   const schedule = getSchedule(reminder)
-  const { formatQuantityInput } = getFormatter(instance)
+  const { formatQuantityInput } = getFormatter(i18n)
   const isInterval = schedule.scheduleKind === 'interval'
   return {
     ...values,
@@ -87,12 +87,8 @@ function getEndValues(
   return { endKind: 'dayCount', courseLength: String(countDaysBetween(startDate, endDate) + 1) }
 }
 
-export function applyDefaultDose(
-  values: DoseValues,
-  item: CabinetItem,
-  instance: i18n,
-): DoseValues {
-  const { doseText, quantity, unit } = getDefaultDose(item, instance)
-  const quantityText = getFormatter(instance).formatQuantityInput(quantity)
+export function applyDefaultDose(values: DoseValues, item: CabinetItem, i18n: I18n): DoseValues {
+  const { doseText, quantity, unit } = getDefaultDose(item, i18n)
+  const quantityText = getFormatter(i18n).formatQuantityInput(quantity)
   return { doseText, unit, doseTimes: setQuantities(values.doseTimes, quantityText) }
 }

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit'
-import type { i18n } from 'i18next'
+import type { i18n as I18n } from 'i18next'
 import {
-  describeOccurrenceTime,
+  describeDateTime,
   describeSchedule,
   findFirstOccurrence,
   findLastOccurrence,
@@ -15,23 +15,22 @@ import {
 import type { ReminderPlan } from './reminderPlan'
 
 /** `Every day at 08:00. First dose today at 08:00. Last dose 17 Jan at 08:00. 7 doses in total.` */
-export function describePlan(
-  { reminder }: ReminderPlan,
-  context: DayContext,
-  instance: i18n,
-): string {
-  const schedule = describeSchedule(getCurrentRevision(reminder), instance)
-  return `${[schedule, ...listDoseSentences(reminder, context, instance)].join('. ')}.`
+export function describePlan({ reminder }: ReminderPlan, context: DayContext, i18n: I18n): string {
+  const schedule = describeSchedule(getCurrentRevision(reminder), i18n)
+  return `${[schedule, ...listDoseSentences(reminder, context, i18n)].join('. ')}.`
 }
 
-function listDoseSentences(reminder: DoseReminder, context: DayContext, instance: i18n): string[] {
+function listDoseSentences(reminder: DoseReminder, context: DayContext, i18n: I18n): string[] {
   const { state } = getCurrentRevision(reminder)
-  if (state === 'waiting') return [instance.t('reminders.status.waiting')]
-  if (state === 'paused') return [instance.t('reminders.summary.paused')]
+  if (state === 'waiting') return [i18n.t('reminders.status.waiting')]
+  if (state === 'paused') return [i18n.t('reminders.summary.paused')]
 
-  function describe(key: 'summary.first' | 'status.next' | 'summary.last', occurrence: Occurrence) {
-    const dateTime = describeOccurrenceTime(occurrence, context.now.date, instance)
-    return instance.t(`reminders.${key}`, { dateTime })
+  function describeOccurrence(
+    key: 'summary.first' | 'status.next' | 'summary.last',
+    occurrence: Occurrence,
+  ) {
+    const dateTime = describeDateTime(occurrence, context.now.date, i18n)
+    return i18n.t(`reminders.${key}`, { dateTime })
   }
 
   const first = findFirstOccurrence(reminder)
@@ -39,11 +38,11 @@ function listDoseSentences(reminder: DoseReminder, context: DayContext, instance
   const last = findLastOccurrence(reminder)
   const count = getTotalDoseCount(reminder)
   return compact([
-    first && describe('summary.first', first),
-    next && next.doseNumber > 1 && describe('status.next', next),
-    last && describe('summary.last', last),
+    first && describeOccurrence('summary.first', first),
+    next && next.doseNumber > 1 && describeOccurrence('status.next', next),
+    last && describeOccurrence('summary.last', last),
     count === null
-      ? instance.t('reminders.summary.noEnd')
-      : instance.t('reminders.summary.total', { count }),
+      ? i18n.t('reminders.summary.noEnd')
+      : i18n.t('reminders.summary.total', { count }),
   ])
 }

@@ -29,7 +29,7 @@ export const ReminderInputSchema: v.GenericSchema<ReminderInput> = v.intersect([
 ])
 
 /** Why input that is valid on its own cannot be saved now. */
-export type PlanIssue = 'noDoses' | 'doseCountReached' | 'nextStepBegun'
+type PlanIssue = 'noDoses' | 'doseCountReached' | 'nextStepBegun'
 
 /** What saving would write. The editor previews it, so the preview cannot differ from the result. */
 export interface ReminderPlan {

@@ -7,13 +7,13 @@ import {
   type DoseLog,
   type DoseSources,
 } from '@/entities/dose-record'
-import { countOccurrencesBefore, findOccurrenceAt } from '@/entities/dose-reminder'
+import { findOccurrenceBefore } from '@/entities/dose-reminder'
 import { addDays, type IsoDate } from '@/shared/lib/date'
 import type { SqlExecutor } from '@/shared/ports'
 
 const PAGE_DAY_COUNT = 14
 
-export interface HistoryPage extends DoseLog {
+interface HistoryPage extends DoseLog {
   /** The date of the latest matching record before this page. */
   previousRecordDate: IsoDate | null
 }
@@ -37,8 +37,7 @@ export function findPreviousPageDate(
   { query, cutoffs, previousRecordDate }: HistoryPage,
 ): IsoDate | undefined {
   const occurrenceDates = filterReminders(sources, query).map(reminder => {
-    const index = countOccurrencesBefore(reminder, query.fromDate) - 1
-    const date = findOccurrenceAt(reminder, index)?.date
+    const date = findOccurrenceBefore(reminder, query.fromDate)?.date
     const cutoff = cutoffs.find(({ reminderId }) => reminderId === reminder.id)
     return date && cutoff && date < cutoff.date ? null : date
   })

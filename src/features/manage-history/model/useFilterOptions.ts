@@ -5,7 +5,7 @@ import { useFormatter } from '@/shared/i18n'
 import { useDatabaseQuery } from '@/shared/services'
 import type { Option } from '@/shared/ui'
 
-export type FilterOptions = Record<'medicineKey' | 'personName', Option<string>[]>
+type FilterOptions = Record<'medicineKey' | 'personName', Option<string>[]>
 
 /** The medicines and people that have a reminder or a record, ordered by name. */
 export function useFilterOptions(): FilterOptions {

@@ -1,4 +1,4 @@
-import type { i18n } from 'i18next'
+import type { i18n as I18n } from 'i18next'
 import { useMemo } from 'react'
 import { useDayContext, useDueDoses } from '@/entities/dose-record'
 import {
@@ -40,9 +40,9 @@ export function getDisplayStatus(reminder: DoseReminder, context: StatusContext)
 export function describeDisplayStatus(
   reminder: DoseReminder,
   context: StatusContext,
-  instance: i18n,
+  i18n: I18n,
 ): string {
   const dueDose = context.dueDosesByReminderId.get(reminder.id)
-  if (!dueDose) return describeReminderStatus(reminder, context, instance)
-  return instance.t('reminders.status.due', { time: dueDose.time })
+  if (!dueDose) return describeReminderStatus(reminder, context, i18n)
+  return i18n.t('reminders.status.due', { time: dueDose.time })
 }

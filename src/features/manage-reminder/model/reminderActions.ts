@@ -64,28 +64,33 @@ async function changeState(transaction: Transaction, clock: Clock, id: string, s
   const storedSteps = listSteps(reminders, reminder)
   if (!SOURCE_STATUSES[state].includes(getReminderStatus(reminder, context.now))) return storedSteps
 
-  const index = storedSteps.indexOf(reminder)
-  const setState = (step: DoseReminder) => reviseReminder(step, { state }, context)
-  // Steps that follow an end date do not wait for a paused step, so they are paused with it.
-  const isLinkedStep = (step: DoseReminder) =>
-    state === 'paused'
-      ? getCurrentRevision(reminder).endDate !== null &&
-        getCurrentRevision(step).state === 'enabled'
-      : state === 'enabled' &&
-        getPauseTime(step) !== null &&
-        getPauseTime(step) === getPauseTime(reminder)
-  const alignedSteps = alignSteps(
-    storedSteps.map(step => (step === reminder ? setState(step) : step)),
-    context,
-  )
-  const steps = alignSteps(
-    alignedSteps.map((step, stepIndex) =>
-      stepIndex > index && isLinkedStep(step) ? setState(step) : step,
-    ),
-    context,
-  )
+  const reviseSteps = (allSteps: DoseReminder[], selectedSteps: DoseReminder[]) =>
+    alignSteps(
+      allSteps.map(step =>
+        selectedSteps.includes(step) ? reviseReminder(step, { state }, context) : step,
+      ),
+      context,
+    )
+  const alignedSteps = reviseSteps(storedSteps, [reminder])
+  const linkedSteps = alignedSteps
+    .slice(storedSteps.indexOf(reminder) + 1)
+    .filter(step => isLinkedStep(step, reminder, state))
+  const steps = reviseSteps(alignedSteps, linkedSteps)
   await upsertReminders(transaction, difference(steps, storedSteps))
   return steps
+}
+
+/**
+ * True when `laterStep` takes on `state` together with `reminder`. A step that follows an end date
+ * does not wait for a paused step, so it is paused and resumed with it.
+ */
+function isLinkedStep(laterStep: DoseReminder, reminder: DoseReminder, state: TargetState) {
+  if (state === 'paused') {
+    const hasEndDate = getCurrentRevision(reminder).endDate !== null
+    return hasEndDate && getCurrentRevision(laterStep).state === 'enabled'
+  }
+  const pauseTime = getPauseTime(laterStep)
+  return state === 'enabled' && pauseTime !== null && pauseTime === getPauseTime(reminder)
 }
 
 /** When the current pause began. Null when `reminder` is not paused. */

@@ -5,16 +5,13 @@ import {
   type DoseEntry,
 } from '@/entities/dose-record'
 import { isUpcoming } from '@/entities/dose-reminder'
-import { DAY_MS, HOUR_MS } from '@/shared/lib/date'
+import { DAY_MS, HOUR_MS, type WallClockTime } from '@/shared/lib/date'
 import { toTimestamp, toZonedTime, type ZonedTime } from '@/shared/lib/zonedTime'
 
 const EARLY_THRESHOLD_MS = 2 * HOUR_MS
 
 /** Changes the date or the time of day within the zone of `takenTime`. */
-export function changeWallClock(
-  takenTime: ZonedTime,
-  changes: Partial<Pick<ZonedTime, 'date' | 'time'>>,
-): ZonedTime {
+export function changeWallClock(takenTime: ZonedTime, changes: Partial<WallClockTime>): ZonedTime {
   const { date, time, timeZone } = { ...takenTime, ...changes }
   return toZonedTime(toTimestamp(date, time, timeZone), timeZone)
 }

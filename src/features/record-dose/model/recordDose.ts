@@ -31,14 +31,14 @@ import type { SqlExecutor } from '@/shared/ports'
 import type { AppServices } from '@/shared/services'
 import { applyAnswer, type DoseAnswer } from './applyAnswer'
 
-export interface UnscheduledDose extends Dose {
+interface UnscheduledDose extends Dose {
   /** The id of the new record, chosen by the caller so that a repeated call adds nothing. */
   id: string
   itemId: string
   personName: string | null
 }
 
-export type DoseTarget =
+type DoseTarget =
   | { occurrences: readonly OccurrenceRef[] }
   | { recordIds: readonly string[] }
   | { unscheduledDose: UnscheduledDose }

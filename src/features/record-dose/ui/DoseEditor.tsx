@@ -2,7 +2,7 @@ import { compact, upperFirst } from 'es-toolkit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { DoseStatusBadge, type DoseEntry } from '@/entities/dose-record'
-import { describeDose } from '@/entities/dose-reminder'
+import { describeDateTime, describeDose } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { useCurrentTime } from '@/shared/services'
@@ -19,7 +19,7 @@ interface DoseEditorProps {
 }
 
 export function DoseEditor({ entry, onDone }: DoseEditorProps) {
-  const { t } = useTranslation()
+  const { t, i18n } = useTranslation()
   const formatter = useFormatter()
   const now = useCurrentTime()
   const [takenTime, setTakenTime] = useState<ZonedTime | null>(null)
@@ -28,7 +28,6 @@ export function DoseEditor({ entry, onDone }: DoseEditorProps) {
   const target = occurrence ? { occurrences: [occurrence] } : { recordIds: [record!.id] }
   const submitAnswer = (answer: DoseAnswer) =>
     submitDose({ ...target, ...answer, isCorrection: true })
-  const date = formatter.formatRelativeDate(entry.date, now.date)
 
   return (
     <Column gap="card">
@@ -36,7 +35,7 @@ export function DoseEditor({ entry, onDone }: DoseEditorProps) {
         <Text color="secondary">
           {compact([describeDose(entry, formatter), entry.personName]).join(' · ')}
           {'\n'}
-          {upperFirst(t('doses.dateAndTime', { date, time: entry.time }))}
+          {upperFirst(describeDateTime(entry, now.date, i18n))}
         </Text>
         <DoseStatusBadge entry={entry} />
       </Row>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import type { ZonedTime } from '@/shared/lib/zonedTime'
 import { useToday } from '@/shared/services'
 import { Column, DateField, FieldError, Row, TimeField } from '@/shared/ui'
@@ -17,21 +17,19 @@ export function TakenTimeFields({ value, refusedValue, onChange }: TakenTimeFiel
   return (
     <Column gap="xs">
       <Row isWrapping>
-        <View style={styles.field}>
-          <DateField
-            label={t('doses.editor.date')}
-            value={value.date}
-            maxDate={useToday()}
-            onChange={date => onChange(changeWallClock(value, { date }))}
-          />
-        </View>
-        <View style={styles.field}>
-          <TimeField
-            label={t('doses.editor.time')}
-            value={value.time}
-            onChange={time => onChange(changeWallClock(value, { time }))}
-          />
-        </View>
+        <DateField
+          label={t('doses.editor.date')}
+          value={value.date}
+          maxDate={useToday()}
+          onChange={date => onChange(changeWallClock(value, { date }))}
+          style={styles.field}
+        />
+        <TimeField
+          label={t('doses.editor.time')}
+          value={value.time}
+          onChange={time => onChange(changeWallClock(value, { time }))}
+          style={styles.field}
+        />
       </Row>
       {value === refusedValue && <FieldError message={t('doses.editor.futureTime')} />}
     </Column>

@@ -5,8 +5,8 @@ import { useFormatter } from '@/shared/i18n'
 import { getCurrentTime } from '@/shared/lib/zonedTime'
 import { useServices } from '@/shared/services'
 import { useAction, useDialog } from '@/shared/ui'
-import { recordDose } from '../model/recordDose'
 import { isEarlyDose } from '../model/doseTiming'
+import { recordDose } from '../model/recordDose'
 import { useAnswerToast } from './useAnswerToast'
 
 /** Returns `answerDoses`, which takes or skips open doses that share a time. */

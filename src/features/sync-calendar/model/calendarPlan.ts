@@ -77,7 +77,7 @@ function planReminderEvents(reminder: DoseReminder, input: PlanInput): ReminderE
   return {
     reminderId: reminder.id,
     keptLinks: [
-      // A series that has run its course stays, so that the passing of time causes no write.
+      // An ended series is kept, so that the passing of time causes no write.
       ...endedLinks.filter(link => !isMissing(link) && link.timeZone === timeZone),
       ...userDeletedLinks,
       ...events.flatMap(event => findLink(event) ?? []),

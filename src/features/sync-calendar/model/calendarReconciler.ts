@@ -84,7 +84,7 @@ async function deleteObsoleteEvents(
   hasPermission: boolean,
 ): Promise<string[]> {
   const markers = links.map(getMarker)
-  // Stored first, so that after a crash the app does not take its own deletion for the user's.
+  // Stored first, so that after a crash the app's own deletion is not attributed to the user.
   if (!links.every(isLinkObsolete)) {
     await services.database.runTransaction(transaction => markLinksObsolete(transaction, markers))
   }

@@ -1,13 +1,13 @@
 import type { CabinetItem } from '@/entities/cabinet-item'
 import type { DoseLog } from '@/entities/dose-record'
 import type { DoseReminder, Occurrence, OccurrenceRef } from '@/entities/dose-reminder'
-import type { IsoDate, TimeOfDay } from '@/shared/lib/date'
+import type { IsoDate, TimeOfDay, WallClockTime } from '@/shared/lib/date'
 import type { LocalNotification } from '@/shared/ports'
 
 const KEY_SEPARATOR = '\n'
 
-/** One thing that the user is told once. Its key does not depend on the zone or the language. */
-export interface Alert {
+/** A dose or expiry notice that is delivered once. Its key is independent of zone and language. */
+interface Alert {
   key: string
 }
 
@@ -67,7 +67,7 @@ export function listNotifiedOccurrences(notification: LocalNotification): Occurr
 }
 
 /** Null for the key of a snooze or an expiry notice. */
-export function parseDoseAlertTime(key: string): Pick<Occurrence, 'date' | 'time'> | null {
+export function parseDoseAlertTime(key: string): WallClockTime | null {
   const [, date, time] = /\/([\d-]+)\/(\d\d:\d\d)$/.exec(key) ?? []
   return date && time ? { date, time } : null
 }

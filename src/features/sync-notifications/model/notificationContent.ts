@@ -18,7 +18,7 @@ interface DoseLine {
   lastUsableDate: IsoDate
 }
 
-/** Returns a function that words a group. `items` is `AlertSources.items`. */
+/** Returns a function that builds the notification of a group. `items` is `AlertSources.items`. */
 export function createNotificationBuilder(items: readonly CabinetItem[], i18n: I18n) {
   const describeDoses = createDoseDescriber(items, i18n)
 

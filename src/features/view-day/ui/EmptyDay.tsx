@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { compact, sortBy } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
-import { findNextOccurrence, useReminders } from '@/entities/dose-reminder'
-import { useFormatter } from '@/shared/i18n'
+import { describeDateTime, findNextOccurrence, useReminders } from '@/entities/dose-reminder'
 import type { IsoDate } from '@/shared/lib/date'
 import { useCurrentTime } from '@/shared/services'
 import { Button, EmptyState } from '@/shared/ui'
 
 export function EmptyDay({ date }: { date: IsoDate }) {
-  const { t } = useTranslation()
-  const { formatRelativeDate } = useFormatter()
+  const { t, i18n } = useTranslation()
   const navigation = useNavigation()
   const now = useCurrentTime()
   const nextDoses = compact(useReminders().map(reminder => findNextOccurrence(reminder, now)))
@@ -17,12 +15,12 @@ export function EmptyDay({ date }: { date: IsoDate }) {
   const title = t(date === now.date ? 'doses.today.emptyToday' : 'doses.today.emptyDay')
 
   if (nextDose) {
-    const values = { date: formatRelativeDate(nextDose.date, now.date), time: nextDose.time }
+    const dateTime = describeDateTime(nextDose, now.date, i18n)
     return (
       <EmptyState
         icon="calendar-check-outline"
         title={title}
-        message={t('doses.today.nextDose', values)}
+        message={t('doses.today.nextDose', { dateTime })}
       />
     )
   }
