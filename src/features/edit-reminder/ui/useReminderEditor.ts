@@ -4,28 +4,25 @@ import { useMemo, useRef, useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import * as v from 'valibot'
-import { useCabinet, useCabinetItem } from '@/entities/cabinet-item'
+import { useCabinetItem } from '@/entities/cabinet-item'
 import { useDayContext, useDueDoses } from '@/entities/dose-record'
 import { describeReminderStatus, useReminder, useReminders } from '@/entities/dose-reminder'
 import type { ReminderEditorParams } from '@/shared/navigation'
 import { requestNotificationPermission, useServices } from '@/shared/services'
-import { useAction, useDialog, useDiscardGuard, useToast } from '@/shared/ui'
-import { describeFrequencyWarning } from '../model/frequencyWarning'
+import { useAction, useDiscardGuard, useToast } from '@/shared/ui'
 import { getInitialFormValues } from '../model/initialFormValues'
 import { createReminderFormSchema } from '../model/reminderForm'
-import { planReminder, type ReminderInput, type ReminderPlan } from '../model/reminderPlan'
+import { planReminder, type ReminderInput } from '../model/reminderPlan'
 import { saveReminder } from '../model/saveReminder'
 import type { CalendarOptIn } from './CalendarField'
-import { useDuplicateConfirmation } from './useDuplicateConfirmation'
+import { usePlanConfirmation } from './usePlanConfirmation'
 
 export function useReminderEditor(target: ReminderEditorParams, calendarOptIn: CalendarOptIn) {
   const services = useServices()
   const { t, i18n } = useTranslation()
   const navigation = useNavigation()
   const showToast = useToast()
-  const confirmDuplicates = useDuplicateConfirmation()
-  const { showDialog } = useDialog()
-  const { itemsById } = useCabinet()
+  const confirmPlan = usePlanConfirmation()
   const context = useDayContext()
   const dueDoses = useDueDoses()
   const reminders = useReminders()
@@ -42,30 +39,16 @@ export function useReminderEditor(target: ReminderEditorParams, calendarOptIn: C
     criteriaMode: 'all',
   })
   const allowLeaving = useDiscardGuard(form.formState)
-  // The screen still takes taps while it slides out.
+  // The screen still receives taps during its closing transition.
   const isSavedRef = useRef(false)
 
   const createPlan = (input: ReminderInput) => planReminder(reminders, target, input, context)
-
-  async function confirmFrequency(plan: ReminderPlan) {
-    const { dosageNote } = itemsById.get(plan.reminder.itemId)!
-    const message = describeFrequencyWarning(plan, dosageNote, context, i18n)
-    if (!message) return true
-    return showDialog({
-      title: t('reminders.frequency.title'),
-      message,
-      choices: [
-        { value: false, label: t('reminders.frequency.change') },
-        { value: true, label: t('reminders.duplicate.confirm') },
-      ],
-    })
-  }
 
   async function submit(input: ReminderInput) {
     if (isSavedRef.current) return
     const plan = createPlan(input)
     if (plan.issue) return showToast({ title: t(`reminders.issues.${plan.issue}`), isError: true })
-    if (!(await confirmFrequency(plan)) || !(await confirmDuplicates(plan))) return
+    if (!(await confirmPlan(plan))) return
 
     const calendarWarning = input.useCalendar ? await calendarOptIn.getSaveWarning() : null
     const savedReminder = await saveReminder(services, target, input)

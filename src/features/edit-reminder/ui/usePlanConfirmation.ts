@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { getItemTitle, useCabinet } from '@/entities/cabinet-item'
+import { useDayContext } from '@/entities/dose-record'
 import {
   describeDosage,
   describeSchedule,
@@ -7,19 +8,33 @@ import {
   useReminders,
 } from '@/entities/dose-reminder'
 import { useFormatter } from '@/shared/i18n'
-import { useCurrentTime } from '@/shared/services'
 import { useDialog } from '@/shared/ui'
 import { listDuplicateReminders, type DuplicateReminder } from '../model/duplicateReminders'
+import { describeFrequencyWarning } from '../model/frequencyWarning'
 import type { ReminderPlan } from '../model/reminderPlan'
 
-/** Returns a function that resolves with true when `plan` has no duplicate or the user accepts it. */
-export function useDuplicateConfirmation() {
+/** Returns a function that resolves with true when the user accepts every warning about `plan`. */
+export function usePlanConfirmation() {
   const { t, i18n } = useTranslation()
   const formatter = useFormatter()
-  const { confirmAction } = useDialog()
+  const { showDialog, confirmAction } = useDialog()
   const reminders = useReminders()
   const { itemsById } = useCabinet()
-  const now = useCurrentTime()
+  const context = useDayContext()
+
+  async function confirmFrequency(plan: ReminderPlan) {
+    const { dosageNote } = itemsById.get(plan.reminder.itemId)!
+    const message = describeFrequencyWarning(plan, dosageNote, context, i18n)
+    if (!message) return true
+    return showDialog({
+      title: t('reminders.frequency.title'),
+      message,
+      choices: [
+        { value: false, label: t('reminders.frequency.change') },
+        { value: true, label: t('reminders.duplicate.confirm') },
+      ],
+    })
+  }
 
   function describeDuplicate({ reminder, item }: DuplicateReminder) {
     const schedule = getSchedule(reminder)
@@ -30,8 +45,8 @@ export function useDuplicateConfirmation() {
     ].join('\n')
   }
 
-  return async (plan: ReminderPlan): Promise<boolean> => {
-    const duplicates = listDuplicateReminders(plan, { reminders, itemsById }, now)
+  async function confirmDuplicates(plan: ReminderPlan) {
+    const duplicates = listDuplicateReminders(plan, { reminders, itemsById }, context.now)
     if (duplicates.length === 0) return true
     const kind = duplicates.some(({ isSameMedicine }) => isSameMedicine) ? 'medicine' : 'substance'
     return confirmAction({
@@ -42,4 +57,6 @@ export function useDuplicateConfirmation() {
       confirmLabel: t('reminders.duplicate.confirm'),
     })
   }
+
+  return async (plan: ReminderPlan) => (await confirmFrequency(plan)) && confirmDuplicates(plan)
 }
