@@ -1,3 +1,4 @@
-export { AmountLeftRow, OpeningRow } from './ui/amountRows'
+export { AmountLeftRow } from './ui/AmountLeftRow'
 export { ItemEditor } from './ui/ItemEditor'
+export { OpeningRow } from './ui/OpeningRow'
 export { PackCountStepper } from './ui/PackCountStepper'

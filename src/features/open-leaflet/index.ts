@@ -1,3 +1,4 @@
-export { deletePartialDocuments, waitForDocuments } from './model/openDocument'
+export { deletePartialDocuments } from './model/downloadDocument'
+export { waitForDocuments } from './model/openDocument'
 export * from './ui/DocumentViewer'
 export * from './ui/ProductDocumentButtons'

@@ -8,8 +8,9 @@ export function AddMedicineScreen({ navigation, route }: StackScreenProps<'AddMe
   const { params } = route
   const services = useServices()
   const [clearBoughtLine] = useAction(async () => {
-    if (params.step === 'scan' && params.purchaseEntryId)
+    if (params.step === 'scan' && params.purchaseEntryId) {
       await deleteBuyLine(services, params.purchaseEntryId)
+    }
   })
   return (
     <AddItemFlow

@@ -22,21 +22,18 @@ export function DeleteDataScreen({ navigation }: StackScreenProps<'DeleteData'>)
   const { t } = useTranslation()
   const services = useServices()
   const showToast = useToast()
-  const { showDialog } = useDialog()
+  const { showNotice } = useDialog()
   const resetNavigation = useResetNavigation()
   const [typedText, setTypedText] = useState('')
 
   const [deleteData, isDeleting] = useAction(async () => {
     const { isComplete, hasRemainingEvents } = await deleteAllData(services)
     resetNavigation()
-    if (isComplete && !hasRemainingEvents) showToast({ title: t('settings.deleteData.done') })
-    if (hasRemainingEvents) await showNotice('eventsRemain')
-    if (!isComplete) await showNotice('incomplete')
+    const texts = t('settings.deleteData', { returnObjects: true })
+    if (isComplete && !hasRemainingEvents) showToast({ title: texts.done })
+    if (hasRemainingEvents) await showNotice(texts.eventsRemain)
+    if (!isComplete) await showNotice(texts.incomplete)
   }, t('settings.deleteData.failed'))
-
-  function showNotice(key: 'eventsRemain' | 'incomplete') {
-    return showDialog({ ...t(`settings.deleteData.${key}`, { returnObjects: true }), choices: [] })
-  }
 
   return (
     <StackLayout

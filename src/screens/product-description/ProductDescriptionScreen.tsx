@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { ProductContent, ProductRow, useProductWithDetails } from '@/entities/catalog-product'
 import type { StackScreenProps } from '@/shared/navigation'
-import { Card, Column, ListCard, ListRow, StackLayout, Text } from '@/shared/ui'
+import { ListCard, ListRow, PropertyCard, StackLayout } from '@/shared/ui'
 import { describeProduct } from './describeProduct'
 
 export function ProductDescriptionScreen({
@@ -19,18 +19,7 @@ export function ProductDescriptionScreen({
         {product => (
           <>
             <ProductRow product={product} />
-            <Card>
-              <Column gap="card">
-                {describeProduct(product, t).map(({ label, text }) => (
-                  <Column key={label} gap="none" accessible>
-                    <Text variant="detail" color="secondary">
-                      {label}
-                    </Text>
-                    <Text>{text}</Text>
-                  </Column>
-                ))}
-              </Column>
-            </Card>
+            <PropertyCard properties={describeProduct(product, t)} />
             <ListCard>
               <ListRow
                 icon="file-document-outline"

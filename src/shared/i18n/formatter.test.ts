@@ -18,7 +18,7 @@ test.each([
   ['formatMonthYear', ['2027-05-31'], '05/2027', '05/2027'],
   ['formatMonthTitle', ['2027-02'], 'February 2027', 'Luty 2027'],
   ['formatWeekday', [7, 'short'], 'Sun', 'ndz.'],
-  ['formatNumber', [0.1 + 0.2], '0.3', '0,3'],
+  ['formatQuantityInput', [30], '0.3', '0,3'],
   ['formatQuantity', [0, 'tablet'], '0 tablets', '0 tabletek'],
   ['formatQuantity', [50, 'tablet'], '½ tablet', '½ tabletki'],
   ['formatQuantity', [100, 'tablet'], '1 tablet', '1 tabletka'],

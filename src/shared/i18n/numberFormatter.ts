@@ -24,7 +24,6 @@ export function createNumberFormatter(t: TFunction, language: Language) {
   }
 
   return {
-    formatNumber,
     /** `½ tablet`, `1.5 tablets`, `0.5 ml`. */
     formatQuantity(quantity: Hundredths, unit: Unit): string {
       const selectNoun = getNounSelector(unit)

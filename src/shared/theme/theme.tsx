@@ -25,7 +25,7 @@ function createTheme(isDark: boolean, windowWidth: number, systemFontScale: numb
   }
 }
 
-export type Theme = ReturnType<typeof createTheme>
+type Theme = ReturnType<typeof createTheme>
 
 const ThemeContext = createContext(createTheme(false, DEFAULT_WINDOW_WIDTH, 1))
 

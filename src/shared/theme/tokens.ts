@@ -1,4 +1,4 @@
-export const FONTS = { regular: 'Roboto-Regular', medium: 'Roboto-Medium', bold: 'Roboto-Bold' }
+const FONTS = { regular: 'Roboto-Regular', medium: 'Roboto-Medium', bold: 'Roboto-Bold' }
 
 export const SPACING = { none: 0, xs: 4, sm: 8, card: 12, md: 16, lg: 24, xl: 32 }
 

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit'
 import type { TFunction } from 'i18next'
 import {
   foldSpelling,
@@ -8,6 +9,7 @@ import {
   isFormGroup,
   listStemTokens,
 } from '@/entities/catalog-product'
+import { padTwoDigits } from '@/shared/lib/date'
 import { parseFullDate, parseMonthYear } from '@/shared/lib/monthYear'
 import { normalizeText } from '@/shared/lib/text'
 import type { CabinetItem } from './cabinetItem'
@@ -54,9 +56,7 @@ export function searchItems(
   query: string,
   t: TFunction,
 ): readonly CabinetItem[] {
-  const words = normalizeSearchText(query)
-    .split(/[ ,;]+/)
-    .filter(Boolean)
+  const words = compact(normalizeSearchText(query).split(/[ ,;]+/))
   if (words.length === 0) return items
   return listStemTokens(words)
     .map((stemToken, index) => createWordMatcher(words[index]!, stemToken, t))
@@ -89,7 +89,7 @@ function getDateFragment(word: string, t: TFunction): string | null {
   const monthNumber =
     Number(/^(\d\d?)\/(2|20\d?)?$/.exec(word)?.[1]) ||
     monthNames.findIndex(name => word === name || word === name.slice(0, 3)) + 1
-  if (monthNumber) return `-${String(monthNumber).padStart(2, '0')}-`
+  if (monthNumber) return `-${padTwoDigits(monthNumber)}-`
   return /^20\d\d(-0?)?$/.test(word) ? word : (parseMonthYear(word) ?? parseFullDate(word))
 }
 

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit'
 import type { IsoDate, IsoDateTime } from '@/shared/lib/date'
 import type { Hundredths, Unit } from '@/shared/lib/quantity'
 import { divideIntoPacks, getAmountLeft } from './amount'
@@ -12,7 +13,7 @@ export interface StockDeduction {
   countVersion: number
 }
 
-export interface TakenDose {
+interface TakenDose {
   quantity: Hundredths
   unit: Unit
   takenAt: IsoDateTime
@@ -58,11 +59,10 @@ export function returnStock(
   now: IsoDateTime,
 ): CabinetItem[] {
   return items.flatMap(item => {
-    const quantity = deductions
-      .filter(
-        ({ itemId, countVersion }) => itemId === item.id && countVersion === item.countVersion,
-      )
-      .reduce((total, deduction) => total + deduction.quantity, 0)
+    const itemDeductions = deductions.filter(
+      ({ itemId, countVersion }) => itemId === item.id && countVersion === item.countVersion,
+    )
+    const quantity = sumBy(itemDeductions, deduction => deduction.quantity)
     return quantity > 0 ? [addAmount(item, quantity, now)] : []
   })
 }

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { FORM_GROUPS, getFormGroup, getFormIcon, getFormLabel } from '@/entities/catalog-product'
+import { FORM_GROUPS, getFormGroup, getFormOption } from '@/entities/catalog-product'
 import { FormTextField, SectionHeader, SelectField } from '@/shared/ui'
 import type { CabinetItem } from '../model/cabinetItem'
 import type { ItemForm } from '../model/useItemForm'
@@ -70,11 +70,7 @@ function FormGroupField({ form: { control } }: { form: ItemForm }) {
   return (
     <SelectField
       label={t('cabinet.fields.form')}
-      options={FORM_GROUPS.map(group => ({
-        value: group,
-        label: getFormLabel(group, t),
-        icon: getFormIcon(group),
-      }))}
+      options={FORM_GROUPS.map(group => getFormOption(group, t))}
       value={field.value ? getFormGroup(field.value) : null}
       onChange={field.onChange}
     />

@@ -3,6 +3,7 @@ import type { IsoDateTime } from '@/shared/lib/date'
 import type { SqlExecutor } from '@/shared/ports'
 import type { CatalogProduct, OfflineCatalog } from '../model/catalogProduct'
 import { insertGtins, PRODUCTS_TABLE, toProductRow } from './productRepository'
+import { saveOfflineCatalog } from './reportRepository'
 
 const STAGING_PRODUCTS_TABLE = { ...PRODUCTS_TABLE, name: 'stagingProducts' }
 
@@ -10,28 +11,6 @@ const TABLE_PAIRS = [
   { catalog: 'catalogGtins', staging: 'stagingGtins', idColumn: 'productId' },
   { catalog: 'catalogProducts', staging: 'stagingProducts', idColumn: 'id' },
 ]
-
-export async function getOfflineCatalog(executor: SqlExecutor): Promise<OfflineCatalog | null> {
-  const [row] = await executor.execute<OfflineCatalog>(
-    'SELECT reportDate, productCount FROM offlineCatalog',
-  )
-  return row ?? null
-}
-
-/** The reports that were refused as incomplete since the last import. */
-export function listRefusedReports(executor: SqlExecutor): Promise<OfflineCatalog[]> {
-  return executor.execute<OfflineCatalog>('SELECT * FROM refusedReports')
-}
-
-export async function insertRefusedReport(
-  transaction: Transaction,
-  { reportDate, productCount }: OfflineCatalog,
-): Promise<void> {
-  await transaction.execute('INSERT OR REPLACE INTO refusedReports VALUES (?, ?)', [
-    reportDate,
-    productCount,
-  ])
-}
 
 export async function insertStagedProducts(
   transaction: Transaction,
@@ -93,17 +72,13 @@ export async function stageCachedProducts(
 /** Exchanges the tables by name, in constant time. The previous catalog is left in staging. */
 export async function activateStagedCatalog(
   transaction: Transaction,
-  { reportDate, productCount }: OfflineCatalog,
+  offlineCatalog: OfflineCatalog,
 ): Promise<void> {
   for (const { catalog, staging } of TABLE_PAIRS) {
     await transaction.execute(`ALTER TABLE ${catalog} RENAME TO previousTable`)
     await transaction.execute(`ALTER TABLE ${staging} RENAME TO ${catalog}`)
     await transaction.execute(`ALTER TABLE previousTable RENAME TO ${staging}`)
   }
-  await transaction.execute('INSERT OR REPLACE INTO offlineCatalog VALUES (1, ?, ?)', [
-    reportDate,
-    productCount,
-  ])
-  await transaction.execute('DELETE FROM refusedReports')
+  await saveOfflineCatalog(transaction, offlineCatalog)
   transaction.markChanged('catalog')
 }

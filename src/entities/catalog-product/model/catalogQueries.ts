@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { useDatabaseQuery, useIsOnline, useServices } from '@/shared/services'
 import { getProduct } from '../api/productRepository'
 import { searchSubstanceNames } from '../api/productSearch'
-import { getOfflineCatalog } from '../api/stagingRepository'
+import { getOfflineCatalog } from '../api/reportRepository'
 import { loadProduct, type ProductReference } from './productLookup'
 import { isSearchableQuery } from './searchTerms'
 

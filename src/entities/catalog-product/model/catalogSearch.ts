@@ -2,7 +2,7 @@ import type { AppServices } from '@/shared/services'
 import { createCatalogApi } from '../api/catalogApi'
 import { searchProducts } from '../api/productSearch'
 import { RegisterError } from '../api/registerRequest'
-import { getOfflineCatalog } from '../api/stagingRepository'
+import { getOfflineCatalog } from '../api/reportRepository'
 import type { CatalogProduct } from './catalogProduct'
 import { cacheProducts, isDeviceOnline } from './productLookup'
 
@@ -77,8 +77,9 @@ export async function searchCatalog(
 
   const localPage = await searchLocalCatalog(services, query, 0)
   if (!isDeviceOnline(services)) return localPage
-  if (localPage.products.length > 0 && (await getOfflineCatalog(services.database)))
+  if (localPage.products.length > 0 && (await getOfflineCatalog(services.database))) {
     return localPage
+  }
   try {
     return await searchRegister(services, query, 0, signal)
   } catch (error) {

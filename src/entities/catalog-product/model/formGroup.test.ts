@@ -1,7 +1,7 @@
 import { createI18n } from '@/shared/i18n'
 import { getFormGroup, getFormLabel } from './formGroup'
 
-it.each([
+test.each([
   ['Tabletki do sporządzania zawiesiny doustnej', 'tablet'],
   ['Kapsułki dojelitowe, twarde', 'capsule'],
   ['Syrop', 'liquid'],
@@ -23,7 +23,7 @@ it.each([
   expect(getFormGroup(form)).toBe(group)
 })
 
-it('getFormLabel translates a group and keeps the text of the register', () => {
+test('getFormLabel translates a group and keeps the text of the register', () => {
   const { t } = createI18n('pl')
   expect(getFormLabel('patch', t)).toBe('Plastry')
   expect(getFormLabel('Maść do oczu', t)).toBe('Maść do oczu')

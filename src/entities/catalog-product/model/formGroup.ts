@@ -63,3 +63,7 @@ export function getDefaultUnit(form: string): Unit {
 export function getFormLabel(form: string, t: TFunction): string {
   return isFormGroup(form) ? t(`stock.formGroups.${form}`) : form
 }
+
+export function getFormOption(group: FormGroup, t: TFunction) {
+  return { value: group, label: getFormLabel(group, t), icon: getFormIcon(group) }
+}

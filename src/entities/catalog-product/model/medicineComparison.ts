@@ -59,8 +59,8 @@ export function compareMedicineKeys(
 /** A catalog key is the most specific, then a manual one with a strength, then one with a form. */
 export function isMoreSpecificKey(medicineKey: string, otherMedicineKey: string): boolean {
   function getRank(key: string) {
-    const { strength, form } = parseMedicineKey(key)
     if (!isManualKey(key)) return 4
+    const { strength, form } = parseMedicineKey(key)
     return (strength || getSingleStrength(key) ? 2 : 0) + (form === 'other' ? 0 : 1)
   }
   return getRank(medicineKey) > getRank(otherMedicineKey)

@@ -9,7 +9,7 @@ const hasSameKey = (medicine, field, first, second) =>
   getMedicineKey({ ...medicine, [field]: second })
 
 describe('getMedicineKey', () => {
-  it.each([
+  test.each([
     ['name', 'Żelirex Forte', ' zelirex  FORTE', TABLETS],
     ['strength', '500 mcg', '0,5 mg', TABLETS],
     ['strength', '75 µg', '75 mikrogramów', TABLETS],
@@ -32,7 +32,7 @@ describe('getMedicineKey', () => {
     expect(hasSameKey(medicine, field, first, second)).toBe(true)
   })
 
-  it.each([
+  test.each([
     ['name', 'Żelirex', 'Żelirex Forte', TABLETS],
     ['strength', '0,125 mg', '125 mg', TABLETS],
     ['strength', '5 mg + 10 mg', '10 mg + 5 mg', TABLETS],

@@ -1,7 +1,7 @@
 import { parsePackAmount } from './packAmount'
 
 describe('parsePackAmount', () => {
-  it.each([
+  test.each([
     ['30 tabl.', 'Tabletki', 30, 'tablet'],
     ['2 tabl. w saszetce', 'Tabletki', 2, 'tablet'],
     ['2 butelki 30 tabl.', 'Tabletki', 60, 'tablet'],
@@ -25,7 +25,7 @@ describe('parsePackAmount', () => {
     expect(parsePackAmount(description, form)).toEqual({ unitsPerPack: count * 100, unit })
   })
 
-  it.each(['', '1 butelka', '0 ml', 'zestaw'])('returns null for "%s"', description => {
+  test.each(['', '1 butelka', '0 ml', 'zestaw'])('returns null for "%s"', description => {
     expect(parsePackAmount(description, 'Syrop')).toBeNull()
   })
 })

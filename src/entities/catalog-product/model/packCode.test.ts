@@ -5,7 +5,7 @@ const GS = '\u001d'
 const parsePayload = payload => parsePackCode(payload, '2027-01-07')
 
 describe('parsePackCode', () => {
-  it.each([
+  test.each([
     ['EAN-13', GTIN, GTIN],
     ['EAN-8', '96385074', '0000096385074'],
     ['UPC-A', '036000291452', '0036000291452'],
@@ -15,7 +15,7 @@ describe('parsePackCode', () => {
     expect(parsePayload(payload)).toEqual({ gtin, expiryDate: null, batch: null })
   })
 
-  it.each([
+  test.each([
     ['an element string', `010${GTIN}1727050010AB12`],
     ['a leading separator and a line break', `${GS}010${GTIN}1727050010AB12\r\n`],
     ['a symbology identifier', `]d2010${GTIN}1727050010AB12`],
@@ -27,7 +27,7 @@ describe('parsePackCode', () => {
     expect(parsePayload(payload)).toEqual({ gtin: GTIN, expiryDate: '2027-05-31', batch: 'AB12' })
   })
 
-  it.each([
+  test.each([
     ['17270515', '2027-05-15'],
     ['17280200', '2028-02-29'],
     ['17770101', '2077-01-01'],
@@ -42,7 +42,7 @@ describe('parsePackCode', () => {
     expect(parsePayload(`010${GTIN}${elements}`)).toEqual({ gtin: GTIN, expiryDate, batch: null })
   })
 
-  it.each([
+  test.each([
     ['an invalid check digit', '5901234123458'],
     ['an empty payload', ''],
     ['an ordinary URL', `https://example.com/${GTIN}`],

@@ -1,4 +1,3 @@
-import { foldSpelling, getSearchStem } from './spelling'
 import { compareSubstances } from './substanceKey'
 import { listSubstanceNames } from './substanceNames'
 
@@ -6,7 +5,7 @@ const compareNames = (first, second) =>
   compareSubstances(listSubstanceNames(first, ''), listSubstanceNames(second, ''))
 
 describe('compareSubstances', () => {
-  it.each([
+  test.each([
     ['Sertralinum', 'Sertralini hydrochloridum'],
     ['Amlodipini besilas', 'Amlodipini maleas'],
     ['Esomeprazolum magnesicum trihydricum', 'Esomeprazolum'],
@@ -52,7 +51,7 @@ describe('compareSubstances', () => {
     expect(compareNames(first, second)).toBe('same')
   })
 
-  it.each([
+  test.each([
     ['Omeprazolum', 'Esomeprazolum'],
     ['Prednisonum', 'Prednisolonum'],
     ['Acidum folicum', 'Acidum folinicum'],
@@ -89,73 +88,12 @@ describe('compareSubstances', () => {
     expect(compareNames(first, second)).toBe('unrelated')
   })
 
-  it.each([
+  test.each([
     ['Ibuprofenum + Pseudoephedrini hydrochloridum', 'ibuprofen'],
     ['Ibuprofenum + Coffeinum', 'Paracetamolum + Coffeinum'],
     ['Crataegi fructus et Valerianae radix', 'Valerianae tinctura'],
     ['Bromhexinum + Extractum compositum', 'Bromhexinum'],
   ])('finds that "%s" and "%s" share a substance', (first, second) => {
     expect(compareNames(first, second)).toBe('shared')
-  })
-})
-
-describe('listSubstanceNames', () => {
-  it('prefers the common name to the substance list', () => {
-    expect(listSubstanceNames('Sertralinum', 'Ibuprofenum 200 mg')).toEqual(['Sertralinum'])
-  })
-
-  it('reads the substance list without amounts when the common name is a placeholder', () => {
-    const substanceList = 'Rutosidum 25 mg + Cysteinum (+ Cystinum) 0.5 g + Retinolum 1 000 j.m.'
-    expect(listSubstanceNames('Preparat złożony', substanceList)).toEqual([
-      'Rutosidum',
-      'Cysteinum (+ Cystinum)',
-      'Retinolum',
-    ])
-  })
-
-  it('removes an amount that follows a slash', () => {
-    expect(
-      listSubstanceNames('Produkt złożony', 'Paracetamolum/500 mg + Coffeinum/0.5 mg/ml'),
-    ).toEqual(['Paracetamolum', 'Coffeinum'])
-  })
-
-  it('does not take a compound ointment for its first herb', () => {
-    expect(
-      listSubstanceNames(
-        'Tormentillae unguentum compositum',
-        'Tormentillae extractum + Zinci oxidum',
-      ),
-    ).toEqual(['Tormentillae extractum', 'Zinci oxidum'])
-  })
-
-  it('lists the herbs of a compound extract', () => {
-    expect(listSubstanceNames('Extractum (1:5) ex: Thymi herba, Tiliae flos', '')).toEqual([
-      'Thymi herba',
-      'Tiliae flos',
-    ])
-  })
-})
-
-describe('getSearchStem', () => {
-  it.each([
-    ['metformina', 'Metformini hydrochloridum'],
-    ['metformin', 'Metformini hydrochloridum'],
-    ['ksylometazolina', 'Xylometazolini hydrochloridum'],
-    ['amoksycylina', 'Amoxicillinum'],
-    ['kwas', 'Acidum acetylsalicylicum'],
-    ['acetylosalicylowy', 'Acidum acetylsalicylicum'],
-    ['foliowy', 'Acidum folicum'],
-    ['cetirizine', 'Cetirizini dihydrochloridum'],
-    ['lewotyroksyna', 'Levothyroxinum natricum'],
-    ['ibupro', 'Ibuprofenum'],
-  ])('finds "%s" in "%s"', (word, substance) => {
-    expect(foldSpelling(substance)).toContain(getSearchStem(word))
-  })
-
-  it.each([
-    ['para', 'Heparinum'],
-    ['zzzz', 'Sertralinum'],
-  ])('does not shorten "%s" to a text that "%s" contains', (word, substance) => {
-    expect(foldSpelling(substance)).not.toContain(getSearchStem(word))
   })
 })

@@ -1,26 +1,15 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCurrentTime } from '@/shared/services'
-import { EmptyState, ErrorState, LoadingState, ScrollContent } from '@/shared/ui'
+import { ErrorState, LoadingState, ScrollContent } from '@/shared/ui'
 import { getSourceDate, type CatalogProduct } from '../model/catalogProduct'
 import type { useProductWithDetails } from '../model/catalogQueries'
+import { MissingProductState } from './MissingProductState'
 import { SourceNote } from './SourceNote'
 
 interface ProductContentProps {
   query: ReturnType<typeof useProductWithDetails>
   children: (product: CatalogProduct) => ReactNode
-}
-
-export function MissingProductState() {
-  const { t } = useTranslation()
-  return (
-    <EmptyState
-      icon="database-off-outline"
-      tone="secondary"
-      title={t('catalog.product.missing')}
-      message={t('catalog.product.missingMessage')}
-    />
-  )
 }
 
 function ProductStatus({ query }: Pick<ProductContentProps, 'query'>) {

@@ -50,9 +50,12 @@ function findShortage(
 ): Shortage | null {
   const reason = findReason(items, forecast, today)
   if (!reason) return null
-  const item = items[items.length - 1]!
+  const item = items.at(-1)!
   const affectsDoses = forecast?.kind === 'runsOut'
-  const lastCountedAt = items.map(({ countedAt }) => countedAt).sort()[items.length - 1]
+  const lastCountedAt = items
+    .map(({ countedAt }) => countedAt)
+    .sort()
+    .at(-1)
   const id = [reason.kind, affectsDoses, getEffectiveExpiryDate(item), lastCountedAt].join('/')
   return { id, item, reason, affectsDoses }
 }

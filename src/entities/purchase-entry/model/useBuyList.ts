@@ -7,7 +7,7 @@ import { purchaseEntryStore } from './purchaseEntryStore'
 import { SHORTAGE_HORIZON_DAYS } from './shortage'
 
 /** With `medicineKey`, the shortages of other medicines are not computed. */
-function useBuyLines(medicineKey?: string): BuyLine[] {
+export function useBuyList(medicineKey?: string): BuyLine[] {
   const entries = useStoreState(purchaseEntryStore)
   const { itemsByMedicineKey } = useCabinet()
   const forecasts = useStockForecasts({ medicineKey, horizonDays: SHORTAGE_HORIZON_DAYS })
@@ -22,10 +22,6 @@ function useBuyLines(medicineKey?: string): BuyLine[] {
   }, [entries, itemsByMedicineKey, forecasts, today, medicineKey])
 }
 
-export function useBuyList(): BuyLine[] {
-  return useBuyLines()
-}
-
 export function useIsOnBuyList(medicineKey: string): boolean {
-  return useBuyLines(medicineKey).some(line => line.medicineKey === medicineKey)
+  return useBuyList(medicineKey).some(line => line.medicineKey === medicineKey)
 }

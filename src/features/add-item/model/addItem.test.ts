@@ -1,8 +1,7 @@
 import { applyItemDetails, listCabinetItems } from '@/entities/cabinet-item'
 import { seedDatabase } from '../../../../dev/seedDatabase'
-import { createTestApp } from '../../../../test/helpers'
-import { createFakeRegisterServer } from '../../../../test/register'
-import { FIXTURE_GTINS } from '../../../../test/register/fixtureGtins'
+import { createConnectedApp, createTestApp } from '../../../../test/helpers'
+import { FIXTURE_GTINS } from '../../../../test/register'
 import { addItem, findDuplicateItem, mergeIntoItem } from './addItem'
 import { canBeSameBox, createProductDraft, lookUpDraft } from './itemDraft'
 
@@ -24,10 +23,10 @@ const gtin = FIXTURE_GTINS.unregistered
 describe('lookUpDraft', () => {
   let register, services
   beforeEach(async () => {
-    register = await createFakeRegisterServer()
-    services = (await createTestApp({ registerOrigin: register.origin })).services
+    const connectedApp = await createConnectedApp()
+    register = connectedApp.register
+    services = connectedApp.app.services
   })
-  afterEach(() => register.close())
 
   test('prefills the product, the pack size and the scanned fields', async () => {
     const source = { gtin: FIXTURE_GTINS.paracetamol, expiryDate: '2027-05-15', batch: 'AB12' }

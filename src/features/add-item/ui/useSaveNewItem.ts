@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import {
   getItemTitle,
   MAX_PACK_COUNT,
-  useRefillQuestion,
+  useStockKeyResolver,
   type CabinetItem,
 } from '@/entities/cabinet-item'
 import { useFormatter } from '@/shared/i18n'
@@ -17,9 +17,9 @@ export function useSaveNewItem(draft: ItemDraft): (newItem: NewItem) => Promise<
   const { t } = useTranslation()
   const services = useServices()
   const { formatMonthYear } = useFormatter()
-  const { showDialog } = useDialog()
+  const { showDialog, showNotice } = useDialog()
   const showToast = useToast()
-  const resolveStockKey = useRefillQuestion()
+  const resolveStockKey = useStockKeyResolver()
 
   function askAboutDuplicate(duplicate: CabinetItem, newItem: NewItem) {
     return showDialog({
@@ -43,10 +43,9 @@ export function useSaveNewItem(draft: ItemDraft): (newItem: NewItem) => Promise<
       const packs = t('cabinet.packCount', { count: item.packCount })
       showToast({ title: t('cabinet.add.merged', { packs }) })
     } else {
-      await showDialog({
+      await showNotice({
         title: t('cabinet.add.limit.title'),
         message: t('cabinet.add.limit.message', { limit: MAX_PACK_COUNT }),
-        choices: [],
       })
     }
     return item !== null

@@ -23,7 +23,7 @@ beforeAll(async () => {
   table = Papa.parse(text, { skipEmptyLines: true }).data
 })
 
-function tryParse(content) {
+function tryParseBackup(content) {
   try {
     return parseBackup(content)
   } catch (error) {
@@ -112,7 +112,7 @@ test.each([
   ['item', 'name', 'Ma\ufffd\ufffd', 'notUtf8'],
   ['item', 'id', 'openPack', 'duplicateValue'],
   ['item', 'createdAt', '2027-01-01 10:00', 'invalidValue'],
-  ['item', 'personName', 'Ala', 'invalidValue'],
+  ['item', 'personName', 'Child', 'invalidValue'],
   ['item', 'type', 'constructor', 'invalidValue'],
   ['reminder', 'itemId', 'absent', 'unknownReference'],
   ['reminder', 'previousReminderId', 'absent', 'unknownReference'],
@@ -132,7 +132,7 @@ test.each([
   const rowIndex = table.findLastIndex(row => row[0] === type)
   const content = `Title\r\n\r\n${replaceCell(rowIndex, table[0].indexOf(column), value)}`
 
-  expect(tryParse(content)).toMatchObject({ reason, column, rowNumber: rowIndex + 3 })
+  expect(tryParseBackup(content)).toMatchObject({ reason, column, rowNumber: rowIndex + 3 })
 })
 
 test.each([
@@ -150,14 +150,14 @@ test.each([
   ['a repeated column', () => Papa.unparse(table.map(row => [...row, row[1]])), 'duplicateColumn'],
   ['an unclosed quote', () => `${text}item,"Dolvira`, 'malformedRow'],
 ])('parseBackup rejects %s', (_description, getContent, reason) => {
-  expect(tryParse(getContent())).toMatchObject({ reason })
+  expect(tryParseBackup(getContent())).toMatchObject({ reason })
 })
 
 test('parseBackup rejects two records of one occurrence', () => {
   const { doseRecords } = backup.data
   const data = { ...backup.data, doseRecords: [...doseRecords, { ...doseRecords[0], id: 'copy' }] }
 
-  expect(tryParse(serializeBackup({ ...backup, data }, ','))).toMatchObject({
+  expect(tryParseBackup(serializeBackup({ ...backup, data }, ','))).toMatchObject({
     reason: 'duplicateValue',
     column: 'date',
   })
@@ -165,7 +165,7 @@ test('parseBackup rejects two records of one occurrence', () => {
 
 test('a truncated file is rejected unless all of its data is present', () => {
   for (let length = text.length; length > 0; length -= length > text.length - 200 ? 1 : 37) {
-    const result = tryParse(text.slice(0, length))
+    const result = tryParseBackup(text.slice(0, length))
     expect(result.reason ? backup : result).toEqual(backup)
   }
 })
@@ -193,7 +193,7 @@ test('parseBackup throws only BackupError for arbitrary text and arbitrary edits
 
   fc.assert(
     fc.property(contentArbitrary, content => {
-      expect(() => tryParse(content)).not.toThrow()
+      expect(() => tryParseBackup(content)).not.toThrow()
     }),
     { numRuns: 1000, seed: 1 },
   )
@@ -242,7 +242,7 @@ test('ten reminders with three daily doses for ten years take under half of the 
     buildDoseRecord(item, {
       reminderId: item.id,
       doseTimeId: item.id,
-      personName: 'Małgorzata',
+      personName: 'Teściowa',
       deductions: [{ itemId: item.id, quantity: 100, countVersion: Math.floor(index / 20) }],
     }),
   )

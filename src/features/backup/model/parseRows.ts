@@ -67,8 +67,9 @@ function decodeRow(type: RowType, cells: Cells, rowNumber: number, dateOrder: Da
 
 /** The version comes first, because a newer format may have other columns. */
 function assertSupportedFormat({ columns }: Header, backupCells: Cells) {
-  if (parseInt(backupCells.formatVersion ?? '', 10) > FORMAT_VERSION)
+  if (parseInt(backupCells.formatVersion ?? '', 10) > FORMAT_VERSION) {
     throw new BackupError('newerVersion')
+  }
   const column = COLUMNS.find(name => !columns.includes(name))
   if (column) throw new BackupError('missingColumn', { column })
 }
@@ -93,8 +94,9 @@ export function parseRows(text: string): ParsedRows {
       if (Object.keys(cells).length === 0) return
       if (!cells.type) throw new BackupError('missingValue', { rowNumber, column: 'type' })
       const type = findRowType(cells.type)
-      if (!type)
+      if (!type) {
         throw new BackupError('invalidValue', { rowNumber, column: 'type', value: cells.type })
+      }
       if (type === 'backup') {
         assertSupportedFormat(header, cells)
         dateOrder = detectDateOrder(cells.date ?? '')

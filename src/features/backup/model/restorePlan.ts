@@ -16,6 +16,7 @@ export interface RestorePlan {
   /** What is stored after the restore. */
   data: RestoredData
   storedCounts: CollectionCounts
+  hasStoredData: boolean
   keptDoseCount: number
   keptPhotoCount: number
   deletedPhotoPaths: string[]
@@ -81,9 +82,11 @@ export async function planRestore(
     toIsoDateTime(now.timestamp),
   )
 
+  const storedCounts = await countStoredCollections(executor)
   return {
     data,
-    storedCounts: await countStoredCollections(executor),
+    storedCounts,
+    hasStoredData: Object.values(storedCounts).some(count => count > 0),
     keptDoseCount,
     keptPhotoCount: keptPhotoPaths.length,
     deletedPhotoPaths: difference(listPhotoPaths(stored.items), keptPhotoPaths),

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { useServices } from '@/shared/services'
-import { Button, Card, Column, ListRow, Text, useAction, useDialog } from '@/shared/ui'
+import { Button, Column, ListRow, useAction, useDialog } from '@/shared/ui'
 import type { BackupError } from '../model/backupError'
+import { describeBackupError } from '../model/backupErrorText'
 import { exportBackup } from '../model/exportBackup'
-import { describeBackupError } from './describeBackupError'
+import { BackupCard } from './BackupCard'
 
 export function ExportCard() {
   const { t } = useTranslation()
@@ -21,33 +22,25 @@ export function ExportCard() {
   )
 
   return (
-    <Card>
-      <Column gap="card">
-        <Text role="heading" variant="heading">
-          {t('settings.backup.export.title')}
-        </Text>
-        <Text variant="detail" color="secondary">
-          {t('settings.backup.export.message')}
-        </Text>
-        <Column gap="none">
-          <ListRow
-            icon="image-off-outline"
-            tone="secondary"
-            {...t('settings.backup.export.photos', { returnObjects: true })}
-          />
-          <ListRow
-            icon="lock-open-variant-outline"
-            tone="secondary"
-            {...t('settings.backup.export.encryption', { returnObjects: true })}
-          />
-        </Column>
-        <Button
-          label={t('settings.backup.export.action')}
-          icon="export-variant"
-          isLoading={isExporting}
-          onPress={startExport}
+    <BackupCard kind="export">
+      <Column gap="none">
+        <ListRow
+          icon="image-off-outline"
+          tone="secondary"
+          {...t('settings.backup.export.photos', { returnObjects: true })}
+        />
+        <ListRow
+          icon="lock-open-variant-outline"
+          tone="secondary"
+          {...t('settings.backup.export.encryption', { returnObjects: true })}
         />
       </Column>
-    </Card>
+      <Button
+        label={t('settings.backup.export.action')}
+        icon="export-variant"
+        isLoading={isExporting}
+        onPress={startExport}
+      />
+    </BackupCard>
   )
 }

@@ -1,27 +1,20 @@
 import { useTranslation } from 'react-i18next'
-import { Button, Card, Column, Text } from '@/shared/ui'
+import { Button } from '@/shared/ui'
+import { BackupCard } from './BackupCard'
 import { useRestore } from './useRestore'
 
 export function RestoreCard() {
   const { t } = useTranslation()
   const [startRestore, isRestoring] = useRestore()
   return (
-    <Card>
-      <Column gap="card">
-        <Text role="heading" variant="heading">
-          {t('settings.backup.restore.title')}
-        </Text>
-        <Text variant="detail" color="secondary">
-          {t('settings.backup.restore.message')}
-        </Text>
-        <Button
-          label={t('settings.backup.restore.action')}
-          icon="backup-restore"
-          variant="outline"
-          isLoading={isRestoring}
-          onPress={startRestore}
-        />
-      </Column>
-    </Card>
+    <BackupCard kind="restore">
+      <Button
+        label={t('settings.backup.restore.action')}
+        icon="backup-restore"
+        variant="outline"
+        isLoading={isRestoring}
+        onPress={startRestore}
+      />
+    </BackupCard>
   )
 }

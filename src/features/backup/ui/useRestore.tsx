@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next'
 import { useResetNavigation } from '@/shared/navigation'
 import { useServices } from '@/shared/services'
-import { useAction, useDialog, useOverlay, useToast } from '@/shared/ui'
+import { useAction, useDialog, useToast } from '@/shared/ui'
 import type { Backup } from '../model/backupData'
 import { BackupError } from '../model/backupError'
+import { describeBackupError } from '../model/backupErrorText'
 import { readBackupFile } from '../model/readBackupFile'
 import { previewRestore, restoreBackup } from '../model/restoreBackup'
-import { describeBackupError } from './describeBackupError'
-import { RestoreConfirmation } from './RestoreConfirmation'
+import { RestoreSummary } from './RestoreSummary'
 
 /** Picks a file, shows what it would replace, and restores it once the user confirms. */
 export function useRestore() {
   const { t } = useTranslation()
   const services = useServices()
-  const showOverlay = useOverlay()
   const showToast = useToast()
-  const { showDialog } = useDialog()
+  const { confirmAction, showNotice } = useDialog()
   const resetNavigation = useResetNavigation()
 
   const [applyBackup] = useAction(async (backup: Backup) => {
@@ -29,18 +28,18 @@ export function useRestore() {
     if (!file) return
     const backup = await readBackupFile(file)
     if (backup instanceof BackupError) {
-      await showDialog({
+      await showNotice({
         title: t('settings.backup.restore.refused'),
         message: `${describeBackupError(backup, t)}\n\n${t('common.loadFailed.message')}`,
-        choices: [],
       })
       return
     }
     const plan = await previewRestore(services, backup)
-    const isConfirmed = await showOverlay<boolean>({
-      kind: 'dialog',
+    const isConfirmed = await confirmAction({
       title: t('settings.backup.restore.confirmTitle'),
-      render: close => <RestoreConfirmation backup={backup} plan={plan} onClose={close} />,
+      content: <RestoreSummary backup={backup} plan={plan} />,
+      confirmLabel: t('settings.backup.restore.confirm'),
+      isDestructive: plan.hasStoredData,
     })
     if (isConfirmed) await applyBackup(backup)
   }, t('settings.backup.restore.readFailed'))

@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ITEM_STATUSES, useCabinet } from '@/entities/cabinet-item'
-import { FORM_GROUPS, getFormGroup, getFormIcon, getFormLabel } from '@/entities/catalog-product'
+import { FORM_GROUPS, getFormGroup, getFormOption } from '@/entities/catalog-product'
 import { Row, SelectChip } from '@/shared/ui'
 import { SORT_ORDERS, type ViewOptions } from '../model/useCabinetView'
 
@@ -16,11 +16,7 @@ export const FilterChips = memo(({ options, onChange }: FilterChipsProps) => {
   const formOptions = useMemo(() => {
     const ownedGroups = new Set(items.map(item => getFormGroup(item.form)))
     return FORM_GROUPS.filter(group => ownedGroups.has(group) || group === options.formGroup).map(
-      group => ({
-        value: group,
-        label: getFormLabel(group, t),
-        icon: getFormIcon(group),
-      }),
+      group => getFormOption(group, t),
     )
   }, [items, options.formGroup, t])
 

@@ -1,22 +1,18 @@
 import { upsertCabinetItems } from '@/entities/cabinet-item'
 import { downloadCatalog } from '@/features/download-catalog'
-import { createTestApp } from '../../../../test/helpers'
+import { createConnectedApp } from '../../../../test/helpers'
 import { buildCabinetItem } from '../../../../test/helpers/buildCabinetItem'
-import { createFakeRegisterServer } from '../../../../test/register'
-import { FIXTURE_GTINS } from '../../../../test/register/fixtureGtins'
+import { FIXTURE_GTINS } from '../../../../test/register'
 import { identifyPack } from './identifyPack'
 
-let register
-let app
+let app, register
 
 beforeEach(async () => {
-  register = await createFakeRegisterServer()
-  app = await createTestApp({ registerOrigin: register.origin })
+  ;({ app, register } = await createConnectedApp())
 })
-afterEach(() => register.close())
 
 describe('identifyPack', () => {
-  it.each([
+  test.each([
     ['a medicine', FIXTURE_GTINS.paracetamol],
     ['a supplement that is absent from the register', FIXTURE_GTINS.unregistered],
   ])('identifies the owned GTIN of %s without a request', async (_description, gtin) => {
@@ -28,7 +24,7 @@ describe('identifyPack', () => {
     expect(register.requests).toEqual([])
   })
 
-  it('asks the register once, then identifies every pack of the product offline', async () => {
+  test('asks the register once, then identifies every pack of the product offline', async () => {
     await identifyPack(app.services, FIXTURE_GTINS.paracetamol)
     app.device.network.setOnline(false)
 
@@ -38,7 +34,7 @@ describe('identifyPack', () => {
     })
   })
 
-  it('sends nothing for a code in the offline catalog', async () => {
+  test('sends nothing for a code in the offline catalog', async () => {
     await downloadCatalog(app.services)
     const requestCount = register.requests.length
 
@@ -46,7 +42,7 @@ describe('identifyPack', () => {
     expect(register.requests).toHaveLength(requestCount)
   })
 
-  it('leaves an unknown code unidentified when offline without a catalog', async () => {
+  test('leaves an unknown code unidentified when offline without a catalog', async () => {
     app.device.network.setOnline(false)
     expect(await identifyPack(app.services, FIXTURE_GTINS.ibuprofen)).toEqual({
       kind: 'notFound',
@@ -54,7 +50,7 @@ describe('identifyPack', () => {
     })
   })
 
-  it('offers both products of a shared GTIN even when one is owned', async () => {
+  test('offers both products of a shared GTIN even when one is owned', async () => {
     const gtin = FIXTURE_GTINS.sharedByTwoProducts
     await downloadCatalog(app.services)
     await app.runTransaction(upsertCabinetItems, [buildCabinetItem({ gtin })])

@@ -23,11 +23,10 @@ export async function identifyPack(
   signal?: AbortSignal,
 ): Promise<Identification> {
   const [item] = services.stores.getStore(cabinetStore).getState().itemsByGtin.get(gtin) ?? []
-  const lookup =
-    (await lookUpGtinLocally(services.database, gtin)) ??
-    (item
-      ? ({ kind: 'identified', subject: createItemSubject(item) } as const)
-      : await lookUpGtinInRegister(services, gtin, signal))
+  const localMatch = await lookUpGtinLocally(services.database, gtin)
+  if (!localMatch && item) return { kind: 'identified', subject: createItemSubject(item) }
+
+  const lookup = localMatch ?? (await lookUpGtinInRegister(services, gtin, signal))
   if (!('product' in lookup)) return lookup
   const subject = createProductSubject(lookup.product, gtin)
   return { kind: 'identified', subject, isUnverified: lookup.kind === 'unverified' }

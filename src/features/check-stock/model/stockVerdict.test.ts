@@ -35,7 +35,7 @@ function checkStock(ownedItems, scannedItem = {}) {
 }
 
 describe('getStockVerdict', () => {
-  it.each([
+  test.each([
     ['in-stock', 'You already have this', [EXPIRED, { expiryDate: TODAY }]],
     ['unusable', 'Yours has expired', [EXPIRED, { packCount: 0 }]],
     ['unusable', 'Yours has expired', [{ openedDate: '2026-12-01', daysAfterOpening: 28 }]],
@@ -63,7 +63,7 @@ describe('getStockVerdict', () => {
     expect(checkStock(ownedItems)).toMatchObject({ kind, headline })
   })
 
-  it.each([
+  test.each([
     ['in-stock', { strength: '0,5g' }],
     ['similar-name', { name: 'FEBRINOL 500mg tabletki', strength: null }],
     ['similar-name', { name: 'Febri-nol', strength: null }],
@@ -77,21 +77,21 @@ describe('getStockVerdict', () => {
     expect(checkStock([{ ...MANUAL, ...fields }]).kind).toBe(kind)
   })
 
-  it.each([
+  test.each([
     ['500', ''],
     ['250', 'Different strength'],
   ])('compares the strength "%s", typed without a unit, with 500 mg', (strength, note) => {
     expect(checkStock([{ ...MANUAL, strength }]).rows).toEqual([['Febrinol', note]])
   })
 
-  it('sums the usable packs and states their earliest expiry', () => {
+  test('sums the usable packs and states their earliest expiry', () => {
     const ownedItems = [EXPIRED, { expiryDate: '2027-05-31', usedUnitCount: 2200 }, {}]
     expect(checkStock(ownedItems).details).toEqual([
       'At home: 38 tablets, earliest expiry 31 May 2027',
     ])
   })
 
-  it('lists the other kinds of match when the scanned medicine has expired', () => {
+  test('lists the other kinds of match when the scanned medicine has expired', () => {
     expect(checkStock([COMBINATION, { ...OTHER_BRAND, strength: '1 g' }, EXPIRED]).rows).toEqual([
       ['Febrinol', ''],
       ['Algen', 'Different strength'],
@@ -99,29 +99,29 @@ describe('getStockVerdict', () => {
     ])
   })
 
-  it('names only the shared ingredient', () => {
+  test('names only the shared ingredient', () => {
     expect(checkStock([{}], COMBINATION).details).toEqual(['Shared ingredient: Paracetamolum'])
   })
 
-  it('counts the usable items that have no substance to compare', () => {
+  test('counts the usable items that have no substance to compare', () => {
     const ownedItems = [{}, {}, EXPIRED].map(fields => ({ ...MANUAL, name: 'Tran', ...fields }))
     expect(checkStock(ownedItems).details).toEqual([
       '2 items in your cabinet have no active substance to compare.',
     ])
   })
 
-  it('finds a renamed item by its medicine key', () => {
+  test('finds a renamed item by its medicine key', () => {
     const renamedItem = { name: 'Mum', activeSubstances: [], medicineKey: buildItem().medicineKey }
     expect(checkStock([renamedItem]).kind).toBe('in-stock')
   })
 
-  it('does not count an item of another product that has the same GTIN', () => {
+  test('does not count an item of another product that has the same GTIN', () => {
     const gtin = '5901234123457'
     const otherProduct = { gtin, catalogProductId: '2', name: 'Nosalen', activeSubstances: [] }
     expect(checkStock([otherProduct], { gtin }).kind).toBe('not-owned')
   })
 
-  it('points out the volume of syringes that hold another dose', () => {
+  test('points out the volume of syringes that hold another dose', () => {
     const [owned, scanned] = ['1 amp.-strzyk. 0,15 ml', '1 amp.-strzyk. 0,6 ml'].map(
       packDescription => ({
         ...SYRINGES,
@@ -131,7 +131,7 @@ describe('getStockVerdict', () => {
     expect(checkStock([owned], scanned).rows).toEqual([['Injex', 'Different strength · 0,15 ml']])
   })
 
-  it.each([
+  test.each([
     ['10 mg + 5 mg', ''],
     ['5 mg + 10 mg', 'Different strength'],
   ])('pairs the amounts of %s with substances listed in reverse order', (strength, note) => {
@@ -141,7 +141,7 @@ describe('getStockVerdict', () => {
   })
 })
 
-it('listProductChoices merges parallel imports and separates syringe volumes', () => {
+test('listProductChoices merges parallel imports and separates syringe volumes', () => {
   const packs = ['1 amp. 1 ml', '5 amp. 1 ml', '1 amp. 2 ml'].map(description => ({
     gtin: description,
     description,
@@ -155,7 +155,7 @@ describe('findMatchAtHome', () => {
   const cabinet = createCabinet([buildItem(), emptyItem, buildItem(COMBINATION)])
   const findName = line => findMatchAtHome(cabinet, line, TODAY)?.item.name
 
-  it.each([
+  test.each([
     ['febrinol', 'Febrinol'],
     ['Paracetamol 500 mg', 'Febrinol'],
     ['Algen', undefined],
@@ -164,7 +164,7 @@ describe('findMatchAtHome', () => {
     expect(findName({ entry: { name, medicineKey: null } })).toBe(expectedName)
   })
 
-  it('finds another brand for a shortage, but not the medicine that is running low', () => {
+  test('finds another brand for a shortage, but not the medicine that is running low', () => {
     expect(findName({ shortage: { item: emptyItem } })).toBe('Febrinol')
     expect(findName({ shortage: { item: buildItem() } })).toBeUndefined()
   })

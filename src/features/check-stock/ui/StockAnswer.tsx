@@ -1,9 +1,8 @@
 import { compact } from 'es-toolkit'
-import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { describeDoseVariant, getFormLabel, ProductChooser } from '@/entities/catalog-product'
 import { useFormatter } from '@/shared/i18n'
-import { Button, ErrorState, LoadingState, Text } from '@/shared/ui'
+import { Button, ErrorState, LoadingState, Text, useHasElapsed } from '@/shared/ui'
 import type { UnidentifiedReason } from '../model/identifyPack'
 import { createProductSubject } from '../model/stockSubject'
 import type { StockVerdict } from '../model/stockVerdict'
@@ -19,10 +18,11 @@ export function StockAnswer({ check }: { check: StockCheck }) {
   const { t } = useTranslation()
   const { code } = check.selection
   const { identification, verdict, resolveAmbiguity, retryLookup } = check
-  if (verdict)
+  if (verdict) {
     return (
       <IdentifiedAnswer verdict={verdict} isScanned={!!code} isUnverified={check.isUnverified} />
     )
+  }
   if (check.isLookingUp) return <LookupProgress />
   if (check.hasLookupFailed) return <ErrorState onRetry={retryLookup} />
   if (identification?.kind === 'notFound') {
@@ -46,12 +46,7 @@ export function StockAnswer({ check }: { check: StockCheck }) {
 
 function LookupProgress() {
   const { t } = useTranslation()
-  const [isVisible, setIsVisible] = useState(false)
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), PROGRESS_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [])
-  return isVisible && <LoadingState label={t('stock.check.lookingUp')} />
+  return useHasElapsed(PROGRESS_DELAY_MS) && <LoadingState label={t('stock.check.lookingUp')} />
 }
 
 interface IdentifiedAnswerProps {

@@ -9,7 +9,6 @@ import {
 import { createConnectedApp } from '../../../../test/helpers'
 import { buildCabinetItem } from '../../../../test/helpers/buildCabinetItem'
 import { buildReport, FIXTURE_GTINS } from '../../../../test/register'
-import { isCatalogOutdated } from './catalogAge'
 import {
   cancelCatalogDownload,
   catalogDownloadStore,
@@ -17,6 +16,7 @@ import {
   downloadCatalog,
 } from './downloadCatalog'
 import { importReport } from './importReport'
+import { isCatalogOutdated } from './isCatalogOutdated'
 
 const RENAMED_REPORT = buildReport(rows =>
   rows.map(row => ({ ...row, 'Nazwa Produktu Leczniczego': 'Renamed' })),
@@ -36,7 +36,7 @@ const readCatalog = () =>
     'SELECT * FROM catalogProducts LEFT JOIN catalogGtins ON productId = id ORDER BY id, gtin',
   )
 
-async function expectNoLeftovers() {
+async function expectNoTemporaryData() {
   expect(app.device.files.listPaths()).toEqual([])
   expect(await hasStagedRows(app.database)).toBe(false)
 }
@@ -52,7 +52,7 @@ test('after a download, current, deregistered and foreign codes resolve without 
     reportDate: '2027-01-11',
     productCount: 39,
   })
-  await expectNoLeftovers()
+  await expectNoTemporaryData()
 })
 
 test('an imported product has the date of its report in every time zone', async () => {
@@ -79,7 +79,7 @@ test('an update removes the products that left the register, unless an item is l
 
   expect(await getProduct(app.database, '100123')).toEqual(linkedProduct)
   expect(await getProduct(app.database, '100124')).toBeNull()
-  await expectNoLeftovers()
+  await expectNoTemporaryData()
 })
 
 test.each([
@@ -101,7 +101,7 @@ test.each([
   expect(await downloadCatalog(app.services)).toBe(expectedOutcome)
 
   expect(await readCatalog()).toEqual(previousCatalog)
-  await expectNoLeftovers()
+  await expectNoTemporaryData()
 })
 
 describe('a report that ends between two records', () => {
@@ -118,7 +118,7 @@ describe('a report that ends between two records', () => {
     expect(await downloadCatalog(app.services)).toBe('invalidReport')
 
     expect(await getOfflineCatalog(app.database)).toBeNull()
-    await expectNoLeftovers()
+    await expectNoTemporaryData()
   })
 
   test('is accepted when the register has as few products', async () => {
@@ -151,15 +151,16 @@ test.each([
   const previousCatalog = await readCatalog()
   register.setFault(fault)
   app.services.stores.getStore(catalogDownloadStore).subscribe(task => {
-    if (task?.progress.phase === phase && task.progress.fraction > 0)
+    if (task?.progress.phase === phase && task.progress.fraction > 0) {
       cancelCatalogDownload(app.services)
+    }
   })
 
   expect(await downloadCatalog(app.services)).toBeNull()
 
   expect(await readCatalog()).toEqual(previousCatalog)
   expect(app.getState(catalogDownloadStore)).toBeNull()
-  await expectNoLeftovers()
+  await expectNoTemporaryData()
 })
 
 test('a second call during a download does nothing', async () => {
@@ -185,7 +186,7 @@ test.each(['fail', 'fail-always', 'kill-before', 'kill-after'])(
       const catalog = await readCatalog()
       const isReplaced = outcome ? outcome === 'ready' : catalog[0].name === 'Renamed'
       expect(catalog).toMatchObject(isReplaced ? newCatalog : previousCatalog)
-      await expectNoLeftovers()
+      await expectNoTemporaryData()
       isTriggered = fault.isTriggered
     }
   },

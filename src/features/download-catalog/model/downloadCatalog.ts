@@ -87,8 +87,9 @@ export async function downloadCatalog(
       (signal, setProgress) => replaceCatalog(services, signal, setProgress),
     )
   } catch (error) {
-    if (error instanceof DownloadError)
+    if (error instanceof DownloadError) {
       return error.reason === 'too-large' ? 'tooLarge' : 'noAnswer'
+    }
     if (error instanceof InvalidReportError) return 'invalidReport'
     services.logError(error)
     return 'storage'

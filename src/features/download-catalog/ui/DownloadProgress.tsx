@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
-import { TaskProgress } from '@/entities/catalog-product'
 import { useServices, useStoreState } from '@/shared/services'
+import { TaskProgress } from '@/shared/ui'
 import { cancelCatalogDownload, catalogDownloadStore } from '../model/downloadCatalog'
 
 /** Each of the two phases fills half of the bar. */

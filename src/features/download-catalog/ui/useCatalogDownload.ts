@@ -3,8 +3,8 @@ import { useOfflineCatalog } from '@/entities/catalog-product'
 import { useFormatter } from '@/shared/i18n'
 import { useIsOnline, useServices, useStoreState, useToday } from '@/shared/services'
 import { useToast } from '@/shared/ui'
-import { isCatalogOutdated } from '../model/catalogAge'
 import { catalogDownloadStore, downloadCatalog } from '../model/downloadCatalog'
+import { isCatalogOutdated } from '../model/isCatalogOutdated'
 
 /** Null until the state of the offline catalog is known. */
 export function useCatalogDownload() {

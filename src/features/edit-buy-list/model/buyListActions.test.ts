@@ -46,7 +46,7 @@ async function saveItem(fields, reminderOptions) {
 }
 
 describe('derived lines', () => {
-  it.each([
+  test.each([
     ['an empty item', [{ packCount: 0 }], ['outOfStock']],
     ['only expired packs', [{ expiryDate: '2026-12-31' }, { packCount: 0 }], ['expired']],
     ['an expired and a usable pack', [{ expiryDate: '2026-12-31' }, {}], []],
@@ -61,7 +61,7 @@ describe('derived lines', () => {
     expect(await listReasons()).toEqual(expectedReasons)
   })
 
-  it.each([
+  test.each([
     ['7 tablets for an open-ended course', 700, {}, ['runningLow']],
     ['8 tablets for an open-ended course', 800, {}, []],
     ['3 tablets for the last 3 days', 300, { endDate: '2027-01-13' }, []],
@@ -74,7 +74,7 @@ describe('derived lines', () => {
 })
 
 describe('dismissBuyLine', () => {
-  it('hides a shortage across restarts until it is undone', async () => {
+  test('hides a shortage across restarts until it is undone', async () => {
     await saveItem({ packCount: 0 })
     const [line] = await listLines()
     await dismissBuyLine(app.services, line)
@@ -86,14 +86,14 @@ describe('dismissBuyLine', () => {
     expect(await listLines()).toEqual([line])
   })
 
-  it('does not hide the shortage that follows a recount', async () => {
+  test('does not hide the shortage that follows a recount', async () => {
     const item = await saveItem({ packCount: 0 })
     await dismissFirstLine()
     await saveItem({ ...item, countedAt: '2027-01-11T06:00:00.000Z' })
     expect(await listReasons()).toEqual(['outOfStock'])
   })
 
-  it('lists a medicine again when it runs out after it was dismissed as low', async () => {
+  test('lists a medicine again when it runs out after it was dismissed as low', async () => {
     const item = await saveItem({ unitsPerPack: 200 }, {})
     await dismissFirstLine()
     expect(await listLines()).toEqual([])
@@ -101,7 +101,7 @@ describe('dismissBuyLine', () => {
     expect(await listReasons()).toEqual(['outOfStock'])
   })
 
-  it('lists a medicine again when its doses still lack stock after a week', async () => {
+  test('lists a medicine again when its doses still lack stock after a week', async () => {
     await saveItem({ packCount: 0 }, {})
     await dismissFirstLine()
     await app.advanceTo('2027-01-18T07:00')
@@ -110,7 +110,7 @@ describe('dismissBuyLine', () => {
     expect(await listReasons()).toEqual(['outOfStock'])
   })
 
-  it('removes a line that is both added and derived in one step', async () => {
+  test('removes a line that is both added and derived in one step', async () => {
     await addBuyLine(app.services, await saveItem({ packCount: 0 }))
     expect(await listReasons()).toEqual(['outOfStock'])
     await dismissFirstLine()
@@ -121,18 +121,18 @@ describe('dismissBuyLine', () => {
 describe('addBuyLine', () => {
   const addTypedLine = name => addBuyLine(app.services, { name, medicineKey: null })
 
-  it('keeps one line for texts that differ in case, spacing or diacritics', async () => {
+  test('keeps one line for texts that differ in case, spacing or diacritics', async () => {
     await addTypedLine('masc  cynkowa')
     await addTypedLine(' Maść cynkowa ')
     expect((await listLines()).map(line => line.entry.name)).toEqual(['Maść cynkowa'])
   })
 
-  it.each(['  ', 'a'.repeat(201)])('refuses a blank or over-long name (case %#)', async name => {
+  test.each(['  ', 'a'.repeat(201)])('refuses a blank or over-long name (case %#)', async name => {
     await expect(addTypedLine(name)).rejects.toThrow('stock.validation.')
     expect(await listLines()).toEqual([])
   })
 
-  it.each([
+  test.each([
     ['apap', {}, 0],
     ['Apap 500mg', {}, 0],
     ['paracetamol', {}, 0],
@@ -147,7 +147,7 @@ describe('addBuyLine', () => {
   })
 })
 
-it('formatBuyList lists added lines, then the shortages that affect doses, then the others', async () => {
+test('formatBuyList lists added lines, then the shortages that affect doses, then the others', async () => {
   await saveItem({ packCount: 0, expiryDate: '2028-01-31' })
   await saveItem({ name: 'Glikoren 500', form: 'tablet', unitsPerPack: 100 }, { personName: 'Mum' })
   await addBuyLine(app.services, { name: 'Plasters', medicineKey: null })

@@ -8,7 +8,6 @@ export function getLineName(line: BuyLine, t: TFunction): string {
 
 /** Holds the names only: the recipient learns nothing about people or doses. */
 export function formatBuyList(lines: readonly BuyLine[], t: TFunction): string {
-  return [`${t('stock.buyList.title')}:`, ...lines.map(line => `- ${getLineName(line, t)}`)].join(
-    '\n',
-  )
+  const lineTexts = lines.map(line => `- ${getLineName(line, t)}`)
+  return [`${t('stock.buyList.title')}:`, ...lineTexts].join('\n')
 }

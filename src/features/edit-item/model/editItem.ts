@@ -61,8 +61,9 @@ export function recountItem(
   amount: Hundredths,
 ): Promise<void> {
   return updateItem(services, itemId, (item, now) => {
-    if (item.unitsPerPack === null)
+    if (item.unitsPerPack === null) {
       throw new Error(`Item ${itemId} needs unitsPerPack for a recount`)
+    }
     return [markRecounted({ ...item, ...divideIntoPacks(amount, item.unitsPerPack) }, now)]
   })
 }
@@ -113,7 +114,8 @@ function updateItem(
       items.map(item => ({ ...item, updatedAt })),
     )
     if (stockKey) await mergeMedicineKeys(transaction, stockKey, items[0].medicineKey)
-    if (sumBy(items, item => item.packCount) > storedItem.packCount)
+    if (sumBy(items, item => item.packCount) > storedItem.packCount) {
       await clearFulfilledEntries(transaction, items[0], date)
+    }
   })
 }

@@ -6,7 +6,7 @@ import {
   PhotoField,
   useItemForm,
   usePhotoDraft,
-  useRefillQuestion,
+  useStockKeyResolver,
   type CabinetItem,
 } from '@/entities/cabinet-item'
 import { useServices } from '@/shared/services'
@@ -25,7 +25,7 @@ export function ItemEditor({ item, onSaved }: { item: CabinetItem; onSaved: () =
   const { t } = useTranslation()
   const services = useServices()
   const showToast = useToast()
-  const resolveStockKey = useRefillQuestion()
+  const resolveStockKey = useStockKeyResolver()
   const [initialItem] = useState(item)
   const [isSaved, setIsSaved] = useState(false)
   const form = useItemForm(initialItem)

@@ -2,7 +2,8 @@ import { lookUpGtin } from '@/entities/catalog-product'
 import { refreshCatalog } from '@/features/refresh-catalog/model/refreshCatalog'
 import { createConnectedApp } from '../../../../test/helpers'
 import { FIXTURE_GTINS } from '../../../../test/register'
-import { deletePartialDocuments, openDocument } from './openDocument'
+import { deletePartialDocuments } from './downloadDocument'
+import { openDocument } from './openDocument'
 
 const MAX_BYTES = 20 * 1024 * 1024
 

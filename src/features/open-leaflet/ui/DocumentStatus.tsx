@@ -3,7 +3,7 @@ import { MissingProductState } from '@/entities/catalog-product'
 import { useFormatter } from '@/shared/i18n'
 import type { DownloadProgress } from '@/shared/ports'
 import { EmptyState, ErrorState, LoadingState, ProgressBar, Spinner } from '@/shared/ui'
-import type { DocumentReference, DocumentResult } from '../model/openDocument'
+import type { DocumentReference, DocumentResult } from '../model/document'
 
 interface DocumentStatusProps extends Pick<DocumentReference, 'kind'> {
   result: Exclude<DocumentResult, { status: 'ready' }> | undefined

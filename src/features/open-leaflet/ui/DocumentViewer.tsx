@@ -8,7 +8,8 @@ import type { DownloadProgress } from '@/shared/ports'
 import { useServices } from '@/shared/services'
 import { MAX_BAR_FONT_SCALE } from '@/shared/theme'
 import { FixedContent, ScrollContent, Text } from '@/shared/ui'
-import { discardDamagedDocument, openDocument, type DocumentReference } from '../model/openDocument'
+import type { DocumentReference } from '../model/document'
+import { discardDamagedDocument, openDocument } from '../model/openDocument'
 import { DocumentStatus } from './DocumentStatus'
 
 export function DocumentViewer({ reference }: { reference: DocumentReference }) {

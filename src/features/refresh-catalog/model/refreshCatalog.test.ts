@@ -12,8 +12,8 @@ import { downloadCatalog } from '@/features/download-catalog'
 import { createConnectedApp } from '../../../../test/helpers'
 import { buildCabinetItem } from '../../../../test/helpers/buildCabinetItem'
 import { buildReport, FIXTURE_GTINS } from '../../../../test/register'
-import { describeRefresh } from '../ui/describeRefresh'
 import { cancelCatalogRefresh, refreshCatalog } from './refreshCatalog'
+import { describeRefresh } from './refreshText'
 
 const PRODUCT_ID = '100123'
 const PRODUCT_CHANGES = {
@@ -254,8 +254,9 @@ test.each([
 ])(
   'a refresh stops early and reports no product as removed when the register %s',
   async (_fault, applyFault) => {
-    for (const packName of ['paracetamol', 'ibuprofen', 'metformin'])
+    for (const packName of ['paracetamol', 'ibuprofen', 'metformin']) {
       await addLinkedItem({}, FIXTURE_GTINS[packName])
+    }
     register.requests.length = 0
     applyFault()
 

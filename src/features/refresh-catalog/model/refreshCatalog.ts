@@ -72,8 +72,9 @@ async function applyResults(
     transaction,
     new Map(items.map(item => [item.medicineKey, (changedItemsById[item.id] ?? item).medicineKey])),
   )
-  if (![...results.values()].includes('failed'))
+  if (![...results.values()].includes('failed')) {
     await updateSettings(transaction, { lastCatalogRefresh: updatedAt })
+  }
 
   return items.flatMap<RefreshedItem>(item => {
     const result = results.get(getRequestKey(item))

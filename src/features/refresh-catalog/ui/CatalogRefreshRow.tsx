@@ -1,26 +1,24 @@
 import { useTranslation } from 'react-i18next'
-import { TaskProgress } from '@/entities/catalog-product'
 import { useSettings } from '@/entities/settings'
 import { useFormatter } from '@/shared/i18n'
 import { toZonedTime } from '@/shared/lib/zonedTime'
 import { useCurrentTime, useIsOnline, useServices, useStoreState } from '@/shared/services'
-import { ListRow, useAction, useDialog } from '@/shared/ui'
+import { ListRow, TaskProgress, useAction, useDialog } from '@/shared/ui'
 import { catalogRefreshStore, refreshCatalog } from '../model/refreshCatalog'
-import { describeRefresh } from './describeRefresh'
+import { describeRefresh } from '../model/refreshText'
 
 export function CatalogRefreshRow() {
   const { t } = useTranslation()
   const { formatRelativeDate } = useFormatter()
   const services = useServices()
-  const { showDialog } = useDialog()
+  const { showNotice } = useDialog()
   const now = useCurrentTime()
   const isOnline = useIsOnline()
   const { lastCatalogRefresh } = useSettings()
   const task = useStoreState(catalogRefreshStore)
   const [startRefresh] = useAction(async () => {
     const refreshedItems = await refreshCatalog(services)
-    if (!refreshedItems) return
-    await showDialog({ ...describeRefresh(refreshedItems, services.i18n), choices: [] })
+    if (refreshedItems) await showNotice(describeRefresh(refreshedItems, services.i18n))
   }, t('catalog.refresh.incomplete'))
 
   function getDetail() {

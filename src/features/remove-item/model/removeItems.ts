@@ -70,13 +70,10 @@ export async function removeItems(
     const { timestamp, date } = getCurrentTime(services.clock)
     const now = toIsoDateTime(timestamp)
     const removedItems = await listCabinetItemsByIds(transaction, itemIds)
+    const transfers = await planReminderTransfers(transaction, removedItems, date)
     const deletedIds = new Set(itemIds)
 
-    for (const { reminders, targetItem, isTargetEmptied } of await planReminderTransfers(
-      transaction,
-      removedItems,
-      date,
-    )) {
+    for (const { reminders, targetItem, isTargetEmptied } of transfers) {
       const reminderIds = reminders.map(reminder => reminder.id)
       if (reminderHandling === 'delete') {
         await deleteReminders(transaction, reminderIds)

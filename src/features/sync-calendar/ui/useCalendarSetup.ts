@@ -11,7 +11,7 @@ export function useCalendarSetup() {
   const services = useServices()
   const { calendarId } = useSettings()
   const { pickOption } = usePickers()
-  const { showDialog } = useDialog()
+  const { showNotice } = useDialog()
   const { calendar, platform, systemUi } = services
 
   async function requestAccess(): Promise<boolean> {
@@ -29,7 +29,7 @@ export function useCalendarSetup() {
 
     const options = listCalendarOptions(calendars, platform, t)
     if (options.length === 0) {
-      await showDialog({ ...t('sync.calendar.noCalendars', { returnObjects: true }), choices: [] })
+      await showNotice(t('sync.calendar.noCalendars', { returnObjects: true }))
       return false
     }
     const option = await pickOption({ title: t('sync.calendar.choose'), options, value: '' })

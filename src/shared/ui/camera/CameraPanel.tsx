@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useServices } from '@/shared/services'
 import { Banner } from '../feedback/Banner'
-import { usePermission } from '../hooks/usePermission'
+import { useCameraPermission } from './useCameraPermission'
 import { Viewfinder, type ViewfinderProps } from './Viewfinder'
 
 interface CameraPanelProps extends Omit<ViewfinderProps, 'hasPermission' | 'onError'> {
@@ -13,8 +13,8 @@ interface CameraPanelProps extends Omit<ViewfinderProps, 'hasPermission' | 'onEr
 /** The viewfinder, or the reason why there is none. It asks for permission when first shown. */
 export function CameraPanel({ children, ...props }: CameraPanelProps) {
   const { t } = useTranslation()
-  const { camera, systemUi, logError } = useServices()
-  const { status, requestPermission } = usePermission(camera)
+  const { systemUi, logError } = useServices()
+  const { status, requestPermission } = useCameraPermission()
   const [hasRequested, setHasRequested] = useState(false)
   const [hasFailed, setHasFailed] = useState(false)
   const needsRequest = status === 'undetermined' && !hasRequested

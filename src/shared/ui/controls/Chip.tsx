@@ -9,7 +9,6 @@ interface ChipProps extends LabelledAction {
   icon?: IconName
   trailingIcon?: IconName
   isSelected?: boolean
-  isDisabled?: boolean
   'aria-label'?: string
 }
 

@@ -3,22 +3,20 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { createStyles, MIN_TOUCH_SIZE, TRANSITION_MS } from '@/shared/theme'
 import { Touchable } from '../primitives/Touchable'
 
-const THUMB_TRAVEL = 20
+const THUMB_OFFSET = 20
 
 export interface SwitchProps {
   label: string
   value: boolean
   onChange: (value: boolean) => void
-  isDisabled?: boolean
 }
 
-export function Switch({ label, value, onChange, isDisabled }: SwitchProps) {
+export function Switch({ label, value, onChange }: SwitchProps) {
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
       style={useStyles().touchTarget}
     >
@@ -30,7 +28,7 @@ export function Switch({ label, value, onChange, isDisabled }: SwitchProps) {
 export function SwitchTrack({ isOn }: { isOn: boolean }) {
   const styles = useStyles()
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_OFFSET : 0, { duration: TRANSITION_MS }) }],
   }))
   return (
     <View style={[styles.track, isOn && styles.trackOn]}>

@@ -1,6 +1,5 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { TextInputProps } from 'react-native'
 import { createStyles, MIN_TOUCH_SIZE, useTheme } from '@/shared/theme'
 import { IconButton } from '../controls/IconButton'
 import { Row } from '../primitives/Flex'
@@ -9,9 +8,10 @@ import { ThemedInput } from './ThemedInput'
 
 const MAX_QUERY_LENGTH = 120
 
-interface SearchFieldProps extends Pick<TextInputProps, 'onSubmitEditing' | 'placeholder'> {
+interface SearchFieldProps {
   /** The accessible name, and the default placeholder. */
   label: string
+  placeholder?: string
   value: string
   onChangeText: (text: string) => void
 }

@@ -11,23 +11,17 @@ import { Text } from '../primitives/Text'
 
 export interface StackHeaderProps {
   title: string
-  /** Replaces going back in the stack. */
-  onBack?: () => void
   headerActions?: readonly (LabelledAction & { icon: IconName })[]
   menuItems?: readonly MenuItem[]
 }
 
-export function StackHeader({ title, onBack, headerActions, menuItems = [] }: StackHeaderProps) {
+export function StackHeader({ title, headerActions, menuItems = [] }: StackHeaderProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const showMenu = useMenu()
   return (
     <Row gap="none" style={styles.header}>
-      <IconButton
-        label={t('common.actions.back')}
-        icon="arrow-left"
-        onPress={onBack ?? navigation.goBack}
-      />
+      <IconButton label={t('common.actions.back')} icon="arrow-left" onPress={navigation.goBack} />
       <Text
         role="heading"
         variant="heading"

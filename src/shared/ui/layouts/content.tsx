@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
-import { use, useMemo, type ComponentProps, type PropsWithChildren, type Ref } from 'react'
+import { use, useMemo, type PropsWithChildren, type Ref } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { SPACING, type SpacingName } from '@/shared/theme'
@@ -26,15 +26,8 @@ export function FixedContent({ children }: PropsWithChildren) {
   return <Column style={styles.fixedContent}>{children}</Column>
 }
 
-interface ScrollContentProps extends Pick<
-  ComponentProps<typeof KeyboardAwareScrollView>,
-  'ref' | 'children'
-> {
-  gap?: SpacingName
-}
-
 /** A layout's scrolling part. It keeps the focused field above the keyboard. */
-export function ScrollContent({ gap = 'sm', ...props }: ScrollContentProps) {
+export function ScrollContent({ gap = 'sm', ...props }: PropsWithChildren<{ gap?: SpacingName }>) {
   return (
     <KeyboardAwareScrollView
       {...props}

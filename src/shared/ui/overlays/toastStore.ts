@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit'
 import { useCallback, useEffect } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { useServices, useStoreState } from '@/shared/services'
@@ -30,9 +31,7 @@ export function useToast() {
     (toast: Toast) => {
       const overlayId = selectTopOverlay(stores.getStore(overlayStore).getState())?.id
       stores.getStore(toastStore).setState({ toast, overlayId })
-      AccessibilityInfo.announceForAccessibility(
-        [toast.title, toast.message].filter(Boolean).join('. '),
-      )
+      AccessibilityInfo.announceForAccessibility(compact([toast.title, toast.message]).join('. '))
     },
     [stores],
   )

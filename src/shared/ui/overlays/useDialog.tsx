@@ -1,25 +1,26 @@
-import { useMemo } from 'react'
+import { useMemo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, ButtonRow, type ButtonVariant } from '../controls/Button'
 import { Column } from '../primitives/Flex'
 import { Text } from '../primitives/Text'
 import { useOverlay } from './overlayStore'
 
-interface DialogTexts {
+interface DialogRequest {
   title: string
   message?: string
-  /** Defaults to "Cancel", or to "Close" when there are no choices. */
+  /** Follows the message. */
+  content?: ReactNode
   cancelLabel?: string
 }
 
-export interface DialogChoice<Value> {
+interface DialogChoice<Value> {
   value: Value
   label: string
   /** Defaults to `primary` for the first choice and to `outline` for the others. */
   variant?: ButtonVariant
 }
 
-interface ConfirmationRequest extends DialogTexts {
+interface ConfirmationRequest extends DialogRequest {
   confirmLabel: string
   isDestructive?: boolean
 }
@@ -33,15 +34,17 @@ export function useDialog() {
     function showDialog<const Value>({
       title,
       message,
+      content,
       choices,
-      cancelLabel,
-    }: DialogTexts & { choices: readonly DialogChoice<Value>[] }) {
+      cancelLabel = t('common.actions.cancel'),
+    }: DialogRequest & { choices: readonly DialogChoice<Value>[] }) {
       return showOverlay<Value>({
         kind: 'dialog',
         title,
         render: close => (
           <>
             {!!message && <Text color="secondary">{message}</Text>}
+            {content}
             <Column>
               {choices.map(({ value, label, variant }, index) => (
                 <Button
@@ -52,14 +55,7 @@ export function useDialog() {
                 />
               ))}
               <ButtonRow>
-                <Button
-                  label={
-                    cancelLabel ??
-                    t(choices.length > 0 ? 'common.actions.cancel' : 'common.actions.close')
-                  }
-                  variant="text"
-                  onPress={close}
-                />
+                <Button label={cancelLabel} variant="text" onPress={close} />
               </ButtonRow>
             </Column>
           </>
@@ -67,12 +63,16 @@ export function useDialog() {
       })
     }
 
-    async function confirmAction({ confirmLabel, isDestructive, ...texts }: ConfirmationRequest) {
+    async function confirmAction({ confirmLabel, isDestructive, ...request }: ConfirmationRequest) {
       const variant = isDestructive ? 'danger' : 'primary'
       const choices = [{ value: true, label: confirmLabel, variant }] as const
-      return (await showDialog({ ...texts, choices })) ?? false
+      return (await showDialog({ ...request, choices })) ?? false
     }
 
-    return { showDialog, confirmAction }
+    async function showNotice(request: DialogRequest) {
+      await showDialog({ cancelLabel: t('common.actions.close'), ...request, choices: [] })
+    }
+
+    return { showDialog, confirmAction, showNotice }
   }, [showOverlay, t])
 }

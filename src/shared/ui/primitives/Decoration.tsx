@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react'
 import { useTheme } from '@/shared/theme'
 
-/** Wraps an icon or a thumbnail that gives its width up to large text. */
+/** Hides an icon or a thumbnail when large text needs its width. */
 export function Decoration({ children }: PropsWithChildren) {
   return useTheme().hasLargeText ? null : children
 }

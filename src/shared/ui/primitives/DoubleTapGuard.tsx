@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useHasElapsed } from '../hooks/useHasElapsed'
 
 const DOUBLE_TAP_INTERVAL_MS = 300
 
@@ -8,10 +8,6 @@ const DOUBLE_TAP_INTERVAL_MS = 300
  * the control that the first half brought under the finger. Change its `key` to restart it.
  */
 export function DoubleTapGuard() {
-  const [isActive, setIsActive] = useState(true)
-  useEffect(() => {
-    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS)
-    return () => clearTimeout(timer)
-  }, [])
+  const isActive = !useHasElapsed(DOUBLE_TAP_INTERVAL_MS)
   return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />
 }

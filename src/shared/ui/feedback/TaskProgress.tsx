@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { SPACING } from '@/shared/theme'
-import { Button, ListRow, ProgressBar, type IconName } from '@/shared/ui'
+import { Button } from '../controls/Button'
+import { ListRow } from '../lists/ListRow'
+import type { IconName } from '../primitives/Icon'
+import { ProgressBar } from './ProgressBar'
 
 interface TaskProgressProps {
   icon: IconName

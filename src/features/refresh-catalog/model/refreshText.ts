@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit'
 import type { i18n } from 'i18next'
 import { getItemTitle } from '@/entities/cabinet-item'
 import { getFormatter } from '@/shared/i18n'
-import { REFRESH_OUTCOMES, type RefreshedItem } from '../model/refreshCatalog'
+import { REFRESH_OUTCOMES, type RefreshedItem } from './refreshCatalog'
 
 const MAX_NAME_COUNT = 5
 

@@ -3,23 +3,16 @@ import { useTranslation } from 'react-i18next'
 import { useFormatter } from '@/shared/i18n'
 import { toZonedTime } from '@/shared/lib/zonedTime'
 import { useCurrentTime } from '@/shared/services'
-import { Banner, Button, ButtonRow, Card, Column, Text } from '@/shared/ui'
+import { Banner, Card, Column, Text } from '@/shared/ui'
 import { COUNTED_COLLECTIONS, type Backup } from '../model/backupData'
 import type { RestorePlan } from '../model/restorePlan'
 
-interface RestoreConfirmationProps {
-  backup: Backup
-  plan: RestorePlan
-  onClose: (isConfirmed: boolean) => void
-}
-
-export function RestoreConfirmation({ backup, plan, onClose }: RestoreConfirmationProps) {
+export function RestoreSummary({ backup, plan }: { backup: Backup; plan: RestorePlan }) {
   const { t } = useTranslation()
   const { formatDate, formatList } = useFormatter()
   const { date, time } = toZonedTime(Date.parse(backup.createdAt), useCurrentTime().timeZone)
   const { data, storedCounts, keptDoseCount, keptPhotoCount, changedReminderTitles } = plan
   const deletedPhotoCount = plan.deletedPhotoPaths.length
-  const hasStoredData = Object.values(storedCounts).some(count => count > 0)
   const consequences = compact([
     t('settings.backup.restore.alsoReplaced'),
     keptDoseCount > 0 && t('settings.backup.restore.keptDoses', { count: keptDoseCount }),
@@ -34,7 +27,7 @@ export function RestoreConfirmation({ backup, plan, onClose }: RestoreConfirmati
       <Text color="secondary">
         {t('settings.backup.restore.confirmMessage', { date: formatDate(date), time })}
       </Text>
-      {hasStoredData && changedReminderTitles.length > 0 && (
+      {plan.hasStoredData && changedReminderTitles.length > 0 && (
         <Banner
           icon="alert-outline"
           {...t('settings.backup.restore.changedReminders', {
@@ -67,20 +60,6 @@ export function RestoreConfirmation({ backup, plan, onClose }: RestoreConfirmati
       <Text variant="detail" color="secondary">
         {consequences.join(' ')}
       </Text>
-      <Column>
-        <Button
-          label={t('settings.backup.restore.confirm')}
-          variant={hasStoredData ? 'danger' : 'primary'}
-          onPress={() => onClose(true)}
-        />
-        <ButtonRow>
-          <Button
-            label={t('common.actions.cancel')}
-            variant="text"
-            onPress={() => onClose(false)}
-          />
-        </ButtonRow>
-      </Column>
     </>
   )
 }

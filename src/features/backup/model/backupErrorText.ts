@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next'
-import type { BackupError } from '../model/backupError'
-import { MAX_BACKUP_MEGABYTES } from '../model/backupFormat'
+import type { BackupError } from './backupError'
+import { MAX_BACKUP_MEGABYTES } from './backupFormat'
 
 const MAX_QUOTED_LENGTH = 40
 

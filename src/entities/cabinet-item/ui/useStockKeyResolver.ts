@@ -10,7 +10,7 @@ import { findRefillMatches, type RefillFields } from '../model/refillMatches'
  * Returns `resolveStockKey`, which gives the key of the medicine that `refill` is stock of, and asks
  * the user when that is uncertain. It resolves null when the user cancels.
  */
-export function useRefillQuestion() {
+export function useStockKeyResolver() {
   const { t } = useTranslation()
   const { stores } = useServices()
   const { showDialog } = useDialog()

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 import { describeAmountLeft, type CabinetItem } from '@/entities/cabinet-item'
 import { useFormatter } from '@/shared/i18n'
 import { Button, ListRow, useOverlay } from '@/shared/ui'
-import { OpeningForm } from './OpeningForm'
 import { RecountForm } from './RecountForm'
 
 interface AmountLeftRowProps {
@@ -45,31 +44,6 @@ export function AmountLeftRow({ item, onSetPackSize }: AmountLeftRowProps) {
             })
           }
         />
-      }
-    />
-  )
-}
-
-export function OpeningRow({ item }: { item: CabinetItem }) {
-  const { t } = useTranslation()
-  const { formatDate } = useFormatter()
-  const showOverlay = useOverlay()
-  const { openedDate, daysAfterOpening } = item
-  return (
-    <ListRow
-      icon="package-variant"
-      title={t('cabinet.opening.date')}
-      detail={
-        openedDate && daysAfterOpening
-          ? t('cabinet.opening.summary', { date: formatDate(openedDate), count: daysAfterOpening })
-          : t('cabinet.opening.notSet')
-      }
-      onPress={() =>
-        showOverlay({
-          kind: 'dialog',
-          title: t('cabinet.opening.title'),
-          render: close => <OpeningForm item={item} onClose={close} />,
-        })
       }
     />
   )
