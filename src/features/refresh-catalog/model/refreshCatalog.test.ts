@@ -6,11 +6,13 @@ import {
   upsertCabinetItems,
 } from '@/entities/cabinet-item'
 import { getProduct, lookUpGtin } from '@/entities/catalog-product'
+import { listLastTakenRecords, upsertDoseRecords } from '@/entities/dose-record'
 import { insertPurchaseEntries, listPurchaseEntries } from '@/entities/purchase-entry'
 import { settingsStore } from '@/entities/settings'
 import { downloadCatalog } from '@/features/download-catalog'
 import { createConnectedApp } from '../../../../test/helpers'
 import { buildCabinetItem } from '../../../../test/helpers/buildCabinetItem'
+import { buildDoseRecord } from '../../../../test/helpers/buildDoseRecord'
 import { buildReport, FIXTURE_GTINS } from '../../../../test/register'
 import { cancelCatalogRefresh, refreshCatalog } from './refreshCatalog'
 import { describeRefresh } from './refreshText'
@@ -189,7 +191,20 @@ test('manual items and buy list entries follow a medicine key that changes', asy
   expect(await listPurchaseEntries(app.database)).toEqual([{ ...entry, medicineKey }])
 })
 
-test('stock stays pooled when its products differ only in name', async () => {
+test.each([
+  ['follows its medicine to the new key', ['paracetamol'], 1],
+  ['follows neither of two separated medicines', ['paracetamol', 'paracetamolSuspension'], 0],
+])('the last dose from a removed pack %s', async (_description, packNames, expectedCount) => {
+  await app.runTransaction(upsertDoseRecords, [buildDoseRecord(buildCabinetItem())])
+  for (const packName of packNames) await addItem({ gtin: FIXTURE_GTINS[packName] })
+
+  await runRefresh()
+
+  const medicineKeys = (await listCabinetItems(app.database)).map(item => item.medicineKey)
+  expect(await listLastTakenRecords(app.database, medicineKeys, 1)).toHaveLength(expectedCount)
+})
+
+test('stock keeps one key when its products differ only in name', async () => {
   register.updateProduct('100124', {
     medicinalProductName: 'Paracetamol X',
     pharmaceuticalFormName: 'Tabletki',
@@ -206,7 +221,7 @@ test('stock stays pooled when its products differ only in name', async () => {
   expect(renamedItem).toMatchObject({ name: 'Paracetamol Y', medicineKey: otherItem.medicineKey })
 })
 
-test('two brands that the user entered as one medicine stay pooled under that name', async () => {
+test('two brands that the user entered as one medicine keep that name and its key', async () => {
   register.updateProduct('100124', { pharmaceuticalFormName: 'Tabletki' })
   const fields = { name: 'Paracetamol', form: 'tablet' }
   const { medicineKey } = await addItem({ ...fields, gtin: FIXTURE_GTINS.paracetamol })

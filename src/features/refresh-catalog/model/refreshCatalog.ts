@@ -1,4 +1,4 @@
-import { compact, keyBy } from 'es-toolkit'
+import { compact, groupBy, keyBy, uniq } from 'es-toolkit'
 import { listCabinetItems, upsertCabinetItems, type CabinetItem } from '@/entities/cabinet-item'
 import {
   listProductsByIds,
@@ -7,6 +7,7 @@ import {
   saveProducts,
   type ProductVersion,
 } from '@/entities/catalog-product'
+import { moveDoseRecords } from '@/entities/dose-record'
 import { movePurchaseEntries } from '@/entities/purchase-entry'
 import { updateSettings } from '@/entities/settings'
 import type { Transaction } from '@/shared/database'
@@ -40,6 +41,26 @@ export const catalogRefreshStore: StoreDefinition<TaskState<RefreshProgress>> = 
   initialState: null,
 }
 
+/** A trigger moves the dose records of `items`, but not those of items that were removed. */
+async function moveKeyReferences(
+  transaction: Transaction,
+  items: readonly CabinetItem[],
+  getNewKey: (item: CabinetItem) => string,
+) {
+  await movePurchaseEntries(
+    transaction,
+    new Map(items.map(item => [item.medicineKey, getNewKey(item)])),
+  )
+
+  const usedKeys = new Set(items.map(getNewKey))
+  for (const [previousKey, group] of Object.entries(groupBy(items, item => item.medicineKey))) {
+    const newKeys = uniq(group.map(getNewKey))
+    if (newKeys.length === 1 && !usedKeys.has(previousKey)) {
+      await moveDoseRecords(transaction, previousKey, newKeys[0]!)
+    }
+  }
+}
+
 async function applyResults(
   transaction: Transaction,
   results: ReadonlyMap<string | null, FetchResult>,
@@ -68,9 +89,10 @@ async function applyResults(
   }))
   const changedItemsById = keyBy(changedItems, item => item.id)
   await upsertCabinetItems(transaction, changedItems)
-  await movePurchaseEntries(
+  await moveKeyReferences(
     transaction,
-    new Map(items.map(item => [item.medicineKey, (changedItemsById[item.id] ?? item).medicineKey])),
+    items,
+    item => (changedItemsById[item.id] ?? item).medicineKey,
   )
   if (![...results.values()].includes('failed')) {
     await updateSettings(transaction, { lastCatalogRefresh: updatedAt })
