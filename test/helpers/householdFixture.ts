@@ -42,7 +42,7 @@ export async function seedHousehold(app: TestApp): Promise<void> {
     reminders: [
       {
         itemId: 'openPack',
-        personName: 'Małgorzata',
+        personName: 'Teściowa',
         doseText: '1,5',
         quantity: 150,
         times: ['08:00', '20:00'],

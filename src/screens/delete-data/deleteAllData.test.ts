@@ -62,7 +62,7 @@ test('deleteAllData leaves no row, file, notification, event or readable text', 
   const texts = [
     'Żółcień',
     'zolcien',
-    'Małgorzata',
+    'Teściowa',
     'then rest',
     'Plastry',
     'Paracetamol',
