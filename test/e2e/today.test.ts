@@ -22,7 +22,7 @@ test('takes, undoes and skips a dose, and keeps the answer after a reload', asyn
   await openToday({ page, device })
   await expect(page.getByText('Due now')).toBeVisible()
   await expect(page.getByText('dose 10 of 21')).toBeVisible()
-  await expect(page.getByText('lasts through 17 Jan')).toHaveCount(2)
+  await expect(page.getByText('Stock: lasts through 17 Jan')).toHaveCount(2)
 
   await pressButton(page, /^Take: Glikoren, 08:00/)
   await expect(page.getByText('Taken 08:04')).toBeVisible()

@@ -34,6 +34,8 @@ interface DoseRowProps {
   isInGroup?: boolean
   /** Phrases that follow the dose. */
   notes?: readonly string[]
+  /** Has a line of its own, so that its date is not read as the end of the course. */
+  stockNote?: string | null
   warning?: string | null
   /** Replaces the status badge; the row itself is then not a button. */
   controls?: ReactNode
@@ -44,6 +46,7 @@ export function DoseRow({
   entry,
   isInGroup,
   notes = [],
+  stockNote,
   warning,
   controls,
   onPress,
@@ -55,13 +58,13 @@ export function DoseRow({
   const allNotes = entry.reminderId === null ? [t('doses.unscheduled.note'), ...notes] : notes
   const details = compact([!isInGroup && time, doseText, !isInGroup && personName, ...allNotes])
   const statusText = describeDoseStatus(entry, useCurrentTime(), i18n)
-  const labelParts = [medicineName, time, personName, doseText, ...allNotes, warning, statusText]
+  const labelParts = [medicineName, time, personName, doseText, ...allNotes, stockNote, warning]
   const textLayout = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }
 
   return (
     <Row gap="none" justify="flex-end" isWrapping>
       <Touchable
-        aria-label={compact(labelParts).join(', ')}
+        aria-label={compact([...labelParts, statusText]).join(', ')}
         accessibilityHint={t('doses.editor.hint')}
         onPress={() => onPress(entry)}
         style={[textLayout, styles.button]}
@@ -69,7 +72,7 @@ export function DoseRow({
         <View style={textLayout}>
           <Text variant="bodyStrong">{medicineName}</Text>
           <Text variant="detail" color="secondary">
-            {details.join(' · ')}
+            {compact([details.join(' · '), stockNote]).join('\n')}
           </Text>
           {!!warning && (
             <Text variant="detailStrong" color="danger">

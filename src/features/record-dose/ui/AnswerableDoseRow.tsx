@@ -40,11 +40,11 @@ export const AnswerableDoseRow = memo(
     const notes = compact([
       occurrence && total && t('doses.doseNumber', { number: occurrence.doseNumber, total }),
       entry.status === 'snoozed' && lowerFirst(describeDoseStatus(entry, now, i18n)),
-      needsStock &&
-        !warning &&
-        forecast?.kind === 'runsOut' &&
-        describeForecast(forecast, now.date, i18n),
     ])
+    const stockNote =
+      needsStock && !warning && forecast?.kind === 'runsOut'
+        ? t('doses.stock.note', { forecast: describeForecast(forecast, now.date, i18n) })
+        : null
     const doseLabel = compact([entry.medicineName, entry.time, entry.personName]).join(', ')
 
     const controls = hasControls && (
@@ -69,6 +69,7 @@ export const AnswerableDoseRow = memo(
         entry={entry}
         isInGroup
         notes={notes}
+        stockNote={stockNote}
         warning={warning}
         controls={controls}
         onPress={editDose}
