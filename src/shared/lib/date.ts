@@ -70,6 +70,12 @@ export function isIsoDate(text: string): boolean {
   return Number.isInteger(epochDay) && fromEpochDay(epochDay) === text
 }
 
+/** `month` and `day` may have one digit. Undefined when no such date exists. */
+export function buildIsoDate(year: string, month: string, day: string): IsoDate | undefined {
+  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
+  return isIsoDate(date) ? date : undefined
+}
+
 export function toMinuteOfDay(time: TimeOfDay): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5))
 }

@@ -1,4 +1,4 @@
-import { isIsoDate, type IsoDate, type IsoMonth } from './date'
+import { buildIsoDate, type IsoDate, type IsoMonth } from './date'
 
 const MONTH_FIRST_PATTERNS = [
   /^(\d{1,2})[\s./,-]+(?:20)?(\d\d)$/,
@@ -26,7 +26,6 @@ export function parseMonthYear(text: string): IsoMonth | null {
  */
 export function parseFullDate(text: string): IsoDate | null {
   const dayFirstText = text.trim().replace(DAY_LAST_PATTERN, '$3/$2/$1')
-  const [, day = '', month = '', year] = DAY_FIRST_PATTERN.exec(dayFirstText) ?? []
-  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
-  return isIsoDate(date) ? date : null
+  const [, day = '', month = '', year = ''] = DAY_FIRST_PATTERN.exec(dayFirstText) ?? []
+  return buildIsoDate(year, month, day) ?? null
 }

@@ -1,4 +1,5 @@
 import {
+  buildIsoDate,
   isIsoDate,
   padTwoDigits,
   toIsoDateTime,
@@ -25,22 +26,17 @@ export function detectDateOrder(sampleDateCell: string): DateOrder {
 
 export function decodeDate(cell: string, dateOrder: DateOrder): IsoDate | undefined {
   const [, first = '', separator, second = '', third = ''] = DATE_PATTERN.exec(cell) ?? []
-  if (first.length === 4) return buildDate(first, second, third)
+  if (first.length === 4) return buildIsoDate(first, second, third)
   if (third.length === 2) throw new BackupError('ambiguousDate')
 
-  const dayFirstDate = buildDate(third, second, first)
+  const dayFirstDate = buildIsoDate(third, second, first)
   if (separator === '.' || dateOrder === 'dayFirst') return dayFirstDate
-  const monthFirstDate = buildDate(third, first, second)
+  const monthFirstDate = buildIsoDate(third, first, second)
   if (dateOrder === 'monthFirst') return monthFirstDate
   if (dayFirstDate && monthFirstDate && dayFirstDate !== monthFirstDate) {
     throw new BackupError('ambiguousDate')
   }
   return dayFirstDate ?? monthFirstDate
-}
-
-function buildDate(year: string, month: string, day: string): IsoDate | undefined {
-  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
-  return isIsoDate(date) ? date : undefined
 }
 
 export function decodeTime(cell: string): TimeOfDay | undefined {

@@ -1,7 +1,8 @@
 import { useEffect, useRef } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { createStyles, TRANSITION_MS } from '@/shared/theme'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { DoubleTapGuard } from '../primitives/DoubleTapGuard'
 import { DialogFrame } from './DialogFrame'
 import type { Overlay } from './overlayStore'
@@ -25,10 +26,9 @@ export function OverlayLayer({ overlay, isTop }: OverlayLayerProps) {
   }, [opacity, isOpen])
 
   useEffect(() => {
-    if (!isTop) return
-    frameRef.current?.focus()
-    AccessibilityInfo.announceForAccessibility(title)
-  }, [isTop, title])
+    if (isTop) frameRef.current?.focus()
+  }, [isTop])
+  useAnnouncement(isTop && title)
 
   return (
     <View style={StyleSheet.absoluteFill}>
