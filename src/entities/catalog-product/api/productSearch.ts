@@ -26,6 +26,7 @@ function createFilter(words: readonly string[]) {
     // The subquery scans the index of the two texts, which is a fraction of the table's size.
     sql: `catalogProducts.rowid IN (SELECT rowid FROM catalogProducts WHERE ${condition || 'FALSE'})`,
     parameters: conditions.flatMap(({ parameters }, index) => [...parameters, stemTokens[index]!]),
+    stemTokens,
   }
 }
 
@@ -63,7 +64,7 @@ export function searchProducts(
       ` ${leadingWord}`,
       leadingStem,
       ` ${leadingStem}`,
-      listStemTokens(words)[words.indexOf(leadingWord)] ?? '',
+      filter.stemTokens[words.indexOf(leadingWord)] ?? '',
       ` ${words.at(-1)} `,
       limit,
       offset,
@@ -83,7 +84,6 @@ export async function searchSubstanceNames(
      WHERE ${filter.sql} GROUP BY value ORDER BY count(*) DESC, value LIMIT 200`,
     filter.parameters,
   )
-  const stemTokens = listStemTokens(words)
   // The rows also hold the other substances of each matching combination.
   return rows
     .map(row => row.value)
@@ -92,7 +92,7 @@ export async function searchSubstanceNames(
         (word, index) =>
           ` ${toSearchText(name)}`.includes(` ${word}`) ||
           (word.length >= MIN_QUERY_LENGTH && foldSpelling(name).includes(getSearchStem(word))) ||
-          getStemText(name).includes(stemTokens[index]!),
+          getStemText(name).includes(filter.stemTokens[index]!),
       ),
     )
 }

@@ -9,6 +9,7 @@ import {
   findPack,
   getProduct,
   lookUpGtin,
+  lookUpGtinInRegister,
   lookUpGtinLocally,
   parsePackAmount,
   type CatalogProduct,
@@ -112,7 +113,10 @@ async function findOwnedItem(
   )
   if (!latestItem || productId) return latestItem
   // Owning one of several medicines that share a code does not identify this pack.
+  const localMatch = await lookUpGtinLocally(database, gtin)
   const match =
-    (await lookUpGtinLocally(database, gtin)) && (await lookUpGtin(services, gtin, signal))
+    localMatch?.kind === 'unverified'
+      ? await lookUpGtinInRegister(services, gtin, signal)
+      : localMatch
   return match?.kind === 'ambiguous' && match.products.length > 1 ? undefined : latestItem
 }

@@ -1,3 +1,4 @@
+import { difference, unionBy } from 'es-toolkit'
 import {
   getCabinetItem,
   listCabinetItemsByMedicineKeys,
@@ -18,7 +19,6 @@ import {
 } from '@/entities/dose-record'
 import {
   listReminders,
-  listRemindersByIds,
   reapplyRevisions,
   upsertReminders,
   type Dose,
@@ -101,12 +101,16 @@ async function clearRecords(transaction: Transaction, entries: DoseEntry[], now:
   )
   const reminders = await listReminders(transaction)
   const context = await loadDayContext(transaction, now)
-  await upsertReminders(transaction, reapplyRevisions(reminders, doses, context))
-  const reminderIds = doses.map(({ reminderId }) => reminderId)
-  for (const reminder of await listRemindersByIds(transaction, reminderIds)) {
-    const revised = await reviseDueDoses(transaction, reminder, now)
-    if (revised !== reminder) await upsertReminders(transaction, [revised])
+  const reappliedReminders = reapplyRevisions(reminders, doses, context)
+
+  const revisedReminders = []
+  for (const reminder of unionBy(reappliedReminders, reminders, ({ id }) => id)) {
+    const hasClearedDose = doses.some(({ reminderId }) => reminderId === reminder.id)
+    revisedReminders.push(
+      hasClearedDose ? await reviseDueDoses(transaction, reminder, now) : reminder,
+    )
   }
+  await upsertReminders(transaction, difference(revisedReminders, reminders))
 }
 
 async function loadTargetEntries(
