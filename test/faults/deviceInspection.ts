@@ -85,7 +85,7 @@ export async function expectNoOrphans({ database, device }: TestApp): Promise<vo
 }
 
 /** The tablets of the medicine that are left, plus those that its records list as taken. */
-export async function countLeftAndTaken({ database }: TestApp, medicineKey: string) {
+export async function countRemainingAndTakenTablets({ database }: TestApp, medicineKey: string) {
   const hasKey = (entry: { medicineKey: string }) => entry.medicineKey === medicineKey
   const items = (await listCabinetItems(database)).filter(hasKey)
   const records = (await listDoseRecords(database)).filter(hasKey)

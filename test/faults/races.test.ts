@@ -41,7 +41,7 @@ async function runConcurrently(fixture, [firstFlow, secondFlow], startTurn) {
     runFlow(secondFlow, fixture),
   )
   let turnCount = 0
-  fixture.app.process.waitForTurn = () => {
+  fixture.app.process.yieldToScheduler = () => {
     if (turnCount++ !== startTurn) return waitForTicks(tickCounts[turnCount % tickCounts.length])
     startSecondFlow()
     // Long enough for `secondFlow` to queue its transaction.

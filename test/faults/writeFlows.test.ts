@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit'
 import {
-  countLeftAndTaken,
+  countRemainingAndTakenTablets,
   expectDeviceToMatchReminders,
   expectNoOrphans,
   expectStoresToMatchTables,
@@ -41,7 +41,7 @@ test.each(Object.entries(WRITE_FLOWS))(
     const { portCalls } = app.process
     const changedState = await readPersistentState(app)
     expect(changedState).not.toEqual(unchangedState)
-    expect(await countLeftAndTaken(app, item.medicineKey)).toBe(
+    expect(await countRemainingAndTakenTablets(app, item.medicineKey)).toBe(
       flow.expectedTabletCount ?? INITIAL_TABLET_COUNT,
     )
     await expectNoOrphans(app)

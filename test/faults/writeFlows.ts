@@ -30,7 +30,7 @@ interface WriteFlow {
   /** Rejects or resolves false when the user is told that the action failed. */
   run(fixture: FaultFixture): Promise<unknown>
   isHeadless?: boolean
-  /** `countLeftAndTaken` after a flow that changes it. */
+  /** `countRemainingAndTakenTablets` after a flow that changes it. */
   expectedTabletCount?: number
 }
 

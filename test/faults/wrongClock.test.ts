@@ -67,7 +67,7 @@ describe.each(
     ['without an end', {}],
     ['with an end date', { endDate: '2027-01-14' }],
     ['with a dose count', { doseCount: 8 }],
-  ])('a course %s goes on with its history', async (_description, schedule) => {
+  ])('a course %s continues with its history', async (_description, schedule) => {
     await startCourse(schedule)
 
     expect(await runWithWrongClock()).toEqual(REMAINING_TIMES)

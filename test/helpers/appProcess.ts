@@ -21,7 +21,7 @@ export class AppProcess {
   readonly portCalls: string[] = []
   isKilled = false
   /** Awaited before and after each port call, so that a test can choose their interleaving. */
-  waitForTurn: (() => Promise<unknown>) | null = null
+  yieldToScheduler: (() => Promise<unknown>) | null = null
   private readonly killListeners: (() => void)[] = []
   private readonly killed = new Promise<void>(resolve => this.killListeners.push(resolve))
   private selectEffect: (portCall: string) => Fault['effect'] | null = () => null
@@ -112,14 +112,14 @@ export class AppProcess {
 
   private runCall<Result>(portCall: string, callPort: () => Promise<Result>) {
     return this.runWhileAlive(async () => {
-      if (this.waitForTurn) await this.waitForTurn()
+      if (this.yieldToScheduler) await this.yieldToScheduler()
       this.portCalls.push(portCall)
       const effect = this.selectEffect(portCall)
       if (effect === 'fail' || effect === 'fail-always') throw new InjectedFaultError(portCall)
       if (effect === 'kill-before') this.kill()
       const result = await this.runWhileAlive(callPort)
       if (effect === 'kill-after') this.kill()
-      if (this.waitForTurn) await this.waitForTurn()
+      if (this.yieldToScheduler) await this.yieldToScheduler()
       return result
     })
   }
